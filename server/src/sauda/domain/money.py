@@ -1,0 +1,34 @@
+"""Rounding and display of rupee amounts and prices."""
+
+import re
+from decimal import ROUND_HALF_UP, Decimal
+
+ZERO = Decimal(0)
+PAISA = Decimal("0.01")
+
+
+def round_to_paisa(amount: Decimal) -> Decimal:
+    return amount.quantize(PAISA, ROUND_HALF_UP)
+
+
+def round_to_rupee(amount: Decimal) -> Decimal:
+    return amount.quantize(Decimal(1), ROUND_HALF_UP)
+
+
+def round_to_tick(price: Decimal, tick_size: Decimal, rounding: str = ROUND_HALF_UP) -> Decimal:
+    return (price / tick_size).to_integral_value(rounding) * tick_size
+
+
+def format_decimal(value: Decimal) -> str:
+    """Return `value` with two decimal places, or more where it has them: 9.00, 73.7725."""
+    # Adding ZERO turns a negative zero into zero.
+    whole, _, fraction = f"{value + ZERO:f}".partition(".")
+    return f"{whole}.{fraction.rstrip('0').ljust(2, '0')}"
+
+
+def format_rupees(amount: Decimal) -> str:
+    """Return `amount` in Indian digit grouping, without paise when it has none: ₹1,23,456."""
+    whole, fraction = f"{abs(round_to_paisa(amount)):f}".split(".")
+    grouped = re.sub(r"(\d)(?=(\d\d)*\d{3}$)", r"\1,", whole)
+    sign = "−" if amount < 0 else ""
+    return f"{sign}₹{grouped}" if fraction == "00" else f"{sign}₹{grouped}.{fraction}"

@@ -1,0 +1,37 @@
+"""The HTTP API: its blueprints and its OpenAPI description."""
+
+from flask import Flask
+from flask_smorest import Api
+
+from sauda.routes import (
+    broker,
+    client,
+    health,
+    pin,
+    sign_in,
+)
+from sauda.routes.error_handlers import register_error_handlers
+from sauda.routes.revalidation import add_etag
+from sauda.schemas.base import DecimalString, ErrorSchema, IdString
+
+BLUEPRINTS = (
+    broker.blueprint,
+    client.blueprint,
+    health.blueprint,
+    pin.blueprint,
+    sign_in.blueprint,
+)
+
+
+def register_api(app: Flask) -> None:
+    app.config.update(API_TITLE="Sauda", API_VERSION="1", OPENAPI_VERSION="3.1.0")
+    api = Api(spec_kwargs={"security": [{"session": []}]})
+    api.ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]  # Documented as replaceable.
+    api.init_app(app)
+    api.spec.components.security_scheme("session", {"type": "http", "scheme": "bearer"})
+    api.register_field(DecimalString, "string", "decimal")
+    api.register_field(IdString, "string", None)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    register_error_handlers(app)
+    app.after_request(add_etag)

@@ -1,0 +1,30 @@
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from sauda.config import Config
+
+TASK_MODULES = ("sauda.tasks.auth",)
+
+
+def register_celery(app: Flask, config: Config) -> None:
+    class FlaskTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=FlaskTask, include=TASK_MODULES)
+    redis_options = {"global_keyprefix": f"{config.redis_prefix}:celery:"}
+    celery.conf.update(
+        broker_url=config.redis_url,
+        broker_transport_options=redis_options,
+        result_backend=config.redis_url,
+        result_backend_transport_options=redis_options,
+        result_expires=300,
+        task_ignore_result=True,
+    )
+    celery.conf.update(config.celery_settings)
+    celery.set_default()
+    celery.loader.import_default_modules()
+    app.extensions["celery"] = celery

@@ -1,0 +1,69 @@
+"""Each test gets the real app on an emptied PostgreSQL database and Redis prefix of its own."""
+
+import os
+from dataclasses import replace
+
+import pytest
+from flask_migrate import upgrade
+
+from dev.server.app import create_dev_app
+from dev.server.config import build_dev_config
+from dev.server.storage import (
+    create_database_if_missing,
+    delete_redis_keys,
+    drop_database,
+    replace_database_name,
+)
+from sauda.models.base import db
+from tests.support.database import read_rows, restore_rows
+from tests.support.server import START_TIME, Server
+
+
+@pytest.fixture(scope="session")
+def config(tmp_path_factory):
+    config = build_dev_config(tmp_path_factory.mktemp("storage"))
+    name = f"sauda_test_{os.getpid()}"
+    database_url = replace_database_name(config.database_url, name)
+    drop_database(database_url)
+    create_database_if_missing(database_url)
+    yield replace(config, database_url=database_url, redis_prefix=name)
+    drop_database(database_url)
+
+
+@pytest.fixture(scope="session")
+def migrated_rows(config):
+    with create_dev_app(config).app_context():
+        upgrade()
+        rows = read_rows()
+        db.engine.dispose()
+    return rows
+
+
+@pytest.fixture
+def app(config, migrated_rows):
+    app = create_dev_app(config)
+    yield app
+    with app.app_context():
+        restore_rows(migrated_rows)
+        db.engine.dispose()
+    delete_redis_keys(config.redis_url, config.redis_prefix)
+
+
+@pytest.fixture
+def server(app):
+    server = Server(app)
+    server.stand_ins.clock.set_now(START_TIME)
+    return server
+
+
+@pytest.fixture
+def client(server):
+    """A signed-in client on the zero plan with Rs 1,00,000."""
+    return server.create_client(cash="100000")
+
+
+@pytest.fixture
+def app_context(server):
+    """For calling services directly. Requests inside it share its database session."""
+    with server.app.app_context():
+        yield
