@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '@/theme/themes';
+
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface LabelledValueProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  testID?: string;
+}
+
+interface ValueRowProps extends LabelledValueProps {
+  /** Marks the line that matters most, such as a total. */
+  emphasis?: boolean;
+  /** Sits just before the value, such as a pill. */
+  accessory?: ReactNode;
+}
+
+/** A label on the left and its value on the right. */
+export function ValueRow({ label, value, color, emphasis, accessory, testID }: ValueRowProps) {
+  return (
+    <Row accessible aria-label={`${label}: ${value}`} role="group" gap="sm" testID={testID}>
+      <Text color={emphasis ? 'foreground' : 'foregroundMuted'} style={{ flexGrow: 1 }}>
+        {label}
+      </Text>
+      {accessory}
+      <Text
+        numeric
+        variant={emphasis ? 'body' : 'label'}
+        weight={emphasis ? 'semibold' : 'regular'}
+        color={color}
+        align="right"
+        style={{ flexShrink: 0, maxWidth: '65%' }}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+interface StatProps extends LabelledValueProps {
+  align?: 'left' | 'center' | 'right';
+}
+
+/** A small label above its value. Several in a `Row` share its width. */
+export function Stat({ label, value, color, align, testID }: StatProps) {
+  return (
+    <Column
+      accessible
+      aria-label={`${label}: ${value}`}
+      role="group"
+      testID={testID}
+      style={{ flexGrow: 1, flexShrink: 1, minWidth: '28%' }}
+    >
+      <Text variant="caption" color="foregroundMuted" align={align}>
+        {label}
+      </Text>
+      <Text numeric weight="semibold" color={color} align={align}>
+        {value}
+      </Text>
+    </Column>
+  );
+}

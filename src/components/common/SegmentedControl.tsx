@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { spacing, type ColorName } from '@/theme/themes';
+
+import { Chip } from './Chip';
+import { Row } from './Stack';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+  color?: ColorName;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /**
+   * `fill` stretches the chips over the row and wraps those that do not fit, `equal` gives them one
+   * width, and `scroll` keeps their natural width on a row that scrolls to the screen's edges.
+   */
+  layout?: 'fill' | 'equal' | 'scroll';
+  /** Follows the last chip in the `scroll` layout. */
+  trailing?: ReactNode;
+}
+
+const CHIP_STYLES = {
+  fill: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  equal: { flex: 1, paddingHorizontal: spacing.sm },
+  scroll: undefined,
+};
+
+/** A row of chips of which one is selected. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'fill',
+  trailing,
+}: SegmentedControlProps<Value>) {
+  const chips = (
+    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap={layout === 'fill'}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          label={option.label}
+          color={option.color}
+          disabled={option.disabled}
+          onPress={() => onChange(option.value)}
+          style={CHIP_STYLES[layout]}
+        />
+      ))}
+    </Row>
+  );
+  if (layout !== 'scroll') return chips;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg }}
+      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: spacing.lg }}
+    >
+      {chips}
+      {trailing}
+    </ScrollView>
+  );
+}
