@@ -16,7 +16,7 @@ const errorBodySchema = z
   .object({
     code: z.string(),
     message: z.string(),
-    fields: z.record(z.array(z.string())).catch({}),
+    fields: z.record(z.string()).catch({}),
   })
   .passthrough();
 
@@ -27,7 +27,7 @@ export class ApiError extends Error {
   readonly status: number | null;
   readonly code: string;
   /** Messages by field name, for status 422. */
-  readonly fields: Record<string, string[]>;
+  readonly fields: Record<string, string>;
   /** The whole error reply, for routes that add details to it. */
   readonly body: Record<string, unknown>;
   readonly retryAfterSeconds: number | null;
@@ -55,8 +55,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns text for the client. A field's own message is more useful than the summary. */
+/** Returns text for the client. */
 export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
-  return Object.values(error.fields)[0]?.[0] ?? error.message;
+  return error instanceof ApiError ? error.message : FALLBACK_MESSAGE;
 }
