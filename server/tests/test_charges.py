@@ -103,8 +103,8 @@ def test_market_without_a_fee_rule_is_refused():
 
 def test_plan_added_after_the_cache_was_filled_is_found():
     calculate(FUTURE, 1000)
-    rule = FeeRule(exchange=Exchange.NSE, segment=Segment.FO, kind=FeeKind.FLAT, amount=20)
-    db.session.add(Plan(id="new", name="New", depository_charge=0, fee_rules=[rule]))
+    rule = FeeRule(exchange=Exchange.NSE, segment=Segment.FO, kind=FeeKind.FLAT, amount=Decimal(20))
+    db.session.add(Plan(id="new", name="New", depository_charge=Decimal(0), fee_rules=[rule]))
     db.session.commit()
 
     assert calculate(FUTURE, 1000, plan_id="new").brokerage == 20

@@ -3,6 +3,7 @@ from datetime import datetime
 from flask_smorest import Blueprint
 
 from dev.server.clock_storage import store_clock
+from dev.server.jobs import advance_clock_with_jobs
 from dev.server.stand_ins import get_stand_ins
 from sauda.errors import InvalidFieldsError
 from sauda.schemas.base import BaseSchema, Timestamp
@@ -28,6 +29,6 @@ def advance_clock(now: datetime) -> dict[str, datetime]:
     clock = get_stand_ins().clock
     if now < clock.get_now():
         raise InvalidFieldsError({"now": f"now={now.isoformat()} is earlier than the clock."})
-    clock.set_now(now)
+    advance_clock_with_jobs(now)
     store_clock(clock)
     return {"now": get_now()}

@@ -9,11 +9,225 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "failed_job_runs",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", "due_at", name=op.f("pk_failed_job_runs")),
+    )
+    op.create_table(
+        "holidays",
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("holiday_date", sa.Date(), nullable=False),
+        sa.Column(
+            "closure",
+            sa.Enum(
+                "fullDay", "morning", "evening", name="holidayclosure", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("segment", "holiday_date", name=op.f("pk_holidays")),
+    )
+    op.create_table(
+        "instruments",
+        sa.Column("token", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "exchange",
+            sa.Enum("NSE", "BSE", "MCX", name="exchange", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "inst_type",
+            sa.Enum(
+                "EQ",
+                "FUT",
+                "OPT",
+                "CUR",
+                "COM",
+                "INDEX",
+                name="instrumenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("series", sa.Text(), nullable=True),
+        sa.Column("expiry", sa.Date(), nullable=True),
+        sa.Column("strike", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column(
+            "opt_type",
+            sa.Enum("CE", "PE", name="optiontype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("underlying_token", sa.Integer(), nullable=True),
+        sa.Column("lot_size", sa.Integer(), nullable=False),
+        sa.Column("tick_size", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("price_multiplier", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("max_order_qty", sa.Integer(), nullable=True),
+        sa.Column("max_leverage", sa.Integer(), nullable=False),
+        sa.Column("margin_percent", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("circuit_low", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("circuit_high", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("band_percent", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.CheckConstraint(
+            "lot_size > 0 AND tick_size > 0 AND price_multiplier > 0",
+            name=op.f("ck_instruments_sizes"),
+        ),
+        sa.CheckConstraint(
+            "max_leverage BETWEEN 1 AND 60", name=op.f("ck_instruments_max_leverage")
+        ),
+        sa.ForeignKeyConstraint(
+            ["underlying_token"],
+            ["instruments.token"],
+            name=op.f("fk_instruments_underlying_token"),
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_instruments")),
+        sa.UniqueConstraint(
+            "symbol",
+            "exchange",
+            "segment",
+            "inst_type",
+            "expiry",
+            "strike",
+            "opt_type",
+            name="uq_instruments_identity",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        op.f("ix_instruments_underlying_token"), "instruments", ["underlying_token"], unique=False
+    )
+    op.create_table(
+        "market_hours",
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("square_off_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.CheckConstraint(
+            "opens_at < square_off_at AND square_off_at < closes_at",
+            name=op.f("ck_market_hours_times_in_order"),
+        ),
+        sa.PrimaryKeyConstraint("segment", "effective_from", name=op.f("pk_market_hours")),
+    )
+    op.create_table(
         "plans",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("depository_charge", sa.Numeric(precision=20, scale=4), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_table(
+        "scheduler_checkpoint",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("executed_until", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_scheduler_checkpoint_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scheduler_checkpoint")),
+    )
+    op.create_table(
+        "special_sessions",
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("square_off_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.CheckConstraint(
+            "opens_at < square_off_at AND square_off_at < closes_at",
+            name=op.f("ck_special_sessions_times_in_order"),
+        ),
+        sa.PrimaryKeyConstraint("segment", "trading_date", name=op.f("pk_special_sessions")),
+    )
+    op.create_table(
+        "statutory_rates",
+        sa.Column(
+            "category",
+            sa.Enum(
+                "equity_delivery",
+                "equity_intraday",
+                "equity_futures",
+                "equity_options",
+                "currency_futures",
+                "currency_options",
+                "commodity_futures",
+                "commodity_options",
+                name="chargecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "exchange",
+            sa.Enum("NSE", "BSE", "MCX", name="exchange", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("symbol", sa.Text(), nullable=False),
+        sa.Column("effective_from", sa.Date(), nullable=False),
+        sa.Column("buy_tax_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("sell_tax_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("exercise_tax_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("exchange_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("sebi_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("stamp_duty_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.Column("gst_percent", sa.Numeric(precision=12, scale=8), nullable=False),
+        sa.CheckConstraint(
+            "LEAST(buy_tax_percent, sell_tax_percent, exercise_tax_percent, gst_percent) >= 0",
+            name=op.f("ck_statutory_rates_taxes"),
+        ),
+        sa.CheckConstraint(
+            "LEAST(exchange_percent, sebi_percent, stamp_duty_percent) >= 0",
+            name=op.f("ck_statutory_rates_fees"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "category", "exchange", "symbol", "effective_from", name=op.f("pk_statutory_rates")
+        ),
+    )
+    op.create_table(
+        "candles",
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "interval",
+            sa.Enum(
+                "1m",
+                "5m",
+                "15m",
+                "1h",
+                "1D",
+                "1W",
+                name="candleinterval",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("open", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("high", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("low", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("close", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("volume", sa.BigInteger(), nullable=False),
+        sa.Column("oi", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["token"], ["instruments.token"], name=op.f("fk_candles_token")),
+        sa.PrimaryKeyConstraint("token", "interval", "start_time", name=op.f("pk_candles")),
     )
     op.create_table(
         "clients",
@@ -47,6 +261,27 @@ def upgrade() -> None:
         sa.Column("hints_on", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["plan_id"], ["plans.id"], name=op.f("fk_clients_plan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_table(
+        "corporate_actions",
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("ex_date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("split", "bonus", name="corporateactionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("shares_before", sa.Integer(), nullable=False),
+        sa.Column("shares_after", sa.Integer(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "0 < shares_before AND shares_before < shares_after",
+            name=op.f("ck_corporate_actions_ratio"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_corporate_actions_token")
+        ),
+        sa.PrimaryKeyConstraint("token", "ex_date", "kind", name=op.f("pk_corporate_actions")),
     )
     op.create_table(
         "fee_rules",
@@ -109,5 +344,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
     op.drop_table("fee_rules")
+    op.drop_table("corporate_actions")
     op.drop_table("clients")
+    op.drop_table("candles")
+    op.drop_table("statutory_rates")
+    op.drop_table("special_sessions")
+    op.drop_table("scheduler_checkpoint")
     op.drop_table("plans")
+    op.drop_table("market_hours")
+    op.drop_index(op.f("ix_instruments_underlying_token"), table_name="instruments")
+    op.drop_table("instruments")
+    op.drop_table("holidays")
+    op.drop_table("failed_job_runs")

@@ -51,7 +51,8 @@ def test_every_round_trip_matches_within_the_tolerance(app_context):
         (row, line, actual)
         for row in rows
         for line, tolerance in TOLERANCES.items()
-        if abs((actual := getattr(calculate_round_trip(row), line)) - Decimal(row[line])) > tolerance
+        if abs((actual := getattr(calculate_round_trip(row), line)) - Decimal(row[line]))
+        > tolerance
     ]
 
     assert len(rows) == 40

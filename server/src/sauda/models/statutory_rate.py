@@ -20,9 +20,11 @@ class StatutoryRate(Base):
     __tablename__ = "statutory_rates"
     __table_args__ = (
         CheckConstraint(
-            "LEAST(buy_tax_percent, sell_tax_percent, exercise_tax_percent, exchange_percent,"
-            " sebi_percent, stamp_duty_percent, gst_percent) >= 0",
-            name="not_negative",
+            "LEAST(buy_tax_percent, sell_tax_percent, exercise_tax_percent, gst_percent) >= 0",
+            name="taxes",
+        ),
+        CheckConstraint(
+            "LEAST(exchange_percent, sebi_percent, stamp_duty_percent) >= 0", name="fees"
         ),
     )
 

@@ -5,6 +5,7 @@ from flask_smorest import Api
 
 from sauda.routes import (
     broker,
+    calendar,
     client,
     health,
     pin,
@@ -16,6 +17,7 @@ from sauda.schemas.base import DecimalString, ErrorSchema, IdString
 
 BLUEPRINTS = (
     broker.blueprint,
+    calendar.blueprint,
     client.blueprint,
     health.blueprint,
     pin.blueprint,

@@ -5,7 +5,8 @@ from flask import Flask
 
 from sauda.config import Config
 
-TASK_MODULES = ("sauda.tasks.auth",)
+TASK_MODULES = ("sauda.tasks.auth", "sauda.tasks.jobs")
+JOB_POLL_SECONDS = 2
 
 
 def register_celery(app: Flask, config: Config) -> None:
@@ -23,6 +24,7 @@ def register_celery(app: Flask, config: Config) -> None:
         result_backend_transport_options=redis_options,
         result_expires=300,
         task_ignore_result=True,
+        beat_schedule={"run_due_jobs": {"task": "run_due_jobs", "schedule": JOB_POLL_SECONDS}},
     )
     celery.conf.update(config.celery_settings)
     celery.set_default()

@@ -2,8 +2,6 @@ from celery import shared_task
 
 from sauda.services.jobs import scheduler
 
-POLL_INTERVAL_SECONDS = 2
-
 
 # A poll that waited in the queue is superseded by a later one.
 @shared_task(name="run_due_jobs", expires=30)
