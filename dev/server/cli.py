@@ -13,6 +13,7 @@ from flask_migrate import upgrade
 from gevent.pywsgi import WSGIServer
 
 from dev.server.app import create_dev_app
+from dev.server.background import start_background_loops
 from dev.server.clock_storage import restore_clock, store_clock
 from dev.server.config import build_dev_config
 from dev.server.stand_ins import get_stand_ins
@@ -53,6 +54,7 @@ def run_dev_server(
             if not restore_clock(get_stand_ins().clock):
                 initialise_database(start_time, should_seed=seed)
             click.echo(f"Server on port {port}; its clock reads {get_now().astimezone(IST):%c} IST")
+        start_background_loops(app)
         serve_until_signal(app, host, port)
     finally:
         if temporary:

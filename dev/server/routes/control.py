@@ -4,11 +4,12 @@ from ipaddress import ip_address
 
 from flask import Blueprint, abort, request
 
-from dev.server.routes import clients, clock
+from dev.server.routes import clients, clock, market
 
 control_blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 control_blueprint.register_blueprint(clients.blueprint)
 control_blueprint.register_blueprint(clock.blueprint)
+control_blueprint.register_blueprint(market.blueprint)
 
 
 @control_blueprint.before_request

@@ -308,6 +308,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("plan_id", "exchange", "segment", name=op.f("pk_fee_rules")),
     )
     op.create_table(
+        "stored_quotes",
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ltp", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("open", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("high", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("low", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("close", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("volume", sa.BigInteger(), nullable=False),
+        sa.Column("traded_value", sa.Numeric(precision=30, scale=4), nullable=False),
+        sa.Column("oi", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_stored_quotes_token")
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_stored_quotes")),
+    )
+    op.create_table(
         "client_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -343,6 +365,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
+    op.drop_table("stored_quotes")
     op.drop_table("fee_rules")
     op.drop_table("corporate_actions")
     op.drop_table("clients")

@@ -15,6 +15,7 @@ from sauda.ports import Dependencies
 from sauda.routes.api import register_api
 from sauda.services.context import EXTENSION_NAME, AppResources
 from sauda.services.rate_limits import limiter
+from sauda.sockets.server import register_sockets
 from sauda.tasks.celery_app import register_celery
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
@@ -46,5 +47,6 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
         CORS(app, origins=list(config.cors_origins), expose_headers=["ETag", "Retry-After"])
 
     register_api(app)
+    register_sockets(app)
     register_celery(app, config)
     return app

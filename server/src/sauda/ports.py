@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
+from sauda.domain.enums import Segment
 from sauda.domain.exchange_messages import ExchangeCommand, ExecutionReport, InstrumentKey
 from sauda.domain.quotes import Tick
 
@@ -35,7 +36,8 @@ class MarketFeed(Protocol):
     @property
     def is_simulated(self) -> bool: ...
 
-    def is_connected(self) -> bool: ...
+    def get_live_segments(self) -> set[Segment]:
+        """Return the segments whose market data link is up."""
 
     def subscribe(self, instruments: Sequence[InstrumentKey]) -> None:
         """Add `instruments` to those that the feed reports."""

@@ -59,7 +59,10 @@ def encode_snapshots(frames: Iterable[QuoteFrame]) -> dict[str, list[Snapshot]]:
 
 
 def encode_delta(previous: QuoteFrame, current: QuoteFrame) -> str | None:
-    """Return the delta from `previous` to `current`, or None if the change needs a snapshot."""
+    """Return the delta from `previous` to `current`, or None if the change needs a snapshot.
+
+    The delta is empty when the frames are equal.
+    """
     if _get_snapshot_only_fields(previous) != _get_snapshot_only_fields(current):
         return None
 
@@ -77,6 +80,8 @@ def encode_delta(previous: QuoteFrame, current: QuoteFrame) -> str | None:
         LOW_BIT: low // price_unit,
     }
     mask = sum(bit for bit, change in changes.items() if change) + SUB_PAISA_BIT * is_sub_paisa
+    if mask == 0:
+        return ""
     header = encode_unsigned(current.token) + encode_unsigned(mask)
     return header + encode_signed(change for change in changes.values() if change)
 

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, select
 
 from sauda.domain.enums import ClientStatus
 from sauda.domain.session_expiry import compute_session_expiry
@@ -74,6 +74,19 @@ def list_sessions(client_id: str) -> Sequence[ClientSession]:
         .where(ClientSession.client_id == client_id, ClientSession.expires_at > get_now())
         .order_by(ClientSession.created_at.desc())
     ).all()
+
+
+def find_live_session_ids(session_ids: Sequence[uuid.UUID]) -> set[uuid.UUID]:
+    """Return those of `session_ids` that have not ended, expired or been blocked."""
+    return set(
+        db.session.scalars(
+            select(ClientSession.id).where(
+                ClientSession.id == any_(literal(session_ids, ARRAY(Uuid))),
+                ClientSession.expires_at > get_now(),
+                ClientSession.client.has(Client.status == ClientStatus.ACTIVE),
+            )
+        )
+    )
 
 
 def end_session(client_id: str, session_id: uuid.UUID) -> None:

@@ -1,0 +1,87 @@
+"""Reads and writes the latest quotes: Redis in front, PostgreSQL behind it."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import fields
+from datetime import date
+
+from sqlalchemy import ARRAY, Integer, any_, literal, select
+from sqlalchemy.dialects.postgresql import insert
+
+from sauda.domain.enums import Exchange, Segment
+from sauda.domain.quotes import Quote, roll_over
+from sauda.models.base import db
+from sauda.models.instrument import Instrument
+from sauda.models.stored_quote import StoredQuote
+from sauda.services.calendar import get_calendar
+from sauda.services.context import get_now
+from sauda.services.instruments import build_unexpired_filter
+from sauda.services.quotes import cache
+from sauda.services.transactions import run_after_commit, transaction
+
+QUOTE_FIELD_NAMES = [field.name for field in fields(Quote)]
+
+
+def get_quote(token: int) -> Quote | None:
+    return get_quotes([token]).get(token)
+
+
+def get_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
+    """Return the current quote of each token that has ever had a price."""
+    quotes = get_last_quotes(tokens)
+    dates = {segment: get_trading_date(segment) for segment in {q.segment for q in quotes.values()}}
+    return {token: roll_over(quote, dates[quote.segment]) for token, quote in quotes.items()}
+
+
+def get_segment_quotes(exchange: Exchange, segment: Segment) -> dict[int, Quote]:
+    """Return the quotes of every unexpired instrument, with one query and one Redis command."""
+    tokens = db.session.scalars(
+        select(Instrument.token).where(
+            Instrument.exchange == exchange,
+            Instrument.segment == segment,
+            build_unexpired_filter(),
+        )
+    )
+    return get_quotes(tokens)
+
+
+def get_last_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
+    """Return quotes as they stood on their last trade's day, without the rollover."""
+    unique_tokens = list(set(tokens))
+    records = cache.read_quote_records(unique_tokens)
+    quotes = {token: cache.parse_quote_record(token, record) for token, record in records.items()}
+    if missing_tokens := [token for token in unique_tokens if token not in quotes]:
+        stored_quotes = _load_stored_quotes(missing_tokens)
+        cache.write_missing_quotes(stored_quotes)
+        quotes.update((quote.token, quote) for quote in stored_quotes)
+    return quotes
+
+
+def get_trading_date(segment: Segment) -> date:
+    """Return the date that quotes describe: it changes at the segment's open, not at midnight."""
+    return get_calendar().get_latest_session(segment, get_now()).trading_date
+
+
+def save_quotes(quotes: Iterable[Quote]) -> None:
+    """Replace quotes from a source other than the feed, such as an import or a bonus issue."""
+    quote_list = list(quotes)
+    with transaction():
+        write_stored_quotes(quote_list)
+        run_after_commit(lambda: cache.write_quotes(quote_list))
+
+
+def write_stored_quotes(quotes: Iterable[Quote]) -> None:
+    rows = [{name: getattr(quote, name) for name in QUOTE_FIELD_NAMES} for quote in quotes]
+    if not rows:
+        return
+    statement = insert(StoredQuote)
+    new_values = {name: statement.excluded[name] for name in QUOTE_FIELD_NAMES if name != "token"}
+    db.session.connection().execute(
+        statement.on_conflict_do_update(index_elements=["token"], set_=new_values), rows
+    )
+
+
+def _load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:
+    columns = [getattr(StoredQuote, name) for name in QUOTE_FIELD_NAMES]
+    # One array parameter, because PostgreSQL accepts at most 65,535 parameters.
+    is_requested = StoredQuote.token == any_(literal(tokens, ARRAY(Integer)))
+    return [Quote(*row) for row in db.session.execute(select(*columns).where(is_requested))]
