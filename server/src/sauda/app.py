@@ -21,6 +21,8 @@ from sauda.tasks.celery_app import register_celery
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_BODY_BYTES = 64 * 1024
 REDIS_TIMEOUT_SECONDS = 5
+# hide_parameters keeps clients' data out of logged database errors.
+ENGINE_OPTIONS = {"hide_parameters": True, "pool_size": 10}
 
 
 def create_app(config: Config, dependencies: Dependencies) -> Flask:
@@ -28,10 +30,12 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(config.database_url),
-        # hide_parameters keeps clients' data out of logged database errors.
-        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "pool_size": 10},
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         RATELIMIT_STORAGE_URI=config.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{config.redis_prefix}:limits"},
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{config.redis_prefix}:limits",
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
         COMPRESS_ALGORITHM=["gzip"],
     )
     app.config.update(config.flask_settings)

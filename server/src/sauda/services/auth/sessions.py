@@ -49,14 +49,18 @@ def encode_token(session: ClientSession) -> str:
     return jwt.encode({"sid": session.id.hex}, get_config().secret_key, TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str, *, requires_pin: bool = True) -> ClientSession:
-    """Return the live session of `token`, or raise a 401 or 403 ApiError."""
+def decode_session_id(token: str) -> uuid.UUID:
+    """Check the signature of `token`, but not whether its session is live."""
     try:
         claims = jwt.decode(token, get_config().secret_key, [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise SessionEndedError from error
+    return uuid.UUID(claims["sid"])
 
-    session = db.session.get(ClientSession, uuid.UUID(claims["sid"]))
+
+def authenticate_token(token: str, *, requires_pin: bool = True) -> ClientSession:
+    """Return the live session of `token`, or raise a 401 or 403 ApiError."""
+    session = db.session.get(ClientSession, decode_session_id(token))
     if session is None:
         raise SessionEndedError
     if session.client.status is ClientStatus.BLOCKED:
