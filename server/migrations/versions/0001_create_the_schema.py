@@ -16,6 +16,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", "due_at", name=op.f("pk_failed_job_runs")),
     )
     op.create_table(
+        "fix_session_states",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("next_outbound", sa.BigInteger(), nullable=False),
+        sa.Column("next_inbound", sa.BigInteger(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fix_session_states")),
+    )
+    op.create_table(
         "holidays",
         sa.Column(
             "segment",
@@ -308,6 +316,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("plan_id", "exchange", "segment", name=op.f("pk_fee_rules")),
     )
     op.create_table(
+        "fix_sent_messages",
+        sa.Column("session_id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("frame", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["fix_session_states.id"], name=op.f("fk_fix_sent_messages_session_id")
+        ),
+        sa.PrimaryKeyConstraint("session_id", "sequence_number", name=op.f("pk_fix_sent_messages")),
+        sa.UniqueConstraint(
+            "session_id",
+            "idempotency_key",
+            name=op.f("uq_fix_sent_messages_session_id_idempotency_key"),
+        ),
+    )
+    op.create_table(
         "stored_quotes",
         sa.Column("token", sa.Integer(), nullable=False),
         sa.Column(
@@ -366,6 +390,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
     op.drop_table("stored_quotes")
+    op.drop_table("fix_sent_messages")
     op.drop_table("fee_rules")
     op.drop_table("corporate_actions")
     op.drop_table("clients")
@@ -378,4 +403,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_instruments_underlying_token"), table_name="instruments")
     op.drop_table("instruments")
     op.drop_table("holidays")
+    op.drop_table("fix_session_states")
     op.drop_table("failed_job_runs")

@@ -1,0 +1,105 @@
+"""What a FIX session remembers: its sequence numbers, and the messages that it may resend."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import datetime
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from sauda.models.fix_session import FixSentMessage, FixSessionState
+
+_RESEND_PAGE_SIZE = 1000
+
+
+@dataclass(frozen=True)
+class SentMessage:
+    sequence_number: int
+    idempotency_key: str
+    frame: bytes
+
+
+class SessionStore:
+    """Keeps the sequence numbers in memory, and no messages."""
+
+    def __init__(self) -> None:
+        self.next_outbound = 1
+        self.next_inbound = 1
+        self.started_at: datetime | None = None
+
+    def reset_sequences(self, now: datetime) -> None:
+        self.next_outbound, self.next_inbound, self.started_at = 1, 1, now
+
+    def record_outbound(self, message: SentMessage | None) -> None:
+        """Consume one outbound number. `message` is None for one that is never resent."""
+        self.next_outbound += 1
+
+    def record_inbound(self, next_inbound: int) -> None:
+        self.next_inbound = next_inbound
+
+    def has_sent(self, idempotency_key: str) -> bool:
+        return False
+
+    def iterate_sent_messages(self, first: int, last: int) -> Iterator[SentMessage]:
+        return iter(())
+
+
+class DatabaseSessionStore(SessionStore):
+    """Commits every change to PostgreSQL first, so that a standby can continue the session.
+
+    `connection` is in autocommit mode and holds the gateway's advisory lock. A gateway that has
+    lost the lock has lost this connection too, so it cannot number, and so cannot send, a message.
+    """
+
+    def __init__(self, connection: sa.Connection, session_id: str) -> None:
+        self._connection = connection
+        self._session_id = session_id
+        self._update_state = sa.update(FixSessionState).filter_by(id=session_id)
+
+        connection.execute(insert(FixSessionState).values(id=session_id).on_conflict_do_nothing())
+        self.next_outbound, self.next_inbound, self.started_at = connection.execute(
+            sa.select(
+                FixSessionState.next_outbound,
+                FixSessionState.next_inbound,
+                FixSessionState.started_at,
+            ).filter_by(id=session_id)
+        ).one()
+
+    def reset_sequences(self, now: datetime) -> None:
+        deletion = sa.delete(FixSentMessage).filter_by(session_id=self._session_id)
+        update = self._update_state.values(next_outbound=1, next_inbound=1, started_at=now)
+        self._connection.execute(update.add_cte(deletion.cte()))
+        super().reset_sequences(now)
+
+    def record_outbound(self, message: SentMessage | None) -> None:
+        update = self._update_state.values(next_outbound=self.next_outbound + 1)
+        if message is not None:
+            insertion = insert(FixSentMessage).values(session_id=self._session_id, **vars(message))
+            update = update.add_cte(insertion.cte())
+        self._connection.execute(update)
+        super().record_outbound(message)
+
+    def record_inbound(self, next_inbound: int) -> None:
+        self._connection.execute(self._update_state.values(next_inbound=next_inbound))
+        super().record_inbound(next_inbound)
+
+    def has_sent(self, idempotency_key: str) -> bool:
+        query = sa.select(FixSentMessage.sequence_number).filter_by(
+            session_id=self._session_id, idempotency_key=idempotency_key
+        )
+        return self._connection.scalar(query) is not None
+
+    def iterate_sent_messages(self, first: int, last: int) -> Iterator[SentMessage]:
+        for start in range(first, last + 1, _RESEND_PAGE_SIZE):
+            end = min(start + _RESEND_PAGE_SIZE - 1, last)
+            rows = self._connection.execute(
+                sa.select(
+                    FixSentMessage.sequence_number,
+                    FixSentMessage.idempotency_key,
+                    FixSentMessage.frame,
+                )
+                .filter_by(session_id=self._session_id)
+                .where(FixSentMessage.sequence_number.between(start, end))
+                .order_by(FixSentMessage.sequence_number)
+            ).all()
+            yield from (SentMessage(*row) for row in rows)
