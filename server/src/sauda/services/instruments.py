@@ -1,8 +1,10 @@
 """Look-ups in the instrument master."""
 
 from collections.abc import Collection, Sequence
+from typing import Any
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, Text, cast, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sauda.domain.enums import InstrumentType
 from sauda.errors import NotFoundError
@@ -40,10 +42,36 @@ def has_options(instrument: Instrument) -> bool:
     ).one()
 
 
-def list_compact_master() -> Sequence[Instrument]:
-    """Return the shares, indices and futures, which the app caches to search offline."""
+def list_compact_master() -> list[dict[str, Any]]:
+    """Return what the app caches to search offline, grouped by the attributes that repeat.
+
+    Shares and indices stand for their own contracts. Currency and commodity futures are included
+    because they have no listed underlying.
+    """
+    shared_columns = (
+        Instrument.exchange,
+        Instrument.segment,
+        Instrument.inst_type,
+        Instrument.expiry,
+        Instrument.lot_size,
+        Instrument.tick_size,
+        Instrument.price_multiplier,
+    )
+    row = func.json_build_array(cast(Instrument.token, Text), Instrument.symbol, Instrument.name)
+    groups = db.session.execute(
+        select(*shared_columns, func.json_agg(aggregate_order_by(row, Instrument.symbol)).label("rows"))
+        .where(Instrument.inst_type.not_in([InstrumentType.FUT, InstrumentType.OPT]))
+        .where(build_unexpired_filter())
+        .group_by(*shared_columns)
+        .order_by(*shared_columns)
+    )
+    return [dict(group) for group in groups.mappings()]
+
+
+def list_symbols_with_futures() -> Sequence[str]:
     return db.session.scalars(
-        select(Instrument)
-        .where(Instrument.inst_type != InstrumentType.OPT, build_unexpired_filter())
-        .order_by(Instrument.token)
+        select(Instrument.symbol)
+        .where(Instrument.inst_type == InstrumentType.FUT, build_unexpired_filter())
+        .distinct()
+        .order_by(Instrument.symbol)
     ).all()

@@ -1,5 +1,6 @@
 """Splits a trader's search text into name words and contract filters."""
 
+import calendar
 import re
 from dataclasses import dataclass, replace
 from decimal import Decimal
@@ -9,9 +10,7 @@ from sauda.domain.enums import OptionType
 MIN_QUERY_LENGTH = 2
 MAX_QUERY_LENGTH = 60
 
-_MONTH_NAMES = (
-    "JANUARY FEBRUARY MARCH APRIL MAY JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER"
-).split()
+_MONTH_NAMES = tuple(name.upper() for name in calendar.month_name[1:])
 _MONTHS_BY_WORD = {
     word: number for number, name in enumerate(_MONTH_NAMES, start=1) for word in (name, name[:3])
 } | {"SEPT": 9}

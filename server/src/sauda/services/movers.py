@@ -1,0 +1,39 @@
+"""The top gainers, losers and instruments by traded value."""
+
+import json
+from typing import Any
+
+from sauda.domain.movers import MoverKind, rank_movers
+from sauda.domain.universe import Universe
+from sauda.schemas.movers import MoverListSchema
+from sauda.services.context import build_redis_key, get_now, get_redis
+from sauda.services.instruments import get_instruments
+from sauda.services.quotes.store import get_trading_date
+from sauda.services.universe import list_traded_quotes
+
+CACHE_LIFETIME_SECONDS = 10
+
+
+def get_serialized_movers(universe: Universe, kind: MoverKind) -> Any:
+    """Return a serialised `MoverListSchema`. Every client and process shares one cached ranking."""
+    trading_date = get_trading_date(universe.segment)
+    key = build_redis_key(
+        f"movers:{trading_date}:{universe.exchange}:{universe.segment}:{universe.contract_type}"
+    )
+    if cached := get_redis().get(key):
+        return json.loads(cached)[kind]
+
+    quotes_by_kind = rank_movers(list_traded_quotes(universe))
+    instruments = get_instruments({q.token for quotes in quotes_by_kind.values() for q in quotes})
+    lists_by_kind = {
+        list_kind: MoverListSchema().dump(
+            {
+                "items": [{"instrument": instruments[q.token], "quote": q} for q in quotes],
+                "trading_date": trading_date,
+                "as_of": get_now(),
+            }
+        )
+        for list_kind, quotes in quotes_by_kind.items()
+    }
+    get_redis().set(key, json.dumps(lists_by_kind), ex=CACHE_LIFETIME_SECONDS)
+    return lists_by_kind[kind]

@@ -1,0 +1,28 @@
+from sqlalchemy import select
+
+from sauda.domain.enums import FUTURE_TYPES, InstrumentType
+from sauda.domain.quotes import Quote
+from sauda.domain.universe import ContractType, Universe
+from sauda.models.base import db
+from sauda.models.instrument import Instrument
+from sauda.services.instruments import build_unexpired_filter
+from sauda.services.quotes.store import get_quotes
+
+INSTRUMENT_TYPES_BY_CONTRACT_TYPE = {
+    None: frozenset(InstrumentType) - {InstrumentType.INDEX},
+    ContractType.FUTURES: FUTURE_TYPES,
+    ContractType.OPTIONS: frozenset({InstrumentType.OPT}),
+}
+
+
+def list_traded_quotes(universe: Universe) -> list[Quote]:
+    """Return the quotes of the instruments that traded in the segment's latest session."""
+    tokens = db.session.scalars(
+        select(Instrument.token).where(
+            Instrument.exchange == universe.exchange,
+            Instrument.segment == universe.segment,
+            Instrument.inst_type.in_(INSTRUMENT_TYPES_BY_CONTRACT_TYPE[universe.contract_type]),
+            build_unexpired_filter(),
+        )
+    )
+    return [quote for quote in get_quotes(tokens).values() if quote.volume > 0]
