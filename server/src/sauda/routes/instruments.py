@@ -29,6 +29,13 @@ def list_instruments(
     return {"items": [instruments_by_token[t] for t in tokens if t in instruments_by_token]}
 
 
+@blueprint.get("/instruments/indices")
+@blueprint.response(200, InstrumentListSchema)
+def list_indices() -> dict[str, Any]:
+    """List the indices that head the watchlist."""
+    return {"items": instruments.list_headline_indices()}
+
+
 @blueprint.get("/instruments/master")
 @blueprint.response(200, InstrumentMasterSchema)
 def get_master() -> dict[str, Any]:

@@ -12,6 +12,8 @@ from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.services.context import get_today
 
+HEADLINE_INDEX_SYMBOLS = ("NIFTY", "BANKNIFTY")
+
 
 def get_instrument(token: int) -> Instrument:
     instrument = db.session.get(Instrument, token)
@@ -40,6 +42,16 @@ def has_options(instrument: Instrument) -> bool:
             )
         )
     ).one()
+
+
+def list_headline_indices() -> list[Instrument]:
+    indices = db.session.scalars(
+        select(Instrument).where(
+            Instrument.symbol.in_(HEADLINE_INDEX_SYMBOLS),
+            Instrument.inst_type == InstrumentType.INDEX,
+        )
+    )
+    return sorted(indices, key=lambda index: HEADLINE_INDEX_SYMBOLS.index(index.symbol))
 
 
 def list_compact_master() -> list[dict[str, Any]]:

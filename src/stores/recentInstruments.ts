@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { type InstrumentSummary, instrumentSummarySchema } from '@/domain/instrumentSummary';
+
+import { createClientStore } from './createClientStore';
+
+const MAX_RECENT_COUNT = 10;
+
+const { useStore, updateData } = createClientStore<InstrumentSummary[]>({
+  name: 'recentInstruments',
+  version: 1,
+  schema: z.array(instrumentSummarySchema),
+  initialData: [],
+});
+
+/** The instruments last chosen in a search, newest first. */
+export function useRecentInstruments(): InstrumentSummary[] {
+  return useStore((state) => state.data);
+}
+
+export function recordRecentInstrument(instrument: InstrumentSummary) {
+  return updateData((recents) =>
+    [
+      instrumentSummarySchema.parse(instrument),
+      ...recents.filter(({ token }) => token !== instrument.token),
+    ].slice(0, MAX_RECENT_COUNT),
+  );
+}
+
+export function clearRecentInstruments() {
+  return updateData(() => []);
+}
