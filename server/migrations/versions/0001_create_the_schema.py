@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -292,6 +293,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", "ex_date", "kind", name=op.f("pk_corporate_actions")),
     )
     op.create_table(
+        "daily_values",
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("trade_date", sa.Date(), nullable=False),
+        sa.Column("baseline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closing_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_daily_values_token")
+        ),
+        sa.PrimaryKeyConstraint("token", "trade_date", name=op.f("pk_daily_values")),
+    )
+    op.create_table(
         "fee_rules",
         sa.Column("plan_id", sa.Text(), nullable=False),
         sa.Column(
@@ -373,6 +385,32 @@ def upgrade() -> None:
         op.f("ix_client_sessions_expires_at"), "client_sessions", ["expires_at"], unique=False
     )
     op.create_table(
+        "scans",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "exchange",
+            sa.Enum("NSE", "BSE", "MCX", name="exchange", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "contract_type",
+            sa.Enum("futures", "options", name="contracttype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("serialized_conditions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("last_run", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_scans_client_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+        sa.UniqueConstraint("client_id", "name", name=op.f("uq_scans_client_id_name")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -386,12 +424,14 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("sign_in_codes")
+    op.drop_table("scans")
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
     op.drop_table("stored_quotes")
     op.drop_table("fix_sent_messages")
     op.drop_table("fee_rules")
+    op.drop_table("daily_values")
     op.drop_table("corporate_actions")
     op.drop_table("clients")
     op.drop_table("candles")

@@ -84,7 +84,7 @@ def test_search_returns_at_most_30_results(client, app_context):
     assert len(search_labels(client, "fund")) == 30
 
 
-@pytest.mark.parametrize("text", ["%%", "__", "''", '"\'; --', "\\\\", "nifty " + "9" * 50])
+@pytest.mark.parametrize("text", ["%%", "__", "''", "\"'; --", "\\\\", "nifty " + "9" * 50])
 def test_wildcards_quotes_and_huge_numbers_match_nothing(client, master, text):
     assert search_labels(client, text) == []
 

@@ -89,7 +89,9 @@ def test_open_interest_template(client, app_context, template_id, ltp, oi):
     assert list_symbols(response) == ["MOVED"]
 
 
-@pytest.mark.parametrize(("template_id", "expected"), [("upper-circuit", "AT110"), ("lower-circuit", "AT90")])
+@pytest.mark.parametrize(
+    ("template_id", "expected"), [("upper-circuit", "AT110"), ("lower-circuit", "AT90")]
+)
 def test_circuit_template(client, app_context, template_id, expected):
     for ltp in ("90", "90.05", "109.95", "110"):
         share = insert_instrument(f"AT{ltp}", circuit_low=Decimal(90), circuit_high=Decimal(110))

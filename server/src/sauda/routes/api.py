@@ -8,7 +8,10 @@ from sauda.routes import (
     calendar,
     client,
     health,
+    instruments,
+    movers,
     pin,
+    scans,
     sign_in,
 )
 from sauda.routes.error_handlers import register_error_handlers
@@ -20,7 +23,10 @@ BLUEPRINTS = (
     calendar.blueprint,
     client.blueprint,
     health.blueprint,
+    instruments.blueprint,
+    movers.blueprint,
     pin.blueprint,
+    scans.blueprint,
     sign_in.blueprint,
 )
 

@@ -32,7 +32,9 @@ def refresh_daily_values(tokens: Iterable[int] | None = None) -> None:
     if tokens is None:
         unexpired_tokens = select(Instrument.token).where(build_unexpired_filter())
         with transaction():
-            db.session.execute(delete(DailyValues).where(DailyValues.token.not_in(unexpired_tokens)))
+            db.session.execute(
+                delete(DailyValues).where(DailyValues.token.not_in(unexpired_tokens))
+            )
             tokens = db.session.scalars(unexpired_tokens).all()
 
     sorted_tokens = sorted(set(tokens))

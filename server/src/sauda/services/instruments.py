@@ -71,7 +71,9 @@ def list_compact_master() -> list[dict[str, Any]]:
     )
     row = func.json_build_array(cast(Instrument.token, Text), Instrument.symbol, Instrument.name)
     groups = db.session.execute(
-        select(*shared_columns, func.json_agg(aggregate_order_by(row, Instrument.symbol)).label("rows"))
+        select(
+            *shared_columns, func.json_agg(aggregate_order_by(row, Instrument.symbol)).label("rows")
+        )
         .where(Instrument.inst_type.not_in([InstrumentType.FUT, InstrumentType.OPT]))
         .where(build_unexpired_filter())
         .group_by(*shared_columns)
