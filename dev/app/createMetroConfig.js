@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const SHARED_DIRECTORIES = ['src', 'assets', 'node_modules', 'dev/app'];
+
+/** Lets the Expo project in `projectRoot` import the app from the repository's root. */
+module.exports = function createMetroConfig(projectRoot) {
+  return {
+    ...getDefaultConfig(projectRoot),
+    watchFolders: SHARED_DIRECTORIES.map((name) => path.resolve(projectRoot, '../../..', name)),
+  };
+};

@@ -1,0 +1,10 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+
+import { browserServices } from './browserServices';
+
+// Skia's modules read CanvasKit when they are imported, so the app is imported after it has loaded.
+void LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(async () => {
+  const { App } = await import('@/App');
+  registerRootComponent(() => <App services={browserServices} />);
+});

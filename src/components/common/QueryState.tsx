@@ -1,0 +1,57 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { formatDateTime } from '@/domain/time';
+import { getErrorMessage } from '@/services/api/errors';
+
+import { Note } from './Note';
+import { SkeletonRows } from './Skeleton';
+import { StateMessage } from './StateMessage';
+
+type QueryStatus = Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'>;
+
+interface QueryStateProps<Data> {
+  query: QueryStatus & { data: Data | undefined; refetch: () => unknown };
+  skeleton?: ReactNode;
+  isEmpty?: (data: Data) => boolean;
+  empty?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's skeleton, error, empty state or data, and the age of data that may be old. */
+export function QueryState<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  isEmpty,
+  empty,
+  children,
+}: QueryStateProps<Data>) {
+  const { data, error } = query;
+  if (data === undefined) {
+    if (!error) return skeleton;
+    return (
+      <StateMessage
+        icon="cloud-off"
+        color="loss"
+        title="This did not load"
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: () => query.refetch(), loading: query.isFetching }}
+      />
+    );
+  }
+  return (
+    <>
+      <CachedDataNote query={query} />
+      {isEmpty?.(data) ? empty : children(data)}
+    </>
+  );
+}
+
+export function CachedDataNote({ query }: { query: QueryStatus }) {
+  if (!query.error || query.dataUpdatedAt === 0) return null;
+  return (
+    <Note icon="history" color="warning">
+      {`Last updated ${formatDateTime(query.dataUpdatedAt)}`}
+    </Note>
+  );
+}

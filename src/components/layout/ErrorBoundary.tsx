@@ -1,0 +1,34 @@
+import { Component, type ReactNode } from 'react';
+
+import { StateMessage } from '@/components/common/StateMessage';
+import { getDeviceServices } from '@/services/device/deviceServices';
+
+import { Background } from './Screen';
+
+/** Reports an error thrown while rendering, and offers to render the children again. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    getDeviceServices().crashReporter.reportError(error);
+  }
+
+  override render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <Background>
+        <StateMessage
+          icon="error-outline"
+          color="loss"
+          title="Something went wrong"
+          message="This screen could not be shown. Your orders and positions are not affected."
+          action={{ label: 'Retry', onPress: () => this.setState({ hasFailed: false }) }}
+        />
+      </Background>
+    );
+  }
+}

@@ -1,0 +1,33 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { api } from '@/services/api/client';
+import { fetchClientAndSyncSettings } from '@/stores/settings';
+
+export const clientQuery = queryOptions({
+  queryKey: ['client'],
+  queryFn: fetchClientAndSyncSettings,
+  staleTime: 5 * MINUTE_MS,
+});
+
+const DEVICES_KEY = ['devices'];
+
+export function useClient() {
+  return useQuery(clientQuery);
+}
+
+export function useBroker() {
+  return useQuery({ queryKey: ['broker'], queryFn: () => api.get('/broker'), staleTime: HOUR_MS });
+}
+
+export function useDevices() {
+  return useQuery({ queryKey: DEVICES_KEY, queryFn: () => api.get('/client/devices') });
+}
+
+export function useSignOutDevice() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => api.delete('/client/devices/{id}', { path: { id } }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
+  });
+}

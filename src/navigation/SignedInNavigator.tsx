@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Background } from '@/components/layout/Screen';
+import { useClient } from '@/hooks/queries/client';
+
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+
+import type { SignedInRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useResumableNavigation } from './useResumableNavigation';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+export function SignedInNavigator() {
+  const insets = useSafeAreaInsets();
+  const containerProps = useResumableNavigation();
+  // Keeps the settings in step with the server while any screen is open.
+  useClient();
+
+  return (
+    <Background
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <ThemedNavigationContainer {...containerProps}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Navigator>
+      </ThemedNavigationContainer>
+    </Background>
+  );
+}

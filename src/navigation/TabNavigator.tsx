@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { AccountScreen } from '@/screens/Account/AccountScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

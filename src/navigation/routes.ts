@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Watchlist: undefined;
+  Markets: undefined;
+  Orders: undefined;
+  Portfolio: undefined;
+  Account: undefined;
+};
+
+export type SignedInRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Search: undefined;
+  Quote: { token: string };
+
+  Chart: { token: string };
+  OptionChain: { token: string };
+
+  OrderTicket: {
+    token: string;
+    side: 'BUY' | 'SELL';
+    product?: 'CNC' | 'MIS' | 'NRML' | 'BO' | 'CO' | 'SIMPLE' | 'AMO';
+    orderType?: 'LIMIT' | 'MARKET' | 'SL' | 'SLM';
+    qty?: number;
+    price?: string;
+    modifyOrderId?: string;
+  };
+  OrderDetail: { orderId: string };
+  Trades: undefined;
+
+  Funds: undefined;
+  AddFunds: { amount?: string } | undefined;
+  Reports: undefined;
+
+  Settings: undefined;
+  ChangePin: undefined;
+  Devices: undefined;
+  Plan: undefined;
+  Support: undefined;
+};
+
+export type SignInRoutes = {
+  ClientId: undefined;
+  Code: { clientId: string };
+  Pin: undefined;
+  ResetPin: undefined;
+};
+
+// Types `useNavigation()` everywhere, so that no screen imports from this layer.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends SignedInRoutes, SignInRoutes {}
+  }
+}

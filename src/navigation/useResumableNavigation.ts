@@ -1,0 +1,26 @@
+import type { NavigationState } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { getClientId, useSessionStore } from '@/stores/session';
+
+let lastVisit: { clientId: string | null; state: NavigationState | undefined } | null = null;
+
+useSessionStore.subscribe(({ status, endReason }) => {
+  if (status === 'blocked' || endReason === 'signOut') lastVisit = null;
+});
+
+/** Returns container props that reopen the same screens after a PIN lock or an expired session. */
+export function useResumableNavigation() {
+  const [clientId] = useState(getClientId);
+  const [initialState] = useState(() =>
+    lastVisit?.clientId === clientId ? lastVisit.state : undefined,
+  );
+  return {
+    initialState,
+    onStateChange: (state: NavigationState | undefined) => rememberVisit(clientId, state),
+  };
+}
+
+function rememberVisit(clientId: string | null, state: NavigationState | undefined): void {
+  lastVisit = { clientId, state };
+}

@@ -1,0 +1,41 @@
+import { APP_VERSION } from '@/config/appVersion';
+import { clientQuery } from '@/hooks/queries/client';
+import { configureApi } from '@/services/api/client';
+import type { ApiError } from '@/services/api/errors';
+import { installDeviceServices, type DeviceServices } from '@/services/device/deviceServices';
+import { queryClient } from '@/services/query/queryClient';
+import { onStorageWriteFailure } from '@/services/storage/records';
+import { startQueryPersistence } from '@/stores/queryPersistence';
+import { onClientChange } from '@/stores/session';
+import { restoreSession } from '@/stores/signIn';
+import { pushToast } from '@/stores/toasts';
+
+/** Connects the stores and the API client to the device. Returns the function that undoes it. */
+export function connectServices(services: DeviceServices): () => void {
+  const { apiUrl, crashReporter, appSwitcherGuard, orientationLock } = services;
+  installDeviceServices(services);
+
+  function reportFailedRequest({ isRefusal, method, path, status, code }: ApiError): void {
+    // A refusal, such as a wrong code, is the server working as it should.
+    if (isRefusal) return;
+    crashReporter.reportError(new Error(`${method} ${path} failed: ${status ?? code}`));
+  }
+
+  configureApi({ baseUrl: apiUrl, onRequestFailure: reportFailedRequest });
+  appSwitcherGuard.hideContent().catch(crashReporter.reportError);
+  orientationLock.lockOrientation('portrait').catch(crashReporter.reportError);
+
+  const stopFunctions = [
+    startQueryPersistence(APP_VERSION),
+    onClientChange((clientId) => crashReporter.setClientId(clientId ?? undefined)),
+    onStorageWriteFailure(() =>
+      pushToast({ tone: 'error', message: 'That was not saved. Free some space on your phone.' }),
+    ),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}
+
+export async function resumeSavedSession(): Promise<void> {
+  // If the session has ended on the server, this finds out before the client has typed the PIN.
+  if (await restoreSession()) void queryClient.prefetchQuery({ ...clientQuery, staleTime: 0 });
+}
