@@ -42,6 +42,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("segment", "holiday_date", name=op.f("pk_holidays")),
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "succeeded",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_row_count", sa.Integer(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("row_errors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_table(
         "instruments",
         sa.Column("token", sa.Integer(), sa.Identity(always=False), nullable=False),
         sa.Column("symbol", sa.Text(), nullable=False),
@@ -89,6 +113,7 @@ def upgrade() -> None:
         sa.Column("circuit_low", sa.Numeric(precision=20, scale=4), nullable=True),
         sa.Column("circuit_high", sa.Numeric(precision=20, scale=4), nullable=True),
         sa.Column("band_percent", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("terms_date", sa.Date(), nullable=True),
         sa.CheckConstraint(
             "lot_size > 0 AND tick_size > 0 AND price_multiplier > 0",
             name=op.f("ck_instruments_sizes"),
@@ -442,6 +467,7 @@ def downgrade() -> None:
     op.drop_table("market_hours")
     op.drop_index(op.f("ix_instruments_underlying_token"), table_name="instruments")
     op.drop_table("instruments")
+    op.drop_table("import_jobs")
     op.drop_table("holidays")
     op.drop_table("fix_session_states")
     op.drop_table("failed_job_runs")

@@ -9,6 +9,7 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from redis import Redis
 
+from sauda.commands.registry import register_commands
 from sauda.config import Config, parse_database_url
 from sauda.models.base import db
 from sauda.ports import Dependencies
@@ -53,4 +54,5 @@ def create_app(config: Config, dependencies: Dependencies) -> Flask:
     register_api(app)
     register_sockets(app)
     register_celery(app, config)
+    register_commands(app)
     return app

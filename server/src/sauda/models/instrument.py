@@ -48,6 +48,8 @@ class Instrument(Base):
     circuit_high: Mapped[Decimal | None]
     band_percent: Mapped[Decimal | None]
     """The circuit limits' distance from the previous close. None where they do not follow it."""
+    terms_date: Mapped[date | None]
+    """The date of the exchange file that last set the lot size, tick size and freeze limit."""
 
     @property
     def is_option(self) -> bool:

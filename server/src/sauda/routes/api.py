@@ -4,6 +4,7 @@ from flask import Flask
 from flask_smorest import Api
 
 from sauda.routes import (
+    back_office,
     broker,
     calendar,
     client,
@@ -19,6 +20,7 @@ from sauda.routes.revalidation import add_etag
 from sauda.schemas.base import DecimalString, ErrorSchema, IdString
 
 BLUEPRINTS = (
+    back_office.blueprint,
     broker.blueprint,
     calendar.blueprint,
     client.blueprint,
@@ -37,6 +39,9 @@ def register_api(app: Flask) -> None:
     api.ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]  # Documented as replaceable.
     api.init_app(app)
     api.spec.components.security_scheme("session", {"type": "http", "scheme": "bearer"})
+    api.spec.components.security_scheme(
+        "backOfficeKey", {"type": "apiKey", "in": "header", "name": back_office.API_KEY_HEADER}
+    )
     api.register_field(DecimalString, "string", "decimal")
     api.register_field(IdString, "string", None)
     for blueprint in BLUEPRINTS:

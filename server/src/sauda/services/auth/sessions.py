@@ -46,13 +46,13 @@ def create_session(client: Client, device_name: str, *, is_pin_verified: bool) -
 
 def encode_token(session: ClientSession) -> str:
     # The expiry stays on the session row, which is compared with the app's clock.
-    return jwt.encode({"sid": session.id.hex}, get_config().secret_key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": session.id.hex}, _load_signing_key(), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> uuid.UUID:
     """Check the signature of `token`, but not whether its session is live."""
     try:
-        claims = jwt.decode(token, get_config().secret_key, [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise SessionEndedError from error
     return uuid.UUID(claims["sid"])
@@ -124,6 +124,10 @@ def sweep_expired_sessions() -> None:
     with transaction():
         _delete_sessions(ClientSession.expires_at <= now)
         db.session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_config().secret_key, TOKEN_ALGORITHM)
 
 
 def _delete_sessions(*conditions: ColumnElement[bool]) -> int:

@@ -5,13 +5,13 @@ from dataclasses import fields
 from datetime import date
 
 from sqlalchemy import ARRAY, Integer, any_, literal, select
-from sqlalchemy.dialects.postgresql import insert
 
 from sauda.domain.enums import Exchange, Segment
 from sauda.domain.quotes import Quote, roll_over
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.stored_quote import StoredQuote
+from sauda.services.bulk_writes import upsert_rows
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
 from sauda.services.instruments import build_unexpired_filter
@@ -71,13 +71,7 @@ def save_quotes(quotes: Iterable[Quote]) -> None:
 
 def write_stored_quotes(quotes: Iterable[Quote]) -> None:
     rows = [{name: getattr(quote, name) for name in QUOTE_FIELD_NAMES} for quote in quotes]
-    if not rows:
-        return
-    statement = insert(StoredQuote)
-    new_values = {name: statement.excluded[name] for name in QUOTE_FIELD_NAMES if name != "token"}
-    db.session.connection().execute(
-        statement.on_conflict_do_update(index_elements=["token"], set_=new_values), rows
-    )
+    upsert_rows(StoredQuote, rows)
 
 
 def _load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:

@@ -1,0 +1,48 @@
+"""The routes of the broker's back office, which authenticates with an API key."""
+
+import hmac
+import uuid
+
+from flask import request
+from flask_smorest import Blueprint
+from werkzeug.datastructures import FileStorage
+
+from sauda.adapters.files.text_lines import MAX_FILE_BYTES
+from sauda.errors import ApiError, NotFoundError
+from sauda.models.import_job import ImportJob
+from sauda.schemas.back_office import ImportJobSchema, UploadSchema
+from sauda.services.context import get_config
+from sauda.services.imports import jobs
+from sauda.services.imports.importers import IMPORTERS
+
+API_KEY_HEADER = "X-Api-Key"
+API_KEY_SECURITY: list[dict[str, list[str]]] = [{"backOfficeKey": []}]
+
+blueprint = Blueprint("back_office", __name__, url_prefix="/back-office")
+
+
+@blueprint.before_request
+def authenticate_request() -> None:
+    api_key = request.headers.get(API_KEY_HEADER, "")
+    if not hmac.compare_digest(api_key.encode(), get_config().back_office_api_key.encode()):
+        raise ApiError(401, "INVALID_API_KEY", f"The {API_KEY_HEADER} header is missing or wrong.")
+    request.max_content_length = MAX_FILE_BYTES
+
+
+@blueprint.post("/imports/<kind>")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(UploadSchema, location="files", as_kwargs=True)
+@blueprint.response(202, ImportJobSchema)
+def start_import(file: FileStorage, kind: str) -> ImportJob:
+    """Store a file and queue its import."""
+    if kind not in IMPORTERS:
+        raise NotFoundError(f"kind of file. The kinds are {', '.join(IMPORTERS)}")
+    return jobs.create_import_job(kind, file)
+
+
+@blueprint.get("/import-jobs/<uuid:id>")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.response(200, ImportJobSchema)
+def get_import_job(id: uuid.UUID) -> ImportJob:
+    """Get an import's progress, or its outcome with each bad row."""
+    return jobs.get_import_job(id)

@@ -1,0 +1,26 @@
+from flask_smorest.fields import Upload
+from marshmallow import fields
+
+from sauda.models.import_job import ImportStatus
+from sauda.schemas.base import BaseSchema, Timestamp
+
+
+class UploadSchema(BaseSchema):
+    file = Upload(required=True)
+
+
+class RowErrorSchema(BaseSchema):
+    line = fields.Integer(required=True)
+    column = fields.String(required=True, allow_none=True)
+    message = fields.String(required=True)
+
+
+class ImportJobSchema(BaseSchema):
+    id = fields.UUID(required=True)
+    kind = fields.String(required=True)
+    status = fields.Enum(ImportStatus, by_value=True, required=True)
+    row_count = fields.Integer(required=True)
+    skipped_row_count = fields.Integer(required=True)
+    message = fields.String(required=True, allow_none=True)
+    row_errors = fields.List(fields.Nested(RowErrorSchema), required=True)
+    created_at = Timestamp(required=True)

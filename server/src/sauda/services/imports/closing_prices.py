@@ -1,0 +1,48 @@
+"""Stores a file's closing prices without undoing anything newer."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, time
+
+from sauda.adapters.files.table import Row, Table
+from sauda.domain.quotes import Quote
+from sauda.domain.time import combine_ist, get_ist_date
+from sauda.services.circuit_limits import set_circuit_limits
+from sauda.services.context import get_today
+from sauda.services.quotes.store import get_last_quotes, save_quotes
+
+CLOSING_TIME = time(15, 30)
+
+
+def get_closing_time(day: date) -> datetime:
+    return combine_ist(day, CLOSING_TIME)
+
+
+def reject_future_rows(table: Table, rows: Sequence[Row], name: str, column: str) -> list[Row]:
+    """Return the rows whose date `name` is not after today, and reject the others."""
+    today = get_today()
+    return table.keep_rows(rows, lambda row: row[name] <= today, column, "Is in the future.")
+
+
+def select_current_rows(rows: Sequence[Row]) -> list[Row]:
+    """Return the rows whose instrument has no price from a day after their "trade_date"."""
+    quotes = get_last_quotes(row["token"] for row in rows if row["token"] is not None)
+    return [
+        row
+        for row in rows
+        if row["token"] not in quotes or get_ist_date(quotes[row["token"]].ts) <= row["trade_date"]
+    ]
+
+
+def save_closing_quotes(quotes: Sequence[Quote]) -> None:
+    save_quotes(quotes)
+    set_circuit_limits({quote.token: quote.ltp for quote in quotes})
+
+
+def build_newer_quotes(rows: Sequence[Row]) -> list[Quote]:
+    """Return a bare quote for each "close" that is from a later day than the stored price."""
+    quotes = get_last_quotes(row["token"] for row in rows)
+    return [
+        Quote(row["token"], row["segment"], row["close"], get_closing_time(row["close_date"]))
+        for row in rows
+        if row["token"] not in quotes or get_ist_date(quotes[row["token"]].ts) < row["close_date"]
+    ]

@@ -1,0 +1,80 @@
+import socket
+import threading
+from dataclasses import replace
+from email import message_from_bytes
+
+import pytest
+import requests
+from aiosmtpd.controller import Controller
+from werkzeug import Request, Response
+from werkzeug.serving import make_server
+
+from dev.server.app import create_dev_app
+from sauda.adapters.http_sms import HttpSmsSender
+from sauda.adapters.smtp_mail import SmtpMailSender
+
+
+class Inbox:
+    def __init__(self):
+        self.envelopes = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name
+        self.envelopes.append(envelope)
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_server():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        port = listener.getsockname()[1]
+    controller = Controller(Inbox(), hostname="127.0.0.1", port=port, ready_timeout=30)
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+@pytest.fixture
+def sms_gateway():
+    bodies = []
+
+    @Request.application
+    def accept_sms(request):
+        bodies.append(request.json)
+        return Response(status=200 if request.authorization.token == "right-key" else 401)
+
+    gateway = make_server("127.0.0.1", 0, accept_sms)
+    threading.Thread(target=gateway.serve_forever, daemon=True).start()
+    yield f"http://127.0.0.1:{gateway.port}", bodies
+    gateway.shutdown()
+
+
+def test_mail_reaches_an_smtp_server(config, smtp_server):
+    mail_settings = {
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": smtp_server.port,
+        "MAIL_DEFAULT_SENDER": "codes@sauda.example",
+    }
+
+    with create_dev_app(replace(config, flask_settings=mail_settings)).app_context():
+        SmtpMailSender().send_mail("asha@sauda.example", "Your code", "123456")
+
+    (envelope,) = smtp_server.handler.envelopes
+    assert envelope.rcpt_tos == ["asha@sauda.example"]
+    assert message_from_bytes(envelope.content).get_payload().strip() == "123456"
+
+
+def test_sms_carries_the_dlt_template_id(sms_gateway):
+    url, bodies = sms_gateway
+
+    HttpSmsSender(url, "right-key", "SAUDAX", "1107").send_sms("+910000000001", "Hello")
+
+    assert bodies == [
+        {"to": "+910000000001", "text": "Hello", "senderId": "SAUDAX", "templateId": "1107"}
+    ]
+
+
+def test_refused_sms_raises(sms_gateway):
+    url, _ = sms_gateway
+
+    with pytest.raises(requests.HTTPError):
+        HttpSmsSender(url, "wrong-key", "SAUDAX", "1107").send_sms("+910000000001", "Hello")
