@@ -5,7 +5,9 @@ import type { ApiError } from '@/services/api/errors';
 import { installDeviceServices, type DeviceServices } from '@/services/device/deviceServices';
 import { queryClient } from '@/services/query/queryClient';
 import { onStorageWriteFailure } from '@/services/storage/records';
+import { recordDataUsage } from '@/stores/dataUsage';
 import { startQueryPersistence } from '@/stores/queryPersistence';
+import { startRealtime } from '@/stores/realtime';
 import { onClientChange } from '@/stores/session';
 import { restoreSession } from '@/stores/signIn';
 import { pushToast } from '@/stores/toasts';
@@ -21,12 +23,17 @@ export function connectServices(services: DeviceServices): () => void {
     crashReporter.reportError(new Error(`${method} ${path} failed: ${status ?? code}`));
   }
 
-  configureApi({ baseUrl: apiUrl, onRequestFailure: reportFailedRequest });
+  configureApi({
+    baseUrl: apiUrl,
+    onRequestFailure: reportFailedRequest,
+    onBytesTransferred: recordDataUsage,
+  });
   appSwitcherGuard.hideContent().catch(crashReporter.reportError);
   orientationLock.lockOrientation('portrait').catch(crashReporter.reportError);
 
   const stopFunctions = [
     startQueryPersistence(APP_VERSION),
+    startRealtime(apiUrl),
     onClientChange((clientId) => crashReporter.setClientId(clientId ?? undefined)),
     onStorageWriteFailure(() =>
       pushToast({ tone: 'error', message: 'That was not saved. Free some space on your phone.' }),

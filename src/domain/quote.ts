@@ -1,26 +1,32 @@
-/** In the order in which a heartbeat lists their states. */
-export const SEGMENTS = ['EQ', 'FO', 'CDS', 'COM'] as const;
-export type Segment = (typeof SEGMENTS)[number];
+import type { Scaled } from './decimal';
+import type { Segment } from './instrument';
 
-/** Prices are integers scaled by 10,000. */
+/** In the order in which a heartbeat lists their states. */
+export const SEGMENTS = ['EQ', 'FO', 'CDS', 'COM'] as const satisfies Segment[];
+
 export interface Quote {
   token: string;
   segment: Segment;
-  ltp: number;
+  ltp: Scaled;
   /** The day's open, high and low are null until the instrument trades. */
-  open: number | null;
-  high: number | null;
-  low: number | null;
+  open: Scaled | null;
+  high: Scaled | null;
+  low: Scaled | null;
   /** The previous trading day's close; null for a new listing. */
-  close: number | null;
+  close: Scaled | null;
   volume: number;
   oi: number | null;
   /** The last trade's time, in epoch milliseconds. */
   tradedAt: number;
 }
 
+export interface LiveQuote extends Quote {
+  /** True when the server has not confirmed the quote within the last 5 s. */
+  isStale: boolean;
+}
+
 export interface DepthLevel {
-  price: number;
+  price: Scaled;
   qty: number;
   orders: number;
 }
@@ -33,3 +39,5 @@ export interface Depth {
 }
 
 export type MarketState = 'open' | 'closed' | 'feedDown';
+
+export type MarketStates = Partial<Record<Segment, MarketState>>;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Background } from '@/components/layout/Screen';
+import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { useClient } from '@/hooks/queries/client';
 
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
@@ -23,6 +24,7 @@ export function SignedInNavigator() {
     <Background
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      <ConnectionBanner />
       <ThemedNavigationContainer {...containerProps}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

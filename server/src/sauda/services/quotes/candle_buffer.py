@@ -40,7 +40,7 @@ class CandleBuffer:
         )
         minute.high = max(minute.high, quote.ltp)
         minute.low = min(minute.low, quote.ltp)
-        minute.close = quote.ltp
+        minute.close, minute.oi = quote.ltp, quote.oi
         minute.volume += qty
 
         day = self._get_part(quote, CandleInterval.ONE_DAY, combine_ist(get_ist_date(quote.ts)))

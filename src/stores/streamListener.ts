@@ -1,0 +1,68 @@
+import { SECOND_MS } from '@/domain/time';
+import { queryClient } from '@/services/query/queryClient';
+import { dispatchClientEvent } from '@/services/realtime/clientEvents';
+import type { ConnectionStatus, StreamClientListener } from '@/services/realtime/StreamClient';
+
+import { useConnectionStore } from './connection';
+import { recordDataUsage, saveDataUsage } from './dataUsage';
+import { saveQuotes } from './quotePersistence';
+import {
+  confirmQuotes,
+  evictOldQuotes,
+  receiveQuotes,
+  updateStaleFlags,
+  useQuoteStore,
+} from './quotes';
+import { blockSession, endSession } from './session';
+
+const SAVE_INTERVAL_MS = 30 * SECOND_MS;
+/** The reads that client events keep current, and that a gap therefore leaves wrong. */
+const EVENT_DRIVEN_QUERY_KEYS: unknown[] = ['orders', 'trades', 'positions', 'holdings', 'funds'];
+
+export function setConnectionStatus(status: ConnectionStatus): void {
+  const wasLive = useConnectionStore.getState().status === 'live';
+  useConnectionStore.setState({ status });
+  updateStaleFlags();
+  if (wasLive) saveStreamState();
+}
+
+function saveStreamState(): void {
+  saveQuotes();
+  saveDataUsage();
+}
+
+/** Returns the listener that applies the stream to the stores. */
+export function createStreamListener(): StreamClientListener {
+  let savedAt = -Infinity;
+  return {
+    onQuotes: receiveQuotes,
+    onDepth: (depth) => useQuoteStore.setState({ depth }),
+    onClientEvent: dispatchClientEvent,
+    onBytesTransferred: recordDataUsage,
+    onStatusChange: setConnectionStatus,
+
+    onHeartbeat({ serverTime, marketStates }, confirmedTokens) {
+      useConnectionStore.setState({ marketStates, lastConfirmedAt: serverTime });
+      confirmQuotes(confirmedTokens);
+      updateStaleFlags();
+      evictOldQuotes();
+      if (confirmedTokens.length > 0 && performance.now() - savedAt >= SAVE_INTERVAL_MS) {
+        savedAt = performance.now();
+        saveStreamState();
+      }
+    },
+
+    onConnect() {
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey, state }) =>
+          EVENT_DRIVEN_QUERY_KEYS.includes(queryKey[0]) || state.status === 'error',
+      });
+      dispatchClientEvent('reconnect');
+    },
+
+    onRefusal(code) {
+      if (code === 'ACCOUNT_BLOCKED') blockSession();
+      if (code === 'SESSION_ENDED' || code === 'PIN_REQUIRED') endSession('expired');
+    },
+  };
+}
