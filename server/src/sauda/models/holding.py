@@ -1,0 +1,34 @@
+from datetime import date
+from decimal import Decimal
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from sauda.models.base import Base, BigInt
+from sauda.models.instrument import Instrument
+
+
+class Holding(Base):
+    """Shares bought on earlier days. A sale leaves the holding when it fills."""
+
+    __tablename__ = "holdings"
+    __table_args__ = (
+        CheckConstraint(
+            "t1_qty >= 0 AND collateral_qty >= 0 AND t1_qty + collateral_qty <= qty",
+            name="quantities",
+        ),
+    )
+
+    client_id: Mapped[str] = mapped_column(ForeignKey("clients.id"), primary_key=True)
+    token: Mapped[int] = mapped_column(
+        ForeignKey("instruments.token"), primary_key=True, index=True
+    )
+    qty: Mapped[BigInt]
+    """The total, of which `t1_qty` and `collateral_qty` are parts."""
+    t1_qty: Mapped[BigInt] = mapped_column(default=0)
+    t1_settles_on: Mapped[date | None]
+    collateral_qty: Mapped[BigInt] = mapped_column(default=0)
+    cost: Mapped[Decimal]
+    """What `qty` cost in all, in rupees."""
+
+    instrument: Mapped[Instrument] = relationship(lazy="joined", innerjoin=True)

@@ -1,0 +1,66 @@
+"""One pass of the gateway, the only process that talks to the exchange and the feed."""
+
+import logging
+from dataclasses import dataclass
+from datetime import datetime
+
+from sauda.models.base import db
+from sauda.ports import ExchangeUnavailableError
+from sauda.services.context import get_app_state, get_dependencies, get_now
+from sauda.services.orders.failed_reports import apply_or_store_report, retry_failed_reports
+from sauda.services.orders.outbox import (
+    ANSWER_TIMEOUT,
+    request_all_statuses,
+    request_overdue_statuses,
+    send_queued_commands,
+)
+from sauda.services.quotes.ingestion import ingest_ticks
+from sauda.services.triggers.firing import fire_price_triggers
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass
+class GatewayState:
+    needs_recovery: bool = True
+    """True after a start or a lost link, until the exchange has been asked about every order."""
+    next_sweep_at: datetime | None = None
+
+
+def run_gateway_cycle() -> int:
+    """Handle what is waiting, and return the number of commands sent and reports applied."""
+    dependencies = get_dependencies()
+    try:
+        ticks = dependencies.market_feed.read_ticks()
+        ingest_ticks(ticks)
+        fire_price_triggers(ticks)
+        command_count = _send_commands()
+        report_count = dependencies.exchange_gateway.deliver_reports(apply_or_store_report)
+        return command_count + report_count
+    finally:
+        # The loop is long-lived: hold no transaction while idle, and no row into the next pass.
+        db.session.close()
+
+
+def _send_commands() -> int:
+    state = get_app_state(GatewayState)
+    if not get_dependencies().exchange_gateway.is_connected():
+        state.needs_recovery = True
+        return 0
+    try:
+        return _recover_orders(state) + send_queued_commands()
+    except ExchangeUnavailableError:
+        logger.warning("The exchange link went down while commands were being sent")
+        state.needs_recovery = True
+        return 0
+
+
+def _recover_orders(state: GatewayState) -> int:
+    now = get_now()
+    if not state.needs_recovery and state.next_sweep_at and now < state.next_sweep_at:
+        return 0
+    retry_failed_reports()
+    request_count = request_all_statuses() if state.needs_recovery else request_overdue_statuses()
+    state.needs_recovery = False
+    state.next_sweep_at = now + ANSWER_TIMEOUT
+    return request_count

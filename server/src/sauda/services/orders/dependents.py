@@ -1,0 +1,34 @@
+"""Keeps the orders that share a position or a bracket consistent with each other."""
+
+from sauda.domain.enums import Product
+from sauda.domain.orders.terms import BRACKET_PRODUCTS, OrderRole
+from sauda.models.order import Order
+from sauda.services.orders.account import Account
+from sauda.services.orders.allocation import reallocate_exits
+from sauda.services.orders.brackets import update_bracket
+from sauda.services.orders.exits import release_held_exits
+
+
+def update_dependent_orders(account: Account, order: Order, *, was_refused: bool = False) -> None:
+    """Bring the other orders of `order`'s bracket or position in line with its latest change.
+
+    `was_refused` means that the exchange refused a request for `order`, or ended it unasked.
+    """
+    token, product = order.token, order.position_product
+    if product in BRACKET_PRODUCTS:
+        entry = order if order.parent_id is None else account.get_order(order.parent_id)
+        update_bracket(account, entry, is_stop_refused=was_refused and order.is_leg)
+    else:
+        update_position_orders(account, token, product)
+
+
+def update_position_orders(account: Account, token: int, product: Product) -> None:
+    """Bring the working orders of a CNC, MIS or NRML position in line with its quantity."""
+    held_exits = account.list_working_orders(
+        token, product, Order.role == OrderRole.EXIT, Order.is_held.is_(True)
+    )
+    for side in {order.side for order in held_exits}:
+        orders = account.list_working_orders(token, product, Order.side == side)
+        closable_qty = account.get_exposure(token, product).get_closable_qty(side)
+        release_held_exits(account, orders, closable_qty)
+    reallocate_exits(account, token, product)

@@ -1,0 +1,92 @@
+"""Books one fill: the trade, its charges, the position and the ledger."""
+
+from decimal import Decimal
+
+from sauda.domain.enums import OrderStatus, Side
+from sauda.domain.exchange_messages import ExecutionReport
+from sauda.domain.money import ZERO, format_decimal
+from sauda.domain.orders.terms import BRACKET_PRODUCTS
+from sauda.models.base import db
+from sauda.models.funds import LedgerKind
+from sauda.models.order import Order, Trade
+from sauda.services.charges import calculate_order_charges
+from sauda.services.orders.account import Account
+from sauda.services.orders.assessment import owes_depository_charge
+from sauda.services.orders.ledger import post_ledger_entry
+from sauda.services.orders.lifecycle import record_change
+from sauda.services.orders.positions import apply_trade
+
+
+def book_fill(account: Account, order: Order, report: ExecutionReport) -> None:
+    """Book the fill even on an order that has ended here: the trade has happened all the same."""
+    qty, price = report.fill_qty, report.fill_price
+    if price is None or price <= 0 or not 0 < qty <= order.qty - order.filled_qty:
+        raise ValueError(f"fill_qty={qty} at fill_price={price} does not fit order id={order.id}")
+
+    instrument, product = order.instrument, order.position_product
+    value = instrument.contract.calculate_value(qty, price)
+    underlying_value = instrument.contract.calculate_value(qty, order.underlying_price or ZERO)
+    order.has_depository_charge |= owes_depository_charge(
+        account, order.token, product, order.side, qty
+    )
+    position = account.get_or_create_position(instrument, product)
+    effect = apply_trade(account, position, order.side, qty, value, underlying_value)
+    charges = _add_to_order(account, order, qty, value)
+    position.charges += charges
+
+    trade = Trade(
+        order_id=order.id,
+        execution_id=report.execution_id,
+        client_id=order.client_id,
+        token=order.token,
+        side=order.side,
+        product=product,
+        qty=qty,
+        price=price,
+        value=value,
+        charges=charges,
+        realised_pnl=effect.realised_pnl,
+        cash_amount=effect.cash_amount,
+        trading_date=order.trading_date,
+        ts=report.ts,
+    )
+    db.session.add(trade)
+    verb = "Bought" if order.side is Side.BUY else "Sold"
+    description = f"{verb} {qty} {instrument.display_name} at {format_decimal(price)}"
+    post_ledger_entry(
+        account,
+        LedgerKind.TRADE,
+        effect.cash_amount,
+        description,
+        trade=trade,
+        unsettled_amount=effect.unsettled_amount,
+    )
+    post_ledger_entry(account, LedgerKind.CHARGES, -charges, f"Charges: {description}", trade=trade)
+
+    status = OrderStatus.FILLED if order.filled_qty == order.qty else OrderStatus.PARTIALLY_FILLED
+    if order.is_working and status is OrderStatus.FILLED:
+        order.reject_reason = None
+    note = f"Filled {qty} at {format_decimal(price)}"
+    record_change(account, order, note, status if order.is_working else None)
+
+    if product in BRACKET_PRODUCTS:
+        entry = order if order.parent_id is None else account.get_order(order.parent_id)
+        entry.bracket_qty += qty if entry is order else -qty
+
+
+def _add_to_order(account: Account, order: Order, qty: int, value: Decimal) -> Decimal:
+    """Return the increase of the order's charges, which are computed on its filled total."""
+    order.filled_qty += qty
+    order.filled_value += value
+    order.exit_qty = max(order.exit_qty - qty, 0)
+    previous_charges = order.charges
+    order.charges = calculate_order_charges(
+        plan_id=account.client.plan_id,
+        instrument=order.instrument,
+        product=order.position_product,
+        side=order.side,
+        value=order.filled_value,
+        trade_date=order.trading_date,
+        has_depository_charge=order.has_depository_charge,
+    ).total
+    return order.charges - previous_charges

@@ -1,0 +1,116 @@
+"""Reads of orders, trades, positions and funds."""
+
+import uuid
+from datetime import date
+from typing import Any
+
+from sqlalchemy import ColumnElement, TextClause, select, tuple_
+
+from sauda.domain.enums import OrderStatus
+from sauda.models.base import db
+from sauda.models.order import IS_WORKING, Order, Trade
+from sauda.schemas.history import format_cursor
+from sauda.services.context import get_today
+from sauda.services.orders.account import lock_account
+from sauda.services.orders.idempotency import find_request_orders
+from sauda.services.orders.valuation import (
+    FundsStatement,
+    PositionValuation,
+    get_funds_statement,
+    value_positions,
+)
+
+Condition = ColumnElement[bool] | TextClause
+
+CONDITION_BY_GROUP: dict[str, Condition] = {
+    "open": IS_WORKING,
+    "executed": (Order.status == OrderStatus.FILLED)
+    | ((Order.status == OrderStatus.CANCELLED) & (Order.filled_qty > 0)),
+    "closed": Order.status.in_([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
+}
+
+
+class Overlay:
+    """A row with further attributes, for a schema that serialises both as one object."""
+
+    def __init__(self, row: object, **attributes: object) -> None:
+        vars(self).update(attributes, _row=row)
+
+    def __getattr__(self, name: str) -> Any:
+        return getattr(self._row, name)
+
+
+def find_orders_by_request(client_id: str, client_order_id: uuid.UUID) -> dict[str, Any]:
+    """Take the funds lock, so that a placement in progress is waited for and never missed."""
+    with lock_account(client_id) as account:
+        return {"items": find_request_orders(account, client_order_id)}
+
+
+def list_orders(client_id: str, group: str | None = None, **page: Any) -> dict[str, Any]:
+    return _list_page(Order, client_id, [CONDITION_BY_GROUP[group]] if group else [], **page)
+
+
+def list_trades(client_id: str, **page: Any) -> dict[str, Any]:
+    return _list_page(Trade, client_id, [], **page)
+
+
+def get_order_detail(client_id: str, order_id: int) -> Overlay:
+    with lock_account(client_id) as account:
+        order = account.get_order(order_id)
+        trades = select(Trade).where(Trade.order_id == order.id).order_by(Trade.id)
+        return Overlay(
+            order,
+            history=db.session.scalars(order.events.select()).all(),
+            legs=account.list_orders(Order.parent_id == order.id),
+            trades=db.session.scalars(trades).all(),
+        )
+
+
+def list_positions(client_id: str) -> list[Overlay]:
+    with lock_account(client_id) as account:
+        return [describe_position(valuation) for valuation in value_positions(account)]
+
+
+def describe_position(valuation: PositionValuation) -> Overlay:
+    position = valuation.position
+    return Overlay(
+        position,
+        ltp=valuation.ltp,
+        mtm=valuation.mtm,
+        day_pnl=valuation.day_pnl,
+        margin=valuation.margin + valuation.blocked_premium,
+        protection=position if position.is_protected else None,
+    )
+
+
+def get_funds(client_id: str) -> FundsStatement:
+    with lock_account(client_id) as account:
+        return get_funds_statement(account)
+
+
+def _list_page(
+    model: type[Order] | type[Trade],
+    client_id: str,
+    conditions: list[Condition],
+    *,
+    limit: int,
+    from_date: date | None = None,
+    to_date: date | None = None,
+    cursor: tuple[date, int] | None = None,
+) -> dict[str, Any]:
+    """Return one page, newest first. Without dates: today's rows, and AMOs for a later day."""
+    first_date = from_date or (date.min if to_date else get_today())
+    query = (
+        select(model)
+        .where(model.client_id == client_id, *conditions)
+        .where(model.trading_date.between(first_date, to_date or date.max))
+        .order_by(model.trading_date.desc(), model.id.desc())
+        .limit(limit + 1)
+    )
+    if cursor is not None:
+        query = query.where(tuple_(model.trading_date, model.id) < cursor)
+    rows: list[Any] = list(db.session.scalars(query))
+    if len(rows) <= limit:
+        return {"items": rows}
+    last_row = rows[limit - 1]
+    return {"items": rows[:limit], "next_cursor": format_cursor(last_row.trading_date, last_row.id)}
