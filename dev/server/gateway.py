@@ -2,8 +2,8 @@
 
 from threading import RLock
 
-from sauda.services.context import get_app_state, get_dependencies
-from sauda.services.quotes.ingestion import ingest_ticks
+from sauda.services.context import get_app_state
+from sauda.services.gateway import run_gateway_cycle
 
 
 def lock_gateway() -> RLock:
@@ -14,4 +14,5 @@ def lock_gateway() -> RLock:
 def drain_gateway() -> None:
     """Cycle until every tick, command and report has been handled."""
     with lock_gateway():
-        ingest_ticks(get_dependencies().market_feed.read_ticks())
+        while run_gateway_cycle():
+            pass

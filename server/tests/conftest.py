@@ -4,10 +4,12 @@ import os
 from dataclasses import replace
 
 import pytest
+from flask import current_app, request
 from flask_migrate import upgrade
 
 from dev.server.app import create_dev_app
 from dev.server.config import build_dev_config
+from dev.server.gateway import drain_gateway
 from dev.server.storage import (
     create_database_if_missing,
     delete_redis_keys,
@@ -39,9 +41,20 @@ def migrated_rows(config):
     return rows
 
 
+def drain_gateway_after_write(response):
+    """Stand in for the gateway process, so the exchange has answered when a request returns."""
+    is_held = current_app.config.get("IS_GATEWAY_HELD")
+    if request.method != "GET" and response.status_code < 400 and not is_held:
+        # A context of its own has its own database session, as the real gateway does.
+        with current_app.app_context():
+            drain_gateway()
+    return response
+
+
 @pytest.fixture
 def app(config, migrated_rows):
     app = create_dev_app(config)
+    app.after_request(drain_gateway_after_write)
     yield app
     with app.app_context():
         restore_rows(migrated_rows)

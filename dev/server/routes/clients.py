@@ -4,7 +4,7 @@ from typing import Any
 from flask_smorest import Blueprint
 from marshmallow import fields, validate
 
-from dev.server.clients import create_client
+from dev.server.clients import OpeningHolding, create_client
 from dev.server.stand_ins import get_stand_ins
 from sauda.domain.enums import ClientStatus, Segment
 from sauda.models.base import db
@@ -28,6 +28,7 @@ class NewClientSchema(BaseSchema):
         data_key="plan", load_default="zero", validate=validate.OneOf(["zero", "flat"])
     )
     cash = DecimalString(load_default=Decimal(0))
+    collateral = DecimalString()
     holdings = fields.List(fields.Nested(OpeningHoldingSchema), load_default=list)
     segments = fields.List(fields.Enum(Segment, by_value=True))
     status = fields.Enum(ClientStatus, by_value=True)
@@ -40,7 +41,7 @@ class ClientIdSchema(BaseSchema):
 @blueprint.post("/clients")
 @blueprint.arguments(NewClientSchema)
 def add_client(arguments: dict[str, Any]) -> tuple[dict[str, str], int]:
-    del arguments["cash"], arguments["holdings"]
+    arguments["holdings"] = [OpeningHolding(**holding) for holding in arguments["holdings"]]
     return {"clientId": create_client(**arguments).id}, 201
 
 

@@ -17,6 +17,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", "due_at", name=op.f("pk_failed_job_runs")),
     )
     op.create_table(
+        "failed_reports",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "accepted",
+                "triggered",
+                "fill",
+                "replaced",
+                "cancelled",
+                "rejected",
+                "replaceRejected",
+                "cancelRejected",
+                "unknownOrder",
+                name="reportkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("request_id", sa.Text(), nullable=False),
+        sa.Column("execution_id", sa.Text(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fill_qty", sa.BigInteger(), nullable=False),
+        sa.Column("fill_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("cumulative_qty", sa.BigInteger(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_failed_reports")),
+    )
+    op.create_index(
+        op.f("ix_failed_reports_attempted_at"), "failed_reports", ["attempted_at"], unique=False
+    )
+    op.create_table(
         "fix_session_states",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("next_outbound", sa.BigInteger(), nullable=False),
@@ -410,6 +445,289 @@ def upgrade() -> None:
         op.f("ix_client_sessions_expires_at"), "client_sessions", ["expires_at"], unique=False
     )
     op.create_table(
+        "funds",
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("cash", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("collateral", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("pending_withdrawals", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("reserved_cash", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("reserved_margin", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("daily_loss_limit", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("is_kill_switch_on", sa.Boolean(), nullable=False),
+        sa.Column("scheduled_daily_loss_limit", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("is_scheduled_kill_switch_on", sa.Boolean(), nullable=False),
+        sa.Column("scheduled_limits_date", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "collateral >= 0 AND pending_withdrawals >= 0 AND reserved_cash >= 0 AND reserved_margin >= 0",
+            name=op.f("ck_funds_not_negative"),
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_funds_client_id")),
+        sa.PrimaryKeyConstraint("client_id", name=op.f("pk_funds")),
+    )
+    op.create_table(
+        "holdings",
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("t1_qty", sa.BigInteger(), nullable=False),
+        sa.Column("t1_settles_on", sa.Date(), nullable=True),
+        sa.Column("collateral_qty", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.CheckConstraint(
+            "t1_qty >= 0 AND collateral_qty >= 0 AND t1_qty + collateral_qty <= qty",
+            name=op.f("ck_holdings_quantities"),
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_holdings_client_id")),
+        sa.ForeignKeyConstraint(["token"], ["instruments.token"], name=op.f("fk_holdings_token")),
+        sa.PrimaryKeyConstraint("client_id", "token", name=op.f("pk_holdings")),
+    )
+    op.create_index(op.f("ix_holdings_token"), "holdings", ["token"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_order_id", sa.Uuid(), nullable=False),
+        sa.Column("request_key", sa.Uuid(), nullable=True),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("parent_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "regular",
+                "stopLoss",
+                "target",
+                "exit",
+                name="orderrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "side",
+            sa.Enum("BUY", "SELL", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "position_product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "order_type",
+            sa.Enum("LIMIT", "MARKET", "SL", "SLM", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trigger", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("target", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("stop_loss", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("limit_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "open",
+                "triggerPending",
+                "partiallyFilled",
+                "filled",
+                "cancelled",
+                "rejected",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("filled_qty", sa.Integer(), nullable=False),
+        sa.Column("filled_value", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("charges", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("has_depository_charge", sa.Boolean(), nullable=False),
+        sa.Column("margin_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("underlying_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("exit_qty", sa.Integer(), nullable=False),
+        sa.Column("reserved_amount", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.Column("is_cancel_requested", sa.Boolean(), nullable=False),
+        sa.Column("is_status_requested", sa.Boolean(), nullable=False),
+        sa.Column("command_count", sa.Integer(), nullable=False),
+        sa.Column("accepted_sequence", sa.Integer(), nullable=False),
+        sa.Column("final_filled_qty", sa.Integer(), nullable=True),
+        sa.Column("bracket_qty", sa.Integer(), nullable=False),
+        sa.Column("is_target_reached", sa.Boolean(), nullable=False),
+        sa.Column("custom_stop_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("custom_target_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "qty > 0 AND filled_qty BETWEEN 0 AND qty", name=op.f("ck_orders_quantities")
+        ),
+        sa.CheckConstraint(
+            "reserved_amount >= 0 AND exit_qty >= 0", name=op.f("ck_orders_reservation")
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_orders_client_id")),
+        sa.ForeignKeyConstraint(["parent_id"], ["orders.id"], name=op.f("fk_orders_parent_id")),
+        sa.ForeignKeyConstraint(["token"], ["instruments.token"], name=op.f("fk_orders_token")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "client_id", "client_order_id", name=op.f("uq_orders_client_id_client_order_id")
+        ),
+    )
+    op.create_index(
+        "ix_orders_brackets",
+        "orders",
+        ["client_id", "token"],
+        unique=False,
+        postgresql_where=sa.text("orders.bracket_qty > 0"),
+    )
+    op.create_index(
+        op.f("ix_orders_client_id_request_key"),
+        "orders",
+        ["client_id", "request_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_client_id_trading_date_id"),
+        "orders",
+        ["client_id", "trading_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_parent_id"),
+        "orders",
+        ["parent_id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_working",
+        "orders",
+        ["client_id", "token"],
+        unique=False,
+        postgresql_where=sa.text(
+            "orders.status IN ('pending', 'triggerPending', 'open', 'partiallyFilled')"
+        ),
+    )
+    op.create_table(
+        "positions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("net_qty", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("mark_cost", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("underlying_cost", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("carry_forward", sa.Boolean(), nullable=False),
+        sa.Column("is_square_off_overdue", sa.Boolean(), nullable=False),
+        sa.Column("warning", sa.Text(), nullable=True),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("buy_qty", sa.BigInteger(), nullable=False),
+        sa.Column("buy_value", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("sell_qty", sa.BigInteger(), nullable=False),
+        sa.Column("sell_value", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("holding_sold_qty", sa.BigInteger(), nullable=False),
+        sa.Column("realised", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("day_realised", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("charges", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("stop_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("target_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trail_step", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trail_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.CheckConstraint(
+            "product <> 'CNC' OR net_qty >= 0", name=op.f("ck_positions_no_delivery_short")
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_positions_client_id")),
+        sa.ForeignKeyConstraint(["token"], ["instruments.token"], name=op.f("fk_positions_token")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_positions")),
+        sa.UniqueConstraint(
+            "client_id", "token", "product", name=op.f("uq_positions_client_id_token_product")
+        ),
+    )
+    op.create_index(op.f("ix_positions_token"), "positions", ["token"], unique=False)
+    op.create_table(
+        "price_triggers",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("is_above", sa.Boolean(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "bracketTarget", "protection", name="triggerkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("owner_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_price_triggers_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_price_triggers_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_triggers")),
+    )
+    op.create_index(
+        op.f("ix_price_triggers_kind_owner_id"),
+        "price_triggers",
+        ["kind", "owner_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_price_triggers_token_is_above_price"),
+        "price_triggers",
+        ["token", "is_above", "price"],
+        unique=False,
+    )
+    op.create_table(
         "scans",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -445,11 +763,227 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("client_id", name=op.f("pk_sign_in_codes")),
     )
+    op.create_table(
+        "order_events",
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "open",
+                "triggerPending",
+                "partiallyFilled",
+                "filled",
+                "cancelled",
+                "rejected",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.PrimaryKeyConstraint("order_id", "version", name=op.f("pk_order_events")),
+    )
+    op.create_table(
+        "outbox_commands",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new",
+                "replace",
+                "cancel",
+                "status",
+                name="commandkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "regular",
+                "stopLoss",
+                "target",
+                "exit",
+                name="orderrole",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "order_type",
+            sa.Enum("LIMIT", "MARKET", "SL", "SLM", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trigger", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("limit_price", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("margin_price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_outbox_commands_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_commands")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_outbox_commands_order_id")),
+    )
+    op.create_index(
+        op.f("ix_outbox_commands_sent_at"), "outbox_commands", ["sent_at"], unique=False
+    )
+    op.create_table(
+        "trades",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=False),
+        sa.Column("execution_id", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("BUY", "SELL", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("value", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("charges", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("realised_pnl", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("cash_amount", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("qty > 0 AND price > 0", name=op.f("ck_trades_positive")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_trades_client_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_trades_order_id")),
+        sa.ForeignKeyConstraint(["token"], ["instruments.token"], name=op.f("fk_trades_token")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trades")),
+        sa.UniqueConstraint(
+            "order_id", "execution_id", name=op.f("uq_trades_order_id_execution_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_trades_client_id_trading_date_id"),
+        "trades",
+        ["client_id", "trading_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "openingBalance",
+                "payIn",
+                "payout",
+                "trade",
+                "charges",
+                "settlement",
+                "adjustment",
+                name="ledgerkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("unsettled_amount", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("trade_id", sa.BigInteger(), nullable=True),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_ledger_entries_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["trade_id"], ["trades.id"], name=op.f("fk_ledger_entries_trade_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_client_id_reference"),
+        "ledger_entries",
+        ["client_id", "reference"],
+        unique=True,
+        postgresql_where=sa.text("reference IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_client_id_trading_date_id"),
+        "ledger_entries",
+        ["client_id", "trading_date", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_ledger_entries_client_id_trading_date_id"), table_name="ledger_entries")
+    op.drop_index(
+        op.f("ix_ledger_entries_client_id_reference"),
+        table_name="ledger_entries",
+        postgresql_where=sa.text("reference IS NOT NULL"),
+    )
+    op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_trades_client_id_trading_date_id"), table_name="trades")
+    op.drop_table("trades")
+    op.drop_index(op.f("ix_outbox_commands_sent_at"), table_name="outbox_commands")
+    op.drop_table("outbox_commands")
+    op.drop_table("order_events")
     op.drop_table("sign_in_codes")
     op.drop_table("scans")
+    op.drop_index(op.f("ix_price_triggers_token_is_above_price"), table_name="price_triggers")
+    op.drop_index(op.f("ix_price_triggers_kind_owner_id"), table_name="price_triggers")
+    op.drop_table("price_triggers")
+    op.drop_index(op.f("ix_positions_token"), table_name="positions")
+    op.drop_table("positions")
+    op.drop_index(
+        "ix_orders_working",
+        table_name="orders",
+        postgresql_where=sa.text(
+            "orders.status IN ('pending', 'triggerPending', 'open', 'partiallyFilled')"
+        ),
+    )
+    op.drop_index(
+        op.f("ix_orders_parent_id"),
+        table_name="orders",
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_orders_client_id_trading_date_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_client_id_request_key"), table_name="orders")
+    op.drop_index(
+        "ix_orders_brackets",
+        table_name="orders",
+        postgresql_where=sa.text("orders.bracket_qty > 0"),
+    )
+    op.drop_table("orders")
+    op.drop_index(op.f("ix_holdings_token"), table_name="holdings")
+    op.drop_table("holdings")
+    op.drop_table("funds")
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
@@ -470,4 +1004,6 @@ def downgrade() -> None:
     op.drop_table("import_jobs")
     op.drop_table("holidays")
     op.drop_table("fix_session_states")
+    op.drop_index(op.f("ix_failed_reports_attempted_at"), table_name="failed_reports")
+    op.drop_table("failed_reports")
     op.drop_table("failed_job_runs")

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from sauda.domain.enums import FUTURE_TYPES, Exchange, InstrumentType, OptionType, Segment
 from sauda.domain.exchange_messages import InstrumentKey
+from sauda.domain.orders.terms import Contract
 from sauda.models.base import Base
 
 # Exchanges reuse their own contract numbers, so these columns identify an instrument instead.
@@ -58,6 +59,28 @@ class Instrument(Base):
     @property
     def is_future(self) -> bool:
         return self.inst_type in FUTURE_TYPES
+
+    @property
+    def display_name(self) -> str:
+        """Such as "RELIANCE", "NIFTY 25 Jan FUT" or "NIFTY 12 Jan 25400 CE"."""
+        if self.expiry is None:
+            return self.symbol
+        kind = "FUT" if self.strike is None else f"{self.strike.normalize():f} {self.opt_type}"
+        return f"{self.symbol} {self.expiry.day} {self.expiry:%b} {kind}"
+
+    @property
+    def contract(self) -> Contract:
+        return Contract(
+            inst_type=self.inst_type,
+            lot_size=self.lot_size,
+            tick_size=self.tick_size,
+            price_multiplier=self.price_multiplier,
+            max_leverage=self.max_leverage,
+            margin_percent=self.margin_percent,
+            circuit_low=self.circuit_low,
+            circuit_high=self.circuit_high,
+            max_order_qty=self.max_order_qty,
+        )
 
     @property
     def key(self) -> InstrumentKey:

@@ -28,7 +28,9 @@ def reallocate_exits(account: Account, token: int, product: Product) -> None:
     is_short = account.get_exposure(token, product).net_qty < 0
     exit_side = Side.BUY if is_short else Side.SELL
     free_qty = get_closable_qty(account, token, product, exit_side)
-    is_affected = or_(Order.exit_qty > 0, Order.side == exit_side) if free_qty else Order.exit_qty > 0
+    is_affected = (
+        or_(Order.exit_qty > 0, Order.side == exit_side) if free_qty else Order.exit_qty > 0
+    )
     orders = [
         order
         for order in account.list_working_orders(token, product, is_affected)

@@ -28,7 +28,9 @@ def apply_or_store_report(report: ExecutionReport) -> None:
         logger.exception("Stored %r, which could not be applied", report)
         db.session.rollback()
         with transaction():
-            db.session.add(FailedReport(**asdict(report), error=repr(error), attempted_at=get_now()))
+            db.session.add(
+                FailedReport(**asdict(report), error=repr(error), attempted_at=get_now())
+            )
 
 
 def retry_failed_reports() -> None:

@@ -87,7 +87,9 @@ def cancel_order(client_id: str, order_id: int) -> Order:
             raise ApiError(409, "ORDER_FINAL", f"This order is already {order.status}.")
         if order.is_leg and order.is_working:
             raise ApiError(
-                409, "LEG_NOT_CANCELLABLE", "A leg cannot be cancelled alone. Exit the order instead."
+                409,
+                "LEG_NOT_CANCELLABLE",
+                "A leg cannot be cancelled alone. Exit the order instead.",
             )
         request_cancel(account, order)
         if not order.is_working:

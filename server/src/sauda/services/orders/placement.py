@@ -4,13 +4,12 @@ import uuid
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from sauda.domain.enums import OrderStatus, Product, Segment
 from sauda.domain.orders.slicing import derive_slice_id
 from sauda.domain.orders.terms import OrderTerms
-from sauda.errors import ApiError, InvalidFieldsError
-from sauda.models.base import db
+from sauda.errors import InvalidFieldsError
 from sauda.models.instrument import Instrument
 from sauda.models.order import IS_WORKING, Order
 from sauda.services.calendar import get_calendar
@@ -45,7 +44,11 @@ def place_order(
 
 
 def add_order(
-    account: Account, client_order_id: uuid.UUID, instrument: Instrument, terms: OrderTerms, request_key: uuid.UUID | None = None
+    account: Account,
+    client_order_id: uuid.UUID,
+    instrument: Instrument,
+    terms: OrderTerms,
+    request_key: uuid.UUID | None = None,
 ) -> list[Order]:
     """Check `terms` and store its slices, or one rejected order. Invalid fields raise."""
     assessment = assess_order(account, instrument, terms)

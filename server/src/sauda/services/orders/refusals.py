@@ -35,7 +35,9 @@ def _check_market(account: Account, assessment: Assessment) -> Refusal | None:
     is_open = get_calendar().is_open(instrument.segment, account.now)
     is_new_amo = assessment.terms.product is Product.AMO and assessment.existing_order is None
     if is_open and is_new_amo:
-        return Refusal("MARKET_OPEN", "The market is open. Place a regular order instead of an AMO.")
+        return Refusal(
+            "MARKET_OPEN", "The market is open. Place a regular order instead of an AMO."
+        )
     if not is_open and not is_new_amo:
         return Refusal(
             "MARKET_CLOSED", "The market is closed. Place an AMO, and we send it at the next open."

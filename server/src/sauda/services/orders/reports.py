@@ -150,5 +150,7 @@ def _warn_of_refused_exit(account: Account, order: Order, report: ExecutionRepor
 
 
 def _is_booked(order: Order, report: ExecutionReport) -> bool:
-    has_trade = exists().where(Trade.order_id == order.id, Trade.execution_id == report.execution_id)
+    has_trade = exists().where(
+        Trade.order_id == order.id, Trade.execution_id == report.execution_id
+    )
     return db.session.scalars(select(has_trade)).one()

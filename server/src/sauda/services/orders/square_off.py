@@ -113,7 +113,12 @@ def square_off(account: Account, position: Position, note: str) -> list[Order]:
 
 
 def square_off_position(
-    client_id: str, client_order_id: uuid.UUID, token: int, product: Product, qty: int | None = None, valid_until: datetime | None = None
+    client_id: str,
+    client_order_id: uuid.UUID,
+    token: int,
+    product: Product,
+    qty: int | None = None,
+    valid_until: datetime | None = None,
 ) -> Sequence[Order]:
     with lock_account(client_id) as account:
         if original_orders := find_request_orders(account, client_order_id, valid_until):
@@ -127,7 +132,9 @@ def square_off_position(
         return request.orders
 
 
-def exit_all_positions(client_id: str, client_order_id: uuid.UUID, valid_until: datetime | None = None) -> Sequence[Order]:
+def exit_all_positions(
+    client_id: str, client_order_id: uuid.UUID, valid_until: datetime | None = None
+) -> Sequence[Order]:
     """Close every position, short options first: their hedges must not go before them."""
     with lock_account(client_id) as account:
         if original_orders := find_request_orders(account, client_order_id, valid_until):

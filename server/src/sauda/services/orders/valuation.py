@@ -44,7 +44,9 @@ class FundsStatement(FundsSummary):
 
 def value_positions(account: Account) -> list[PositionValuation]:
     ltp_by_token = get_last_prices([position.instrument for position in account.positions])
-    return [value_position(position, ltp_by_token[position.token]) for position in account.positions]
+    return [
+        value_position(position, ltp_by_token[position.token]) for position in account.positions
+    ]
 
 
 def value_position(position: Position, ltp: Decimal | None) -> PositionValuation:
