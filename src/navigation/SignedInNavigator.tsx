@@ -5,7 +5,11 @@ import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { useClient } from '@/hooks/queries/client';
 
+import { ChangePinScreen } from '@/screens/Settings/ChangePinScreen';
+import { DevicesScreen } from '@/screens/Settings/DevicesScreen';
+import { PlanScreen } from '@/screens/Settings/PlanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { SupportScreen } from '@/screens/Settings/SupportScreen';
 
 import type { SignedInRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +34,10 @@ export function SignedInNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="Support" component={SupportScreen} />
         </Stack.Navigator>
       </ThemedNavigationContainer>
     </Background>

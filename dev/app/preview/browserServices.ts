@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 
 import type { DeviceServices, SharedFile } from '@/services/device/deviceServices';
 
+import { consoleCrashReporter } from '../consoleCrashReporter';
+
 const serverPort =
   new URLSearchParams(location.search).get('serverPort') ?? Constants.expoConfig?.extra?.serverPort;
 
@@ -28,10 +30,7 @@ export const browserServices: DeviceServices = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     deleteItem: async (key) => localStorage.removeItem(key),
   },
-  crashReporter: {
-    setClientId: () => undefined,
-    reportError: (error) => console.info('Crash report:', error),
-  },
+  crashReporter: consoleCrashReporter,
   upiLauncher: { launchPayment },
   fileSharer: { shareFile: downloadFile },
   orientationLock: { lockOrientation: async () => undefined },

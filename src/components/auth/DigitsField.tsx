@@ -45,9 +45,13 @@ export function DigitsField({
               key={index}
               $border={getBorderColor(Boolean(error), isFocused && index === value.length)}
             >
-              <Text variant="heading" numeric>
-                {props.secureTextEntry && value[index] ? '•' : value[index]}
-              </Text>
+              {props.secureTextEntry && value[index] ? (
+                <MaskedDigit />
+              ) : (
+                <Text variant="heading" numeric>
+                  {value[index]}
+                </Text>
+              )}
             </DigitBox>
           ))}
         </Row>
@@ -72,3 +76,10 @@ export function DigitsField({
 }
 
 const DigitBox = styled(InputFrame)({ flex: 1, justifyContent: 'center', paddingHorizontal: 0 });
+
+const MaskedDigit = styled.View(({ theme }) => ({
+  width: 14,
+  height: 14,
+  borderRadius: 7,
+  backgroundColor: theme.colors.foreground,
+}));

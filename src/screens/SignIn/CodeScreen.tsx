@@ -60,7 +60,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ clientId: string }>) {
   return (
     <SignInFrame
       title="Enter your code"
-      description={`We sent 6 digits to the mobile number and e-mail registered for ${clientId}.`}
+      description={`We sent 6 digits by SMS and e-mail to the contacts registered for ${clientId}.`}
     >
       <DigitsField
         label="Code"

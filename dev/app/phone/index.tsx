@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import { createPhoneServices } from '@/services/device/phoneServices';
+import { configureReachability } from '@/services/device/reachability';
+
+import { consoleCrashReporter } from '../consoleCrashReporter';
+
+// The dev server runs on the machine that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+const apiUrl = `http://${host}:${Constants.expoConfig?.extra?.serverPort}`;
+
+configureReachability(apiUrl);
+const services = createPhoneServices(apiUrl, consoleCrashReporter);
+
+registerRootComponent(() => <App services={services} />);
