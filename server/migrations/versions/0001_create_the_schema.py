@@ -391,17 +391,15 @@ def upgrade() -> None:
         "fix_sent_messages",
         sa.Column("session_id", sa.Text(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), nullable=False),
-        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_id", sa.Text(), nullable=False),
         sa.Column("frame", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"], ["fix_session_states.id"], name=op.f("fk_fix_sent_messages_session_id")
         ),
         sa.PrimaryKeyConstraint("session_id", "sequence_number", name=op.f("pk_fix_sent_messages")),
-        sa.UniqueConstraint(
-            "session_id",
-            "idempotency_key",
-            name=op.f("uq_fix_sent_messages_session_id_idempotency_key"),
-        ),
+    )
+    op.create_index(
+        op.f("ix_fix_sent_messages_request_id"), "fix_sent_messages", ["request_id"], unique=False
     )
     op.create_table(
         "stored_quotes",
@@ -988,6 +986,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
     op.drop_table("stored_quotes")
+    op.drop_index(op.f("ix_fix_sent_messages_request_id"), table_name="fix_sent_messages")
     op.drop_table("fix_sent_messages")
     op.drop_table("fee_rules")
     op.drop_table("daily_values")

@@ -40,7 +40,7 @@ def test_command_is_refused_without_a_session(clock):
         FixExchangeGateway(clock).send_command(NEW_ORDER)
 
 
-def test_command_is_not_sent_again_after_a_restart(start_gateway, peer):
+def test_new_order_is_not_sent_again_after_a_restart(start_gateway, peer):
     start_gateway().send_command(NEW_ORDER)
     gateway = start_gateway()
 
@@ -50,11 +50,12 @@ def test_command_is_not_sent_again_after_a_restart(start_gateway, peer):
     assert peer.read_message().get_text(Tag.MSG_TYPE) == MessageType.ORDER_CANCEL_REQUEST
 
 
-def test_status_request_can_be_repeated(start_gateway, peer):
+@pytest.mark.parametrize("kind", [CommandKind.STATUS, CommandKind.CANCEL, CommandKind.REPLACE])
+def test_other_commands_can_be_repeated(start_gateway, peer, kind):
     gateway = start_gateway()
 
     for _ in range(2):
-        gateway.send_command(build_command(CommandKind.STATUS, "1-1"))
+        gateway.send_command(build_command(kind, "1-1"))
 
     assert [peer.read_message().get_text(Tag.CL_ORD_ID) for _ in range(2)] == ["1-1", "1-1"]
 

@@ -21,9 +21,8 @@ class FixSentMessage(Base):
     """An order message, kept for resending until the session's next reset."""
 
     __tablename__ = "fix_sent_messages"
-    __table_args__ = (sa.UniqueConstraint("session_id", "idempotency_key"),)
 
     session_id: Mapped[str] = mapped_column(sa.ForeignKey(FixSessionState.id), primary_key=True)
     sequence_number: Mapped[int] = mapped_column(sa.BigInteger, primary_key=True)
-    idempotency_key: Mapped[str]
+    request_id: Mapped[str] = mapped_column(index=True)
     frame: Mapped[bytes]

@@ -25,10 +25,14 @@ class FixExchangeGateway:
     def send_command(self, command: ExchangeCommand) -> None:
         if self.session is None or not self.session.is_logged_on:
             raise ExchangeUnavailableError("The FIX order session is not logged on")
+        # A repeated cancel or replace is harmless. A repeated new order would depend on the peer's
+        # duplicate check, and the session already guarantees delivery of the first.
+        if command.kind is CommandKind.NEW and self.session.store.has_sent(command.request_id):
+            return
         self.session.send_message(
             order_messages.MESSAGE_TYPES[command.kind],
             order_messages.build_command_body(command, self._clock.get_now()),
-            idempotency_key=None if command.kind is CommandKind.STATUS else command.request_id,
+            request_id=None if command.kind is CommandKind.STATUS else command.request_id,
         )
 
     def deliver_reports(self, handler: Callable[[ExecutionReport], None]) -> int:

@@ -2,9 +2,9 @@
 
 import logging
 from collections import deque
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence, Set
 
-from sauda.adapters.fix.codec import FieldError, Message
+from sauda.adapters.fix.codec import Message
 from sauda.adapters.fix.market_data_messages import Book, build_request_body, parse_ticks
 from sauda.adapters.fix.session import FixSession
 from sauda.adapters.fix.tags import MessageType, Tag
@@ -29,6 +29,10 @@ class FixMarketFeed:
         self._unrequested: deque[InstrumentKey] = deque()
         self._subscribed_logon: tuple[FixSession, int] | None = None
 
+    @property
+    def tokens(self) -> Set[int]:
+        return self._instruments.keys()
+
     def is_connected(self) -> bool:
         return self.session is not None and self.session.is_logged_on
 
@@ -40,6 +44,11 @@ class FixMarketFeed:
             if instrument.token not in self._instruments:
                 self._instruments[instrument.token] = instrument
                 self._unrequested.append(instrument)
+
+    def forget_tokens(self, tokens: Iterable[int]) -> None:
+        for token in tokens:
+            del self._instruments[token]
+            self._books.pop(token, None)
 
     def read_ticks(self) -> list[Tick]:
         if self.session is None:
@@ -66,7 +75,7 @@ class FixMarketFeed:
             case MessageType.MARKET_DATA_SNAPSHOT | MessageType.MARKET_DATA_INCREMENTAL_REFRESH:
                 token = message.get_integer(Tag.MD_REQ_ID)
                 if token not in self._instruments:
-                    raise FieldError(Tag.MD_REQ_ID, f"is {token}, which was never requested")
+                    return []
                 return parse_ticks(message, token, self._books.setdefault(token, Book()))
             case MessageType.MARKET_DATA_REQUEST_REJECT:
                 token, reason = message.get_integer(Tag.MD_REQ_ID), message.find_text(Tag.TEXT)

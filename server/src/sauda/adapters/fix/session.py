@@ -46,19 +46,17 @@ class FixSession:
         return self._connection.get_socket() if self._connection and self._link else None
 
     def send_message(
-        self, message_type: MessageType, body: Body, *, idempotency_key: str | None = None
+        self, message_type: MessageType, body: Body, *, request_id: str | None = None
     ) -> None:
-        """Send while logged on, at most once for each `idempotency_key`.
+        """Send while logged on.
 
-        A message with a key is stored first. If the write then fails, or the process dies, the
-        peer finds a gap at the next logon and the message goes out as a resend.
+        A message with a `request_id` is stored first. If the write then fails, or the process
+        dies, the peer finds a gap at the next logon and the message goes out as a resend.
         """
         if self._link is None:
             raise RuntimeError(f"FIX session {self._settings.session_id} is not logged on")
-        if idempotency_key is not None and self.store.has_sent(idempotency_key):
-            return
         try:
-            self._link.writer.send_message(message_type, body, idempotency_key=idempotency_key)
+            self._link.writer.send_message(message_type, body, request_id=request_id)
         except OSError as error:
             self._disconnect(str(error))
 

@@ -15,7 +15,7 @@ _RESEND_PAGE_SIZE = 1000
 @dataclass(frozen=True)
 class SentMessage:
     sequence_number: int
-    idempotency_key: str
+    request_id: str
     frame: bytes
 
 
@@ -37,7 +37,7 @@ class SessionStore:
     def record_inbound(self, next_inbound: int) -> None:
         self.next_inbound = next_inbound
 
-    def has_sent(self, idempotency_key: str) -> bool:
+    def has_sent(self, request_id: str) -> bool:
         return False
 
     def iterate_sent_messages(self, first: int, last: int) -> Iterator[SentMessage]:
@@ -83,9 +83,9 @@ class DatabaseSessionStore(SessionStore):
         self._connection.execute(self._update_state.values(next_inbound=next_inbound))
         super().record_inbound(next_inbound)
 
-    def has_sent(self, idempotency_key: str) -> bool:
+    def has_sent(self, request_id: str) -> bool:
         query = sa.select(FixSentMessage.sequence_number).filter_by(
-            session_id=self._session_id, idempotency_key=idempotency_key
+            session_id=self._session_id, request_id=request_id
         )
         return self._connection.scalar(query) is not None
 
@@ -95,7 +95,7 @@ class DatabaseSessionStore(SessionStore):
             rows = self._connection.execute(
                 sa.select(
                     FixSentMessage.sequence_number,
-                    FixSentMessage.idempotency_key,
+                    FixSentMessage.request_id,
                     FixSentMessage.frame,
                 )
                 .filter_by(session_id=self._session_id)

@@ -24,14 +24,14 @@ class MessageWriter:
         self.last_sent_at = clock.get_now()
 
     def send_message(
-        self, message_type: MessageType, body: Body = (), *, idempotency_key: str | None = None
+        self, message_type: MessageType, body: Body = (), *, request_id: str | None = None
     ) -> None:
-        """Number and send a message. One with an `idempotency_key` is stored for resending."""
+        """Number and send a message. One with a `request_id` is stored for resending."""
         number = self._store.next_outbound
         frame = self._build_frame(message_type, number, body)
         # Stored before it is sent: after a crash the peer sees a gap, never a reused number.
         self._store.record_outbound(
-            None if idempotency_key is None else SentMessage(number, idempotency_key, frame)
+            None if request_id is None else SentMessage(number, request_id, frame)
         )
         self._write_frame(frame)
 
