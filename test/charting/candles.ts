@@ -1,5 +1,5 @@
 import type { Candle } from '@/charting/candle';
-import { DAY_MS, MINUTE_MS } from '@/charting/periods';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 
 export const FIRST_OPEN = Date.parse('2027-01-04T09:15:00+05:30');
 const CANDLES_PER_SESSION = 75;

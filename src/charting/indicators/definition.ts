@@ -18,7 +18,7 @@ export interface Output {
   /** Defaults to `line`. */
   style?: PlotStyle;
   /** A number is an offset from the indicator's own colour. Defaults to the output's index. */
-  color?: 'gain' | 'loss' | 'muted' | number;
+  color?: 'gain' | 'loss' | 'foregroundMuted' | number;
   /** Draws the value this many candles later, or earlier if negative. */
   shift?: number;
   label?: string;

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@/domain/time';
+
 import { createCandles, FIRST_OPEN } from '../../../test/charting/candles';
 import { computeIndicator } from '../../../test/charting/indicators';
-import { DAY_MS } from '../periods';
 import { computeVolumeProfile } from './volumeProfile';
 
 const NEXT_OPEN = FIRST_OPEN + DAY_MS;

@@ -16,7 +16,7 @@ import { defineIndicator, type Fill, type IndicatorResult, type Outputs } from '
 import { defineDecimal, defineMultiplier, definePeriod } from '../parameters';
 
 const BAND_DRAWING: { outputs: Outputs; fill: Fill } = {
-  outputs: { upper: { color: 0 }, middle: { color: 'muted' }, lower: { color: 0 } },
+  outputs: { upper: { color: 0 }, middle: { color: 'foregroundMuted' }, lower: { color: 0 } },
   fill: { between: ['upper', 'lower'] },
 };
 

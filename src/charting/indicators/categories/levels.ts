@@ -1,7 +1,9 @@
 import { SwingHigh, SwingLow, VWAP } from 'trading-signals';
 
+import { MINUTE_MS } from '@/domain/time';
+
 import { isIntraday, type Candle, type CandleInterval } from '../../candle';
-import { getPeriodStart, MINUTE_MS, type CalendarPeriod } from '../../periods';
+import { getPeriodStart, type CalendarPeriod } from '../../periods';
 import { feedCandles, mapResult, reduceCandles } from '../calculators';
 import {
   defineIndicator,

@@ -75,7 +75,7 @@ export const TREND = [
       base: {},
       spanA: { color: 'gain', shift: displacement - 1 },
       spanB: { color: 'loss', shift: displacement - 1 },
-      lagging: { color: 'muted', shift: 1 - displacement },
+      lagging: { color: 'foregroundMuted', shift: 1 - displacement },
     }),
     fill: { between: ['spanA', 'spanB'], isDirectional: true },
     createCalculator: (periods) =>
