@@ -1,0 +1,45 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, useState } from 'react';
+
+import {
+  type OrderRequest,
+  type SubmissionOutcome,
+  submitOrderRequest,
+} from '@/stores/orderSubmission';
+import { pushToast } from '@/stores/toasts';
+
+import { useOrderActionGuard } from './useOrderActionGuard';
+
+/** Sends a request that creates orders, and tells the client its outcome. */
+export function useOrderSubmission() {
+  const guard = useOrderActionGuard();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  // State would change only on the next render, which a double tap can precede.
+  const isLocked = useRef(false);
+
+  async function sendRequest(request: OrderRequest): Promise<SubmissionOutcome> {
+    isLocked.current = true;
+    setIsSubmitting(true);
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    try {
+      const outcome = await submitOrderRequest(request);
+      if (outcome.kind === 'refused') pushToast({ message: outcome.error.message, tone: 'error' });
+      if (outcome.kind === 'unconfirmed') {
+        pushToast({ message: 'Checking your order. Do not place it again.', tone: 'warning' });
+      }
+      return outcome;
+    } finally {
+      isLocked.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  /** Resolves to `blocked` when nothing was sent: offline, or an earlier request is in flight. */
+  async function submit(request: OrderRequest): Promise<SubmissionOutcome | { kind: 'blocked' }> {
+    let sending: Promise<SubmissionOutcome> | undefined;
+    if (!isLocked.current) guard(() => (sending = sendRequest(request)));
+    return sending ?? { kind: 'blocked' };
+  }
+
+  return { submit, isSubmitting };
+}

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+
+import { SECOND_MS } from '@/domain/time';
+import { queryClient } from '@/services/query/queryClient';
+import { reconcilePendingRequests } from '@/stores/orderSubmission';
+import { receiveOrders } from '@/stores/orderUpdates';
+import { usePendingOrderStore } from '@/stores/pendingOrders';
+
+import { useClientEvent, useReconnect } from './useClientEvent';
+import { useConnection } from './useConnection';
+
+export const LOOKUP_INTERVAL_MS = 2 * SECOND_MS;
+
+function refetchOrderDetails(): void {
+  void queryClient.invalidateQueries({ queryKey: ['orderDetail'] });
+}
+
+/** Applies live order events and resolves unanswered requests. Mount it once while signed in. */
+export function useOrderSync(): void {
+  const { isLive } = useConnection();
+  const hasUnresolvedRequest = usePendingOrderStore(({ data }) =>
+    data.some(({ isNotPlaced }) => !isNotPlaced),
+  );
+
+  useClientEvent('order', (order) => receiveOrders([order]));
+  useReconnect(refetchOrderDetails);
+
+  useEffect(() => {
+    if (!isLive || !hasUnresolvedRequest) return;
+    let isStopped = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    async function pollRequests() {
+      await reconcilePendingRequests();
+      if (!isStopped) timer = setTimeout(pollRequests, LOOKUP_INTERVAL_MS);
+    }
+    void pollRequests();
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [isLive, hasUnresolvedRequest]);
+}
