@@ -70,7 +70,7 @@ def assess_order(
     """Raise InvalidFieldsError for invalid `terms`. `find_refusal` judges valid ones."""
     contract = instrument.contract
     terms = drop_unused_prices(terms)
-    ltp = get_last_price(instrument)
+    ltp = get_last_price(instrument.token)
     if errors := find_field_errors(terms, contract, ltp):
         raise InvalidFieldsError(errors)
     slice_qtys = _slice_order(instrument, terms.qty, can_slice=existing_order is None)
@@ -175,8 +175,7 @@ def _get_underlying_price(
         return existing_order.underlying_price
     if instrument.underlying_token is None:
         return instrument.strike
-    underlying = db.session.get_one(Instrument, instrument.underlying_token)
-    return get_last_price(underlying) or instrument.strike
+    return get_last_price(instrument.underlying_token) or instrument.strike
 
 
 def _find_exit_qty(

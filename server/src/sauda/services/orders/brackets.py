@@ -113,7 +113,7 @@ def _plan_stop(entry: Order, qty: int) -> Replacement:
     """Return a stop order, or a market exit if the price has passed the stop or the target."""
     contract, side = entry.instrument.contract, entry.side.opposite
     stop_price = _get_stop_price(entry)
-    ltp = get_last_price(entry.instrument) or _get_entry_price(entry)
+    ltp = get_last_price(entry.token) or _get_entry_price(entry)
     if entry.is_target_reached or (ltp - stop_price) * entry.side.sign <= 0:
         return Replacement(
             OrderRole.TARGET if entry.is_target_reached else OrderRole.STOP_LOSS,

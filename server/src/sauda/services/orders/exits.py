@@ -50,7 +50,7 @@ def is_held_exit(order: Order) -> bool:
 
 
 def find_market_limit(instrument: Instrument, side: Side) -> Decimal | None:
-    ltp = get_last_price(instrument)
+    ltp = get_last_price(instrument.token)
     return None if ltp is None else calculate_protection_limit(side, ltp, instrument.contract)
 
 

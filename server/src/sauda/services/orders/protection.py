@@ -33,7 +33,7 @@ def protect_position(
         position = account.find_position(token, product)
         if position is None or position.net_qty == 0:
             raise NotFoundError("open position")
-        ltp = get_last_price(position.instrument)
+        ltp = get_last_price(position.token)
         if ltp is None:
             raise ApiError(422, "NO_LIVE_PRICE", "There is no price for this instrument yet.")
         if errors := _find_errors(position, ltp, stop_loss, target, trail_step):

@@ -17,7 +17,7 @@ from sauda.models.base import db
 from sauda.models.funds import LedgerEntry, LedgerKind
 from sauda.models.position import Position
 from sauda.services.orders.account import Account
-from sauda.services.orders.prices import get_last_prices
+from sauda.services.quotes.store import get_quotes
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,9 +43,12 @@ class FundsStatement(FundsSummary):
 
 
 def value_positions(account: Account) -> list[PositionValuation]:
-    ltp_by_token = get_last_prices([position.instrument for position in account.positions])
+    if not account.positions:
+        return []
+    quotes = get_quotes(position.token for position in account.positions)
+    ltp_by_token = {token: quote.ltp for token, quote in quotes.items()}
     return [
-        value_position(position, ltp_by_token[position.token]) for position in account.positions
+        value_position(position, ltp_by_token.get(position.token)) for position in account.positions
     ]
 
 
