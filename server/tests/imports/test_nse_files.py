@@ -134,7 +134,7 @@ def test_reused_exchange_id_makes_a_new_instrument(import_text):
 
 
 def test_older_master_keeps_the_newer_freeze_limit(import_text, find_instrument):
-    older_row = {"LastUpd": "1480000000", "MaxTradQty": "30001"}
+    older_row = {"StockRcrdDt": "1480000000", "MaxTradQty": "30001"}
     import_text("contract-master", build_csv(MASTER_ROW))
     import_text("contract-master", build_csv(MASTER_ROW, older_row))
 

@@ -46,7 +46,7 @@ MASTER_ROW = {
     "MinPric": "5",
     "MaxPric": "6145",
     "MaxTradQty": "1.500100E+04",
-    "LastUpd": "1483897424",  # 2027-01-08
+    "StockRcrdDt": "1483897424",  # 2027-01-08
     "DelFlg": "N",
 }
 

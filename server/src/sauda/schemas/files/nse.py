@@ -123,7 +123,7 @@ class ContractMasterRowSchema(ContractRowSchema):
     circuit_high = PaiseCell(data_key="MaxPric", required=True, max_places=2, validate=POSITIVE)
     freeze_qty = CountCell(data_key="MaxTradQty", required=True, validate=validate.Range(min=2))
     """The smallest quantity that the exchange refuses."""
-    terms_date = EpochDateCell(data_key="LastUpd", required=True)
+    terms_date = EpochDateCell(data_key="StockRcrdDt", required=True)
     deletion_flag = CodeCell(data_key="DelFlg", required=True)
 
     def should_skip(self, cells: Mapping[str, str]) -> bool:

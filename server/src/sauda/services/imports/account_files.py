@@ -1,13 +1,26 @@
 """The back office's files about plans and clients."""
 
+from collections.abc import Iterable, Sequence
+
 from sqlalchemy import select
 
-from sauda.adapters.files.table import Table
+from sauda.adapters.files.table import Row, Table
+from sauda.domain.money import format_decimal
 from sauda.models.base import db
 from sauda.models.client import Client
+from sauda.models.corporate_action import CorporateAction
+from sauda.models.funds import LedgerEntry, LedgerKind
+from sauda.models.holding import Holding
+from sauda.models.order import Order
 from sauda.models.plan import FeeRule, Plan
 from sauda.services.auth.sessions import end_blocked_sessions
 from sauda.services.bulk_writes import upsert_rows
+from sauda.services.imports.instrument_master import SHARE_IDENTITY, select_known_rows
+from sauda.services.orders.account import lock_accounts
+from sauda.services.orders.ledger import post_ledger_entry
+
+HoldingKey = tuple[str, int]
+"""A client ID and a token."""
 
 
 def import_plans(table: Table) -> None:
@@ -35,3 +48,80 @@ def import_clients(table: Table) -> None:
         )
         upsert_rows(Client, rows)
     end_blocked_sessions()
+
+
+def import_opening_balances(table: Table) -> None:
+    """Post each client's opening cash once. Collateral can be revised by a later file."""
+    for batch in table.read_batches():
+        rows = _select_known_clients(table, batch)
+        accounts = lock_accounts({row["client_id"] for row in rows})
+        posted_amounts = db.session.execute(
+            select(LedgerEntry.client_id, LedgerEntry.amount).where(
+                LedgerEntry.client_id.in_(accounts), LedgerEntry.kind == LedgerKind.OPENING_BALANCE
+            )
+        )
+        amount_by_client_id = {client_id: amount for client_id, amount in posted_amounts}
+        for row in rows:
+            account = accounts[row["client_id"]]
+            posted_amount = amount_by_client_id.get(account.client_id)
+            if posted_amount is None:
+                post_ledger_entry(
+                    account, LedgerKind.OPENING_BALANCE, row["cash"], "Opening balance"
+                )
+            elif posted_amount != row["cash"]:
+                message = f"The ledger already opens with {format_decimal(posted_amount)}."
+                table.reject_row(row["line"], "cash", message)
+            if row["collateral"] is not None:
+                account.funds.collateral = row["collateral"]
+
+
+def import_opening_holdings(table: Table) -> None:
+    """Set holdings. Once the server has changed one, only its pledged quantity can be revised."""
+    for batch in table.read_batches():
+        shares = select_known_rows(table, [row | SHARE_IDENTITY for row in batch])
+        rows = _select_known_clients(table, shares)
+        lock_accounts({row["client_id"] for row in rows})
+        keys = [(row["client_id"], row["token"]) for row in rows]
+        holdings = _load_holdings(keys)
+        changed_keys = _find_keys_with_orders(keys) | _find_adjusted_keys(holdings)
+
+        new_rows = []
+        for key, row in zip(keys, rows, strict=True):
+            holding = holdings.get(key)
+            if key not in changed_keys:
+                new_rows.append(row | {"cost": row["qty"] * row["avg_cost"]})
+            elif holding is None or holding.qty != row["qty"]:
+                held_qty = holding.qty if holding else 0
+                message = f"Must be {held_qty}: the holding has had orders, a split or a bonus."
+                table.reject_row(row["line"], "qty", message)
+            elif row["collateral_qty"] > holding.qty - holding.t1_qty:
+                table.reject_row(row["line"], "pledged_qty", "Exceeds the settled quantity.")
+            else:
+                holding.collateral_qty = row["collateral_qty"]
+        upsert_rows(Holding, new_rows)
+
+
+def _select_known_clients(table: Table, rows: Sequence[Row]) -> list[Row]:
+    query = select(Client.id).where(Client.id.in_({row["client_id"] for row in rows}))
+    client_ids = set(db.session.scalars(query))
+    message = "There is no client {client_id}."
+    return table.keep_rows(rows, lambda row: row["client_id"] in client_ids, "client_id", message)
+
+
+def _load_holdings(keys: Sequence[HoldingKey]) -> dict[HoldingKey, Holding]:
+    query = select(Holding).where(Holding.client_id.in_({client_id for client_id, _ in keys}))
+    holdings = db.session.scalars(query.execution_options(populate_existing=True))
+    return {(holding.client_id, holding.token): holding for holding in holdings}
+
+
+def _find_keys_with_orders(keys: Sequence[HoldingKey]) -> set[HoldingKey]:
+    query = select(Order.client_id, Order.token).where(
+        Order.client_id.in_({client_id for client_id, _ in keys})
+    )
+    return {(client_id, token) for client_id, token in db.session.execute(query.distinct())}
+
+
+def _find_adjusted_keys(keys: Iterable[HoldingKey]) -> set[HoldingKey]:
+    query = select(CorporateAction.token).where(CorporateAction.applied_at.is_not(None))
+    adjusted_tokens = set(db.session.scalars(query))
+    return {key for key in keys if key[1] in adjusted_tokens}

@@ -52,6 +52,12 @@ IMPORTERS = {
     "statutory-rates": Importer(market.StatutoryRateRowSchema, build_table_importer(StatutoryRate)),
     "plans": Importer(accounts.FeeRuleRowSchema, account_files.import_plans),
     "clients": Importer(accounts.ClientRowSchema, account_files.import_clients),
+    "opening-balances": Importer(
+        accounts.OpeningBalanceRowSchema, account_files.import_opening_balances
+    ),
+    "opening-holdings": Importer(
+        accounts.OpeningHoldingRowSchema, account_files.import_opening_holdings
+    ),
 }
 
 

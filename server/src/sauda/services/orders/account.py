@@ -1,6 +1,6 @@
 """A client's account, held under the lock that serialises every change to it."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
 from functools import cached_property
 
@@ -121,6 +121,15 @@ def lock_account(client_id: str) -> Iterator[Account]:
         db.session.flush()
         for order in dict.fromkeys(account.changed_orders):
             publish_client_event(client_id, ORDER_EVENT, ORDER_SCHEMA.dump(order))
+
+
+def lock_accounts(client_ids: Collection[str]) -> dict[str, Account]:
+    """Lock many accounts until the enclosing transaction ends, for work that changes no order."""
+    new_rows = select(Client.id).where(Client.id.in_(client_ids)).order_by(Client.id)
+    db.session.execute(insert(Funds).from_select(["client_id"], new_rows).on_conflict_do_nothing())
+    query = select(Funds).where(Funds.client_id.in_(client_ids)).order_by(Funds.client_id)
+    rows = db.session.scalars(query.with_for_update(), execution_options=REFRESH)
+    return {funds.client_id: Account(funds) for funds in rows}
 
 
 def _lock_funds(client_id: str) -> Funds:
