@@ -30,7 +30,9 @@ function createIndicators({ indicators, interval }: ChartLayout): ActiveIndicato
     if (!definition) return [];
     const values = resolveParameters(definition.parameters, params);
     const colorIndex = definition.placement === 'overlay' ? overlayCount++ : PANE_COLOR_INDEX;
-    return [{ settingIndex, colorIndex, series: new IndicatorSeries(definition, values, interval) }];
+    return [
+      { settingIndex, colorIndex, series: new IndicatorSeries(definition, values, interval) },
+    ];
   });
 }
 
@@ -155,7 +157,9 @@ export class ChartModel {
         const { style = 'line', color = outputIndex, shift = 0, label = '' } = output;
         const column = columns[key]!;
         // Kagi has no time axis to shift along, so each line samples the shifted value instead.
-        const sampledColumn = this.kagiLines?.map((line) => column[line.sourceIndex - shift] ?? NaN);
+        const sampledColumn = this.kagiLines?.map(
+          (line) => column[line.sourceIndex - shift] ?? NaN,
+        );
         return {
           values: new Float64Array(sampledColumn ?? column),
           style,

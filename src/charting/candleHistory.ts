@@ -81,7 +81,8 @@ export function applyQuote(
   const current = lastCandle?.time === time ? lastCandle : undefined;
   const price = toFloat(quote.ltp);
   // Quotes skip trades, but a daily or weekly candle can take the day's own extremes from them.
-  const getDayPrice = (value: number | null) => (spanMs >= DAY_MS && value ? toFloat(value) : price);
+  const getDayPrice = (value: number | null) =>
+    spanMs >= DAY_MS && value ? toFloat(value) : price;
   const candle = {
     time,
     open: current?.open ?? getDayPrice(quote.open),

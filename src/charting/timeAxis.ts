@@ -15,7 +15,8 @@ const YEAR_WEIGHT = MONTH_WEIGHT + MONTH_BOUNDARIES.length;
 /** Returns the index of the largest of `boundaries` with a multiple between the two, or -1. */
 function findCrossedBoundary(boundaries: number[], earlier: number, later: number): number {
   return boundaries.reduce(
-    (found, size, index) => (Math.floor(earlier / size) === Math.floor(later / size) ? found : index),
+    (found, size, index) =>
+      Math.floor(earlier / size) === Math.floor(later / size) ? found : index,
     -1,
   );
 }
@@ -56,7 +57,8 @@ export function selectTimeMarks(weights: Float64Array, range: IndexRange, minimu
 /** A major label names a longer unit than the chart's usual one, such as a day among hours. */
 export function formatTimeMark(time: number, weight: number, isIntraday: boolean) {
   if (weight < DAY_WEIGHT) return { text: formatShortTime(time), isMajor: false };
-  if (isIntraday || weight < MONTH_WEIGHT) return { text: formatShortDate(time), isMajor: isIntraday };
+  if (isIntraday || weight < MONTH_WEIGHT)
+    return { text: formatShortDate(time), isMajor: isIntraday };
   const text = weight < YEAR_WEIGHT ? formatMonth(time) : String(getIstParts(time).year);
   return { text, isMajor: true };
 }

@@ -1,9 +1,7 @@
 'worklet';
 
-import { groupDigits } from '@/domain/numberFormat';
+import { CRORE, groupDigits, LAKH } from '@/domain/numberFormat';
 
-const LAKH = 100_000;
-const CRORE = 10_000_000;
 const MAX_PLACES = 6;
 
 /** Maps `minimum` to the y of `bottom`, and `maximum` to the y of `top`. */
@@ -54,7 +52,8 @@ export function formatFloat(value: number, places: number): string {
 /** Formats a value of any magnitude in few characters: "0.00123", "47.30", "9,400", "48.20 L". */
 export function formatCompactFloat(value: number): string {
   const magnitude = Math.abs(value);
-  if (magnitude >= CRORE) return `${formatFloat(value / CRORE, magnitude < 100 * CRORE ? 2 : 0)} Cr`;
+  if (magnitude >= CRORE)
+    return `${formatFloat(value / CRORE, magnitude < 100 * CRORE ? 2 : 0)} Cr`;
   if (magnitude >= LAKH) return `${formatFloat(value / LAKH, 2)} L`;
   if (magnitude >= 1000 || magnitude === 0) return formatFloat(value, 0);
   const significantPlaces = 2 - Math.floor(Math.log10(magnitude));

@@ -18,10 +18,11 @@ interface PricedInstrument {
 }
 
 const MINUS_SIGN = '−';
-const LAKH = 100_000;
-const CRORE = 10_000_000;
+export const LAKH = 100_000;
+export const CRORE = 10_000_000;
 
-function groupDigits(digits: string): string {
+export function groupDigits(digits: string): string {
+  'worklet';
   if (digits.length <= 3) return digits;
   return `${digits.slice(0, -3).replace(/\B(?=(\d{2})+$)/g, ',')},${digits.slice(-3)}`;
 }

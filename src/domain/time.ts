@@ -1,3 +1,6 @@
+// The chart calls these on the UI thread, so each function must be defined above its callers.
+'worklet';
+
 /** Epoch milliseconds, an ISO 8601 time with an offset, or an IsoDate. */
 export type Instant = number | string;
 

@@ -13,6 +13,9 @@ const darkColors = {
   gain: '#34D399',
   loss: '#F87171',
   warning: '#FBBF24',
+  chartViolet: '#B9A2FF',
+  chartPink: '#F9A8D4',
+  chartBlue: '#7DB4FF',
   offlineBanner: '#B91C1C',
   warningBanner: '#92400E',
   bannerForeground: '#FFFFFF',
@@ -37,6 +40,9 @@ const lightColors: Record<ColorName, string> = {
   gain: '#047857',
   loss: '#C02626',
   warning: '#8A5A00',
+  chartViolet: '#6D28D9',
+  chartPink: '#B0185E',
+  chartBlue: '#1D4ED8',
   scrim: '#04141B80',
 };
 

@@ -82,7 +82,13 @@ def test_trades_build_the_current_candle(server, client, token):
 
     (candle,) = decode_candles(get_page(client, token, "1h"))
 
-    assert candle == (parse_ist("2027-01-11 10:15"), 101, *map(Decimal, ("103.55", "99.05")), 102, 20)
+    assert candle == (
+        parse_ist("2027-01-11 10:15"),
+        101,
+        *map(Decimal, ("103.55", "99.05")),
+        102,
+        20,
+    )
 
 
 def test_pages_hold_whole_sessions_and_join_without_gap_or_overlap(server, client, token):
@@ -115,7 +121,9 @@ def test_data_saver_returns_fewer_and_longer_candles(server, client, token):
 
 
 def test_a_candle_has_the_open_interest_of_its_last_minute(server, client, token):
-    rows = [(*row, 500 + index) for index, row in enumerate(build_rising_rows("2027-01-08 09:15", 7))]
+    rows = [
+        (*row, 500 + index) for index, row in enumerate(build_rising_rows("2027-01-08 09:15", 7))
+    ]
     store_candles(server, token, "1m", rows)
 
     assert get_page(client, token, "5m")["candles"]["oi"] == [504, 506]

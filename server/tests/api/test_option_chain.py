@@ -74,14 +74,20 @@ def test_the_put_call_ratio_divides_total_open_interest(client, index, create_op
 
 
 def test_the_forward_price_follows_parity_despite_one_stale_premium(client, index, create_option):
-    for strike, call_ltp, put_ltp in ((24950, "140", "60"), (25000, "110", "80"), (25050, "400", "105")):
+    for strike, call_ltp, put_ltp in (
+        (24950, "140", "60"),
+        (25000, "110", "80"),
+        (25050, "400", "105"),
+    ):
         create_option(strike, "CE", call_ltp)
         create_option(strike, "PE", put_ltp)
 
     assert Decimal(get_chain(client, index)["chain"]["forwardPrice"]) == 25030
 
 
-def test_a_share_does_not_get_the_chain_of_a_commodity_with_its_symbol(server, client, create_option):
+def test_a_share_does_not_get_the_chain_of_a_commodity_with_its_symbol(
+    server, client, create_option
+):
     create_option(90000, "CE", symbol="SILVER", exchange="MCX", segment="COM")
     share = server.create_instrument(symbol="SILVER", ltp="90")
 

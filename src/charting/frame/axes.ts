@@ -3,7 +3,13 @@
 import type { ColorName } from '@/theme/themes';
 
 import { formatTimeMark, selectTimeMarks } from '../timeAxis';
-import { formatFloat, formatRoundFloat, getRoundStep, getValueY, listAxisValues } from '../valueScale';
+import {
+  formatFloat,
+  formatRoundFloat,
+  getRoundStep,
+  getValueY,
+  listAxisValues,
+} from '../valueScale';
 import { getBarX } from '../viewport';
 import { TIME_AXIS_HEIGHT } from './panes';
 import { createHorizontalSegment } from './priceSeries';
@@ -21,9 +27,19 @@ export function buildGuide(y: number, endX: number, color: ColorName): Shape {
 }
 
 /** Builds a filled label on the value axis. */
-export function buildAxisTag(context: FrameContext, y: number, text: string, color: ColorName): Shape[] {
+export function buildAxisTag(
+  context: FrameContext,
+  y: number,
+  text: string,
+  color: ColorName,
+): Shape[] {
   const { plotWidth } = context.viewport;
-  const bounds = { x: plotWidth + 2, y: y - TAG_HEIGHT / 2, width: context.axisWidth - 5, height: TAG_HEIGHT };
+  const bounds = {
+    x: plotWidth + 2,
+    y: y - TAG_HEIGHT / 2,
+    width: context.axisWidth - 5,
+    height: TAG_HEIGHT,
+  };
   const x = bounds.x + (bounds.width - context.measureText(text, true)) / 2;
   return [
     { kind: 'rectangle', bounds, radius: 5, color },
@@ -40,7 +56,12 @@ function listPaneAxisValues(context: FrameContext, pane: Pane): number[] {
     ? Math.max(MIN_PRICE_LABEL_GAP * valuePerPoint, 10 ** -context.pricePlaces)
     : MIN_PANE_LABEL_GAP * valuePerPoint;
   const margin = TAG_HEIGHT / 2;
-  const values = listAxisValues(scale, getRoundStep(minimumStep), pane.top + margin, pane.bottom - margin);
+  const values = listAxisValues(
+    scale,
+    getRoundStep(minimumStep),
+    pane.top + margin,
+    pane.bottom - margin,
+  );
   // The space for volume can reach below zero on the scale of a cheap option.
   if (isPricePane) return values.filter((value) => value >= 0 || scale.minimum < 0);
   const isClearOfLevels = (value: number) =>
@@ -58,8 +79,16 @@ export function buildValueAxis(context: FrameContext, pane: Pane, tagYs: number[
     const isLevel = pane.indicators.some((indicator) => indicator.levels.includes(value));
     shapes.push(buildGuide(y, plotWidth, isLevel ? 'outline' : 'divider'));
     if (tagYs.some((tagY) => Math.abs(tagY - y) < TAG_HEIGHT - 3)) continue;
-    const text = pane.isPricePane ? formatFloat(value, context.pricePlaces) : formatRoundFloat(value);
-    shapes.push({ kind: 'text', text, x: plotWidth + AXIS_TEXT_INSET, y, color: 'foregroundMuted' });
+    const text = pane.isPricePane
+      ? formatFloat(value, context.pricePlaces)
+      : formatRoundFloat(value);
+    shapes.push({
+      kind: 'text',
+      text,
+      x: plotWidth + AXIS_TEXT_INSET,
+      y,
+      color: 'foregroundMuted',
+    });
   }
   return shapes;
 }
@@ -69,7 +98,11 @@ export function buildTimeAxis(context: FrameContext): Shape[] {
   const y = context.height - TIME_AXIS_HEIGHT / 2;
   const indices = selectTimeMarks(data.timeWeight, range, MIN_TIME_LABEL_GAP / viewport.barWidth);
   return indices.flatMap((index): Shape[] => {
-    const { text, isMajor } = formatTimeMark(data.time[index]!, data.timeWeight[index]!, data.isIntraday);
+    const { text, isMajor } = formatTimeMark(
+      data.time[index]!,
+      data.timeWeight[index]!,
+      data.isIntraday,
+    );
     const x = getBarX(viewport, index) - context.measureText(text, isMajor) / 2;
     const color = isMajor ? 'foreground' : 'foregroundMuted';
     return x < 0 ? [] : [{ kind: 'text', text, x, y, isBold: isMajor, color }];

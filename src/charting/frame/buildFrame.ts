@@ -9,7 +9,16 @@ import { buildLegend, buildReadout } from './legend';
 import { layOutPanes } from './panes';
 import { buildPriceLines } from './priceLines';
 import { buildPriceSeries, buildVolumeBars } from './priceSeries';
-import type { Frame, FrameContext, FrameOptions, Layer, Pane, Point, TapAction, TextMeasurer } from './types';
+import type {
+  Frame,
+  FrameContext,
+  FrameOptions,
+  Layer,
+  Pane,
+  Point,
+  TapAction,
+  TextMeasurer,
+} from './types';
 
 const MIN_HEIGHT = 60;
 
@@ -23,7 +32,11 @@ function buildPaneLayer(context: FrameContext, pane: Pane): Layer {
     : [];
   return {
     clip: { x: 0, y: pane.top, width: context.viewport.plotWidth, height: pane.bottom - pane.top },
-    shapes: [...buildIndicatorAreas(context, pane), ...priceShapes, ...buildIndicatorPlots(context, pane)],
+    shapes: [
+      ...buildIndicatorAreas(context, pane),
+      ...priceShapes,
+      ...buildIndicatorPlots(context, pane),
+    ],
   };
 }
 
@@ -74,7 +87,11 @@ export function buildFrame(
 export function findTapAction({ targets }: Frame, { x, y }: Point): TapAction | undefined {
   return targets
     .filter(({ bounds }) => x >= bounds.x && x <= bounds.x + bounds.width)
-    .map(({ bounds, action }) => ({ action, reach: bounds.height / 2, distance: Math.abs(bounds.y + bounds.height / 2 - y) }))
+    .map(({ bounds, action }) => ({
+      action,
+      reach: bounds.height / 2,
+      distance: Math.abs(bounds.y + bounds.height / 2 - y),
+    }))
     .filter(({ distance, reach }) => distance <= reach)
     .sort((first, second) => first.distance - second.distance)[0]?.action;
 }

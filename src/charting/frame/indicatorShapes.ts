@@ -51,7 +51,9 @@ function buildLevel(context: FrameContext, { color, label }: Plot, points: PlotP
   const lastPoint = points[points.length - 1];
   if (!lastPoint) return [];
   const halfWidth = context.viewport.barWidth / 2;
-  const segments = points.flatMap(({ x, y }) => createHorizontalSegment(y, x - halfWidth, x + halfWidth));
+  const segments = points.flatMap(({ x, y }) =>
+    createHorizontalSegment(y, x - halfWidth, x + halfWidth),
+  );
   const x = Math.min(lastPoint.x, context.viewport.plotWidth) - context.measureText(label, false);
   return [
     { kind: 'segments', points: segments, width: 1, color, opacity: 0.8 },
@@ -101,7 +103,11 @@ function buildFill(context: FrameContext, pane: Pane, indicator: IndicatorPlots)
   }));
 }
 
-function buildLevelBand({ viewport }: FrameContext, pane: Pane, indicator: IndicatorPlots): Shape[] {
+function buildLevelBand(
+  { viewport }: FrameContext,
+  pane: Pane,
+  indicator: IndicatorPlots,
+): Shape[] {
   const [lowY, highY] = indicator.levels.map((level) => getValueY(pane.scale, level));
   if (lowY === undefined || highY === undefined) return [];
   const bounds = { x: 0, y: highY, width: viewport.plotWidth, height: lowY - highY };
@@ -119,9 +125,10 @@ export function buildIndicatorAreas(context: FrameContext, pane: Pane): Shape[] 
 export function buildIndicatorPlots(context: FrameContext, pane: Pane): Shape[] {
   const plots = pane.indicators.flatMap((indicator) => indicator.plots);
   const isBeneathLines = (plot: Plot) => plot.style === 'histogram' || plot.style === 'columns';
-  return [...plots.filter(isBeneathLines), ...plots.filter((plot) => !isBeneathLines(plot))].flatMap(
-    (plot) => buildPlot(context, pane, plot),
-  );
+  return [
+    ...plots.filter(isBeneathLines),
+    ...plots.filter((plot) => !isBeneathLines(plot)),
+  ].flatMap((plot) => buildPlot(context, pane, plot));
 }
 
 export function buildProfile(context: FrameContext, pane: Pane, profile: VolumeProfile): Shape[] {

@@ -20,11 +20,17 @@ interface Word {
   color: ColorName;
 }
 
-function listLegendWords(context: FrameContext, indicator: IndicatorPlots, barIndex: number): Word[] {
+function listLegendWords(
+  context: FrameContext,
+  indicator: IndicatorPlots,
+  barIndex: number,
+): Word[] {
   const valueWords = indicator.plots.flatMap(({ values, shift, color }) => {
     const value = values[barIndex - shift] ?? NaN;
     if (Number.isNaN(value)) return [];
-    const text = indicator.isOverlay ? formatFloat(value, context.pricePlaces) : formatCompactFloat(value);
+    const text = indicator.isOverlay
+      ? formatFloat(value, context.pricePlaces)
+      : formatCompactFloat(value);
     return [{ text, color }];
   });
   const isValueMissing = valueWords.length === 0 && indicator.plots.length > 0;
@@ -33,7 +39,12 @@ function listLegendWords(context: FrameContext, indicator: IndicatorPlots, barIn
 }
 
 /** Builds a chip for each of the pane's indicators, with its values at `barIndex`, from `top` down. */
-export function buildLegend(context: FrameContext, pane: Pane, barIndex: number, top: number): Drawing {
+export function buildLegend(
+  context: FrameContext,
+  pane: Pane,
+  barIndex: number,
+  top: number,
+): Drawing {
   const drawing: Drawing = { shapes: [], targets: [] };
   pane.indicators.forEach((indicator, row) => {
     const { color, settingIndex } = indicator;
@@ -52,7 +63,12 @@ export function buildLegend(context: FrameContext, pane: Pane, barIndex: number,
     drawing.shapes.push(
       { kind: 'rectangle', bounds, radius, color: 'cardBackground', opacity: 0.9 },
       { kind: 'rectangle', bounds, radius, color, opacity: 0.13 },
-      { kind: 'dots', points: [{ x: MARGIN + CHIP_PADDING + DOT_SIZE / 2, y }], width: DOT_SIZE, color },
+      {
+        kind: 'dots',
+        points: [{ x: MARGIN + CHIP_PADDING + DOT_SIZE / 2, y }],
+        width: DOT_SIZE,
+        color,
+      },
       ...texts,
     );
     drawing.targets.push({
@@ -76,7 +92,11 @@ export function buildReadout(context: FrameContext, barIndex: number) {
     { label: 'H', text: formatFloat(data.high[barIndex]!, pricePlaces), color },
     { label: 'L', text: formatFloat(data.low[barIndex]!, pricePlaces), color },
     { label: 'C', text: formatFloat(close, pricePlaces), color },
-    { label: 'Change', text: `${percent > 0 ? '+' : ''}${formatFloat(percent, 2)}%`, color: percent < 0 ? 'loss' : 'gain' },
+    {
+      label: 'Change',
+      text: `${percent > 0 ? '+' : ''}${formatFloat(percent, 2)}%`,
+      color: percent < 0 ? 'loss' : 'gain',
+    },
   ];
   if (volume > 0) {
     const text = volume < 1000 ? String(volume) : formatCompactFloat(volume);

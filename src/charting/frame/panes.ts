@@ -65,7 +65,8 @@ function createPricePane(context: FrameContext, bottom: number): Pane {
   const isCloseOnly = data.chartType === 'line' || data.chartType === 'mountain';
   extendExtent(extent, isCloseOnly ? data.close : data.low, range);
   extendExtent(extent, isCloseOnly ? data.close : data.high, range);
-  if (range.last === data.barCount - 1) extendExtent(extent, [data.lastPrice], { first: 0, last: 0 });
+  if (range.last === data.barCount - 1)
+    extendExtent(extent, [data.lastPrice], { first: 0, last: 0 });
 
   const legendHeight = Math.max(1, indicators.length) * LEGEND_ROW_HEIGHT + 2 * PANE_PADDING;
   const volumeHeight = getMaximumVolume(context) > 0 ? bottom * VOLUME_HEIGHT_FRACTION : 0;

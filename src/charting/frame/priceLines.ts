@@ -19,7 +19,10 @@ export function positionTags(lineYs: number[], top: number, bottom: number): (nu
     const idealY = clampNumber(lineY, top, bottom);
     const isFree = (y: number) =>
       y >= top && y <= bottom && takenYs.every((taken) => Math.abs(taken - y) > TAG_SPACING - 0.01);
-    const [tagY] = [idealY, ...takenYs.flatMap((taken) => [taken - TAG_SPACING, taken + TAG_SPACING])]
+    const [tagY] = [
+      idealY,
+      ...takenYs.flatMap((taken) => [taken - TAG_SPACING, taken + TAG_SPACING]),
+    ]
       .filter(isFree)
       .sort((first, second) => Math.abs(first - lineY) - Math.abs(second - lineY));
     if (tagY !== undefined) takenYs.push(tagY);
@@ -48,7 +51,11 @@ export function buildPriceLines(context: FrameContext, pane: Pane): Drawing & { 
   };
   const lines = [lastPriceLine, ...context.priceLines];
   const lineYs = lines.map((line) => getValueY(pane.scale, line.price));
-  const tagYs = positionTags(lineYs, pane.top + TAG_SPACING * 0.75, pane.bottom - TAG_SPACING * 0.75);
+  const tagYs = positionTags(
+    lineYs,
+    pane.top + TAG_SPACING * 0.75,
+    pane.bottom - TAG_SPACING * 0.75,
+  );
   const guides: Shape[] = [];
   const drawing: Drawing = { shapes: [], targets: [] };
   lines.forEach((line, index) => {

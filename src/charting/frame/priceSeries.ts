@@ -124,7 +124,11 @@ function buildVolumeCandles(context: FrameContext, pane: Pane): Shape[] {
       : 1 + ((context.viewport.barWidth - 1) * context.data.volume[index]!) / maximumVolume;
   return buildByDirection(listScreenBars(context, pane), 'isRising', (bars, color) => [
     buildWicks(bars, color),
-    ...bars.map((bar): Shape => ({ kind: 'rectangle', bounds: getBodyBounds(bar, getWidth(bar)), color })),
+    ...bars.map((bar): Shape => ({
+      kind: 'rectangle',
+      bounds: getBodyBounds(bar, getWidth(bar)),
+      color,
+    })),
   ]);
 }
 
@@ -219,7 +223,11 @@ export function buildVolumeBars(context: FrameContext, pane: Pane): Shape[] {
   const heightPerUnit = (pane.bottom * VOLUME_HEIGHT_FRACTION) / maximumVolume;
   return buildByDirection(listScreenBars(context, pane), 'isRising', (bars, color) => {
     const points = bars.flatMap(({ x, index }) =>
-      createVerticalSegment(x, pane.bottom, pane.bottom - context.data.volume[index]! * heightPerUnit),
+      createVerticalSegment(
+        x,
+        pane.bottom,
+        pane.bottom - context.data.volume[index]! * heightPerUnit,
+      ),
     );
     return [{ kind: 'segments', points, width: getBodyWidth(context), color, opacity: 0.28 }];
   });

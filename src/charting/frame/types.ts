@@ -32,8 +32,7 @@ export interface Layer {
 }
 
 export type TapAction =
-  | { kind: 'indicator'; settingIndex: number }
-  | { kind: 'order'; orderId: string };
+  { kind: 'indicator'; settingIndex: number } | { kind: 'order'; orderId: string };
 
 export interface TapTarget {
   bounds: Rectangle;

@@ -70,11 +70,15 @@ describe('parameters', () => {
   const period = INDICATORS[0]!.parameters.period!;
 
   it.each([1, 501, 2.5, NaN])('refuses a period of %p', (value) => {
-    expect(validateParameters({ period }, { period: value })).toEqual({ period: 'Enter a whole number from 2 to 500' });
+    expect(validateParameters({ period }, { period: value })).toEqual({
+      period: 'Enter a whole number from 2 to 500',
+    });
   });
 
   it('refuses a fast period that is not below the slow one', () => {
-    expect(validateParameters(defineFastAndSlow(5, 34), { fast: 34, slow: 34 })).toEqual({ fast: 'Keep this below the slow period' });
+    expect(validateParameters(defineFastAndSlow(5, 34), { fast: 34, slow: 34 })).toEqual({
+      fast: 'Keep this below the slow period',
+    });
   });
 
   it('replaces an invalid stored value by the default and drops unknown keys', () => {

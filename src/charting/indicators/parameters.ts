@@ -34,7 +34,10 @@ export function defineMultiplier(defaultValue: number, label = 'Multiplier'): Pa
 }
 
 export function defineFastAndSlow(fast: number, slow: number) {
-  return { fast: { ...definePeriod(fast, 'Fast period'), lessThan: 'slow' }, slow: definePeriod(slow, 'Slow period') };
+  return {
+    fast: { ...definePeriod(fast, 'Fast period'), lessThan: 'slow' },
+    slow: definePeriod(slow, 'Slow period'),
+  };
 }
 
 function validateRange({ minimum, maximum, multipleOf }: Parameter, value = NaN) {
@@ -67,5 +70,7 @@ export function resolveParameters(
     Object.entries(parameters).map(([key, { defaultValue }]) => [key, values[key] ?? defaultValue]),
   );
   const isValid = Object.keys(validateParameters(parameters, resolvedValues)).length === 0;
-  return isValid || Object.keys(values).length === 0 ? resolvedValues : resolveParameters(parameters);
+  return isValid || Object.keys(values).length === 0
+    ? resolvedValues
+    : resolveParameters(parameters);
 }

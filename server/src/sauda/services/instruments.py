@@ -3,10 +3,10 @@
 from collections.abc import Collection, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, exists, func, or_, select
+from sqlalchemy import ColumnElement, Text, and_, cast, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from sauda.domain.enums import InstrumentType
+from sauda.domain.enums import InstrumentType, Segment
 from sauda.errors import NotFoundError
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
@@ -32,16 +32,20 @@ def build_unexpired_filter() -> ColumnElement[bool]:
     return or_(Instrument.expiry.is_(None), Instrument.expiry >= get_today())
 
 
+def build_option_filter(instrument: Instrument) -> ColumnElement[bool]:
+    """Match the unexpired options on `instrument`, or on its underlying."""
+    # The segment tells a share from a commodity with the same symbol.
+    segment = Segment.FO if instrument.segment is Segment.EQ else instrument.segment
+    return and_(
+        Instrument.symbol == instrument.symbol,
+        Instrument.segment == segment,
+        Instrument.inst_type == InstrumentType.OPT,
+        build_unexpired_filter(),
+    )
+
+
 def has_options(instrument: Instrument) -> bool:
-    return db.session.scalars(
-        select(
-            exists().where(
-                Instrument.symbol == instrument.symbol,
-                Instrument.inst_type == InstrumentType.OPT,
-                build_unexpired_filter(),
-            )
-        )
-    ).one()
+    return db.session.scalars(select(exists().where(build_option_filter(instrument)))).one()
 
 
 def list_headline_indices() -> list[Instrument]:
