@@ -16,6 +16,8 @@ from dev.server.app import create_dev_app
 from dev.server.background import start_background_loops
 from dev.server.clock_storage import restore_clock, store_clock
 from dev.server.config import build_dev_config
+from dev.server.seed.logins import describe_logins, seed_logins
+from dev.server.seed.market import seed_market
 from dev.server.stand_ins import get_stand_ins
 from dev.server.storage import (
     create_database_if_missing,
@@ -24,8 +26,11 @@ from dev.server.storage import (
     replace_database_name,
 )
 from sauda.config import Config, parse_database_url
+from sauda.domain.enums import Segment
 from sauda.domain.time import IST, combine_ist, get_ist_date
+from sauda.services.calendar import get_calendar
 from sauda.services.context import get_config, get_now
+from sauda.services.transactions import transaction
 
 START_TIME_OF_DAY = time(11, 0)
 
@@ -54,6 +59,8 @@ def run_dev_server(
             if not restore_clock(get_stand_ins().clock):
                 initialise_database(start_time, should_seed=seed)
             click.echo(f"Server on port {port}; its clock reads {get_now().astimezone(IST):%c} IST")
+        if seed:
+            click.echo(describe_logins())
         start_background_loops(app)
         serve_until_signal(app, host, port)
     finally:
@@ -85,14 +92,17 @@ def initialise_database(start_time: datetime | None, *, should_seed: bool) -> No
     delete_redis_keys(config.redis_url, config.redis_prefix)
     clock = get_stand_ins().clock
     clock.set_now(start_time or get_default_start_time())
-    store_clock(clock)
+    # The stored clock marks the database as initialised, so it commits together with the seed.
+    with transaction():
+        if should_seed:
+            seed_market()
+            seed_logins()
+        store_clock(clock)
 
 
 def get_default_start_time() -> datetime:
-    day = get_ist_date(datetime.now(UTC))
-    while day.weekday() >= 5:
-        day += timedelta(days=1)
-    return combine_ist(day, START_TIME_OF_DAY)
+    yesterday = get_ist_date(datetime.now(UTC)) - timedelta(days=1)
+    return combine_ist(get_calendar().add_trading_days(Segment.EQ, yesterday, 1), START_TIME_OF_DAY)
 
 
 def serve_until_signal(app: Flask, host: str, port: int) -> None:

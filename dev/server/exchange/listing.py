@@ -29,12 +29,12 @@ class Listing:
         daily_lots = max(self.daily_volume / self.instrument.lot_size, MIN_DAILY_LOTS)
         return daily_lots / pricing.SESSION_SECONDS
 
-    def link_to_underlying(self, quote: Quote, underlying: Quote, now: datetime) -> None:
-        """Fit `link_parameter` to the previous closes, so that real closes continue smoothly."""
+    def link_to_underlying(self, quote: Quote, underlying: Quote, closed_at: datetime) -> None:
+        """Fit `link_parameter` to the closes at `closed_at`, so that they continue smoothly."""
         price, spot = float(quote.close or quote.ltp), float(underlying.close or underlying.ltp)
         option = self.instrument
         if option.opt_type and option.strike and option.expiry:
-            years = pricing.compute_years_to_expiry(option.expiry, now)
+            years = pricing.compute_years_to_expiry(option.expiry, closed_at)
             self.link_parameter = pricing.compute_implied_volatility(
                 option.opt_type, spot, float(option.strike), years, price
             )

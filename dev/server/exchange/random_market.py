@@ -97,7 +97,10 @@ class RandomMarket:
         if underlying is None:
             return listing.generate_tick(quote, None, now, self._generator)
         if listing.link_parameter is None:
-            listing.link_to_underlying(quote, underlying, now)
+            previous_session = get_calendar().get_latest_session(
+                quote.segment, combine_ist(get_ist_date(now))
+            )
+            listing.link_to_underlying(quote, underlying, previous_session.closes_at)
         spot = ticks[underlying.token].price if underlying.token in ticks else underlying.ltp
         return listing.generate_tick(quote, spot, now, self._generator)
 

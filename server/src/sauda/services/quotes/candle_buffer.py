@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import func
+from sqlalchemy import case, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sauda.domain.enums import CandleInterval
@@ -12,6 +12,7 @@ from sauda.domain.quotes import Quote
 from sauda.domain.time import combine_ist, get_ist_date
 from sauda.models.base import db
 from sauda.models.candle import Candle
+from sauda.services.bulk_writes import build_row_source
 
 
 @dataclass(slots=True)
@@ -51,30 +52,28 @@ class CandleBuffer:
 
     def write_candles(self) -> None:
         """Merge the parts into the stored candles, within the caller's transaction."""
-        statement = insert(Candle)
+        if not self._parts:
+            return
+        names = CandlePart.__slots__
+        rows = [{name: getattr(part, name) for name in names} for part in self._parts.values()]
+        statement = insert(Candle).from_select(names, select(build_row_source(Candle, rows, names)))
         new = statement.excluded
-        shared_values = {
-            "high": func.greatest(Candle.high, new.high),
-            "low": func.least(Candle.low, new.low),
-            "close": new.close,
-            "oi": new.oi,
-        }
         # A minute's part holds additional volume; a day's part holds the day's total.
-        for interval, volume in (
-            (CandleInterval.ONE_MINUTE, Candle.volume + new.volume),
-            (CandleInterval.ONE_DAY, new.volume),
-        ):
-            rows = [
-                {name: getattr(part, name) for name in CandlePart.__slots__}
-                for part in self._parts.values()
-                if part.interval is interval
-            ]
-            if rows:
-                upsert = statement.on_conflict_do_update(
-                    index_elements=["token", "interval", "start_time"],
-                    set_={**shared_values, "volume": volume},
-                )
-                db.session.connection().execute(upsert, rows)
+        earlier_volume = case(
+            (Candle.interval == CandleInterval.ONE_MINUTE, Candle.volume), else_=0
+        )
+        db.session.connection().execute(
+            statement.on_conflict_do_update(
+                index_elements=["token", "interval", "start_time"],
+                set_={
+                    "high": func.greatest(Candle.high, new.high),
+                    "low": func.least(Candle.low, new.low),
+                    "close": new.close,
+                    "volume": earlier_volume + new.volume,
+                    "oi": new.oi,
+                },
+            )
+        )
 
     def clear(self) -> None:
         self._parts.clear()
