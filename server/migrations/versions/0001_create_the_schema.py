@@ -424,6 +424,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_stored_quotes")),
     )
     op.create_table(
+        "baskets",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_baskets_client_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_baskets")),
+        sa.UniqueConstraint("client_id", "name", name=op.f("uq_baskets_client_id_name")),
+    )
+    op.create_table(
         "client_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -762,6 +771,67 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("client_id", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "basket_legs",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("basket_id", sa.BigInteger(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("BUY", "SELL", name="side", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "order_type",
+            sa.Enum("LIMIT", "MARKET", "SL", "SLM", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("trigger", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("target", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("stop_loss", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column(
+            "amo_product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["basket_id"], ["baskets.id"], name=op.f("fk_basket_legs_basket_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_basket_legs_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_basket_legs")),
+    )
+    op.create_index(op.f("ix_basket_legs_basket_id"), "basket_legs", ["basket_id"], unique=False)
+    op.create_table(
         "order_events",
         sa.Column("order_id", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -952,6 +1022,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_commands_sent_at"), table_name="outbox_commands")
     op.drop_table("outbox_commands")
     op.drop_table("order_events")
+    op.drop_index(op.f("ix_basket_legs_basket_id"), table_name="basket_legs")
+    op.drop_table("basket_legs")
     op.drop_table("sign_in_codes")
     op.drop_table("scans")
     op.drop_index(op.f("ix_price_triggers_token_is_above_price"), table_name="price_triggers")
@@ -985,6 +1057,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")
+    op.drop_table("baskets")
     op.drop_table("stored_quotes")
     op.drop_index(op.f("ix_fix_sent_messages_request_id"), table_name="fix_sent_messages")
     op.drop_table("fix_sent_messages")

@@ -5,6 +5,7 @@ from flask_smorest import Api
 
 from sauda.routes import (
     back_office,
+    baskets,
     broker,
     calendar,
     candles,
@@ -26,6 +27,7 @@ from sauda.schemas.base import DecimalString, ErrorSchema, IdString
 
 BLUEPRINTS = (
     back_office.blueprint,
+    baskets.blueprint,
     broker.blueprint,
     calendar.blueprint,
     candles.blueprint,

@@ -26,7 +26,7 @@ from sauda.services.orders.lifecycle import (
     submit_order,
     update_reservation,
 )
-from sauda.services.orders.refusals import find_refusal
+from sauda.services.orders.refusals import Refusal, find_refusal
 
 
 def place_order(
@@ -53,6 +53,17 @@ def add_order(
     """Check `terms` and store its slices, or one rejected order. Invalid fields raise."""
     assessment = assess_order(account, instrument, terms)
     refusal = find_refusal(account, assessment)
+    return store_order(account, client_order_id, assessment, refusal, request_key)
+
+
+def store_order(
+    account: Account,
+    client_order_id: uuid.UUID,
+    assessment: Assessment,
+    refusal: Refusal | None,
+    request_key: uuid.UUID | None,
+) -> list[Order]:
+    instrument, terms = assessment.instrument, assessment.terms
     is_amo = terms.product is Product.AMO
     unassigned_exit_qty = assessment.exit_qty
     orders = []
@@ -60,7 +71,7 @@ def add_order(
         order = create_order(
             account,
             instrument,
-            replace(assessment.terms, qty=qty),
+            replace(terms, qty=qty),
             "Placed for the next open" if is_amo else "Placed",
             client_order_id=derive_slice_id(client_order_id, index),
             request_key=request_key or client_order_id,
