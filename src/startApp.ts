@@ -5,6 +5,7 @@ import type { ApiError } from '@/services/api/errors';
 import { installDeviceServices, type DeviceServices } from '@/services/device/deviceServices';
 import { queryClient } from '@/services/query/queryClient';
 import { onStorageWriteFailure } from '@/services/storage/records';
+import { startAutoLock } from '@/stores/autoLock';
 import { recordDataUsage } from '@/stores/dataUsage';
 import { startQueryPersistence } from '@/stores/queryPersistence';
 import { startRealtime } from '@/stores/realtime';
@@ -33,6 +34,7 @@ export function connectServices(services: DeviceServices): () => void {
 
   const stopFunctions = [
     startQueryPersistence(APP_VERSION),
+    startAutoLock(),
     startRealtime(apiUrl),
     onClientChange((clientId) => crashReporter.setClientId(clientId ?? undefined)),
     onStorageWriteFailure(() =>

@@ -60,6 +60,11 @@ export class PreviewApp {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async openSettings(): Promise<void> {
+    await this.openTab('Account');
+    await this.pressButton(/^Settings/);
+  }
+
   /** Presses the button with exactly this name, or whose name matches the pattern. */
   async pressButton(name: string | RegExp): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).click();

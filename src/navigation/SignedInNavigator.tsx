@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SessionExpiryBanner } from '@/components/auth/SessionExpiryBanner';
 import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { useClient } from '@/hooks/queries/client';
@@ -29,6 +30,7 @@ export function SignedInNavigator() {
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <ConnectionBanner />
+      <SessionExpiryBanner />
       <ThemedNavigationContainer {...containerProps}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

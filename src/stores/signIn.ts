@@ -160,17 +160,22 @@ export function acceptRisk(): Promise<void> {
   return updateSavedSession({ hasAcceptedRisk: true });
 }
 
-/** Ends the session on the phone at once, without waiting for a weak link to carry the request. */
-export function signOut(): void {
-  // If this never arrives, the server's session lasts until it expires, but no copy of its token does.
+/** Not awaited: a sign-out must not wait for a weak link. */
+function requestSignOut(): void {
+  // If this never arrives, the server's session lasts until it expires, but its token is erased.
   api.post('/auth/sign-out').catch(() => undefined);
+}
+
+export function signOut(): void {
+  requestSignOut();
   endSession('signOut');
 }
 
-/** Signs out, and opens sign-in with the same client ID and `notice`. */
+/** Ends the session as an expiry does, and opens sign-in with the same client ID and `notice`. */
 export function restartSignIn(notice: string, { isResettingPin = false } = {}): void {
   const clientId = useSessionStore.getState().session?.clientId;
   if (!clientId) return;
-  signOut();
+  requestSignOut();
+  endSession('expired');
   useSignInStore.setState({ restart: { clientId, notice, isResettingPin } });
 }

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 
 import { App } from '@/App';
 import { createPhoneServices } from '@/services/device/phoneServices';
-import { configureReachability } from '@/services/device/reachability';
+import { configureNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { consoleCrashReporter } from '../consoleCrashReporter';
 
@@ -11,7 +11,7 @@ import { consoleCrashReporter } from '../consoleCrashReporter';
 const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
 const apiUrl = `http://${host}:${Constants.expoConfig?.extra?.serverPort}`;
 
-configureReachability(apiUrl);
+configureNetworkProbe(apiUrl);
 const services = createPhoneServices(apiUrl, consoleCrashReporter);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,11 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
-import { configureReachability } from '@/services/device/reachability';
+import { configureNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { browserServices } from './browserServices';
 
-configureReachability(browserServices.apiUrl);
+configureNetworkProbe(browserServices.apiUrl);
 
 // Skia's modules read CanvasKit when they are imported, so the app is imported after it has loaded.
 void LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(async () => {

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { formatDateTime } from '@/domain/time';
+import { useConnection } from '@/hooks/useConnection';
 import { getErrorMessage } from '@/services/api/errors';
 
 import { Note } from './Note';
@@ -48,7 +49,8 @@ export function QueryState<Data>({
 }
 
 export function CachedDataNote({ query }: { query: QueryStatus }) {
-  if (!query.error || query.dataUpdatedAt === 0) return null;
+  const { isOffline } = useConnection();
+  if (!(query.error || isOffline) || query.dataUpdatedAt === 0) return null;
   return (
     <Note icon="history" color="warning">
       {`Last updated ${formatDateTime(query.dataUpdatedAt)}`}

@@ -13,6 +13,8 @@ import { changeSettings, useSettings } from '@/stores/settings';
 import { signOut } from '@/stores/signIn';
 import { spacing } from '@/theme/themes';
 
+import { DataUsedRow } from './DataUsedRow';
+
 const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
   { value: 'light', label: 'Light' },
@@ -59,6 +61,7 @@ export function SettingsScreen() {
           value={settings.dataSaver}
           onChange={(dataSaver) => changeSettings({ dataSaver })}
         />
+        <DataUsedRow />
       </RowGroup>
 
       <SectionLabel>Security</SectionLabel>

@@ -2,10 +2,7 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 
 import type { CrashReporter } from './deviceServices';
 
-const BUGSNAG_ENDPOINTS = {
-  notify: 'https://notify.bugsnag.com',
-  sessions: 'https://sessions.bugsnag.com',
-};
+const BUGSNAG_URL = 'https://notify.bugsnag.com';
 const PROBE_TIMEOUT_MS = 2000;
 
 // A session token, a PIN hash, and anything as long as a PIN or a code.
@@ -35,21 +32,17 @@ async function isReachable(url: string): Promise<boolean> {
 }
 
 /** Starts Bugsnag, which then also catches unhandled errors. Without `apiKey` nothing is sent. */
-export function startCrashReporter(
-  apiKey: string | undefined,
-  endpoints = BUGSNAG_ENDPOINTS,
-): CrashReporter {
+export function startCrashReporter(apiKey: string | undefined): CrashReporter {
   if (!apiKey) return { setClientId: () => undefined, reportError: () => undefined };
 
   Bugsnag.start({
     apiKey,
-    endpoints,
     logger: null,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     maxBreadcrumbs: 0,
     // Bugsnag has no option to drop a report that it cannot deliver; it would queue it on disk.
-    onError: [removePrivateData, () => isReachable(endpoints.notify)],
+    onError: [removePrivateData, () => isReachable(BUGSNAG_URL)],
   });
   return {
     setClientId: (clientId) => Bugsnag.setUser(clientId),

@@ -1,0 +1,119 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+
+import { CLIENT, SESSION } from '../test/accountData';
+import { refuse, type StubReplies } from '../test/apiStub';
+import { setUpDevice } from '../test/render';
+import { App } from './App';
+
+jest.mock('@/stores/realtime', () => ({ startRealtime: () => () => undefined }));
+
+async function launchApp(replies: StubReplies = {}) {
+  const device = await setUpDevice({
+    'POST /auth/code': {},
+    'POST /auth/verify': SESSION,
+    'POST /auth/pin/verify': {},
+    ...replies,
+  });
+  render(<App services={device.services} />);
+  return device;
+}
+
+async function submitClientId() {
+  fireEvent.changeText(await screen.findByLabelText('Client ID'), ' ab1234 ');
+  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+async function enterDigits(label: string, digits: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), digits);
+}
+
+async function submitCode() {
+  await submitClientId();
+  await enterDigits('Code', '481903');
+}
+
+const findTabBar = () => screen.findByRole('tab', { name: 'Account' });
+
+test('shows a client with F&O the risk disclosure before the tabs', async () => {
+  await launchApp();
+  await submitCode();
+  await enterDigits('PIN', '2580');
+
+  expect(await screen.findByText(/9 out of 10/)).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+  await userEvent.press(screen.getByRole('button', { name: 'I understand' }));
+  expect(await findTabBar()).toBeOnTheScreen();
+});
+
+test('takes a client without F&O straight to the tabs', async () => {
+  await launchApp({ 'GET /client': { ...CLIENT, segmentsEnabled: ['EQ'] } });
+  await submitCode();
+  await enterDigits('PIN', '2580');
+
+  expect(await findTabBar()).toBeOnTheScreen();
+});
+
+test('accepts a client ID in lower case and a code pasted with a space', async () => {
+  const { api } = await launchApp();
+  await submitClientId();
+  await enterDigits('Code', '481 903');
+  await screen.findByText('Enter your PIN');
+
+  expect(api.getRequests('POST /auth/verify')[0]?.body).toEqual({
+    clientId: 'AB1234',
+    code: '481903',
+    deviceName: 'Test phone',
+  });
+});
+
+test('counts down a code lockout', async () => {
+  await launchApp({
+    'POST /auth/verify': refuse(429, 'CODE_LOCKED', 'Too many.', { 'Retry-After': '60' }),
+  });
+  await submitCode();
+
+  expect(await screen.findByRole('button', { name: /Try again in \d:\d\d/ })).toBeDisabled();
+});
+
+test("shows a blocked client the broker's contacts", async () => {
+  await launchApp({ 'POST /auth/verify': refuse(403, 'ACCOUNT_BLOCKED', 'Blocked.') });
+  await submitCode();
+
+  expect(await screen.findByText('Your account is blocked')).toBeOnTheScreen();
+  expect(await screen.findByText('support@sauda.example')).toBeOnTheScreen();
+});
+
+test('sets no PIN when the two entries differ', async () => {
+  const { api } = await launchApp({ 'POST /auth/verify': { ...SESSION, hasPin: false } });
+  await submitCode();
+  await enterDigits('New PIN', '2580');
+  await screen.findByDisplayValue('');
+  await enterDigits('Repeat PIN', '2581');
+
+  expect(await screen.findByText(/did not match/)).toBeOnTheScreen();
+  expect(api.getRequests('POST /auth/pin')).toEqual([]);
+});
+
+test('reports a failed request by its route and status only', async () => {
+  const { services } = await launchApp({ 'POST /auth/verify': refuse(500, 'ERROR', 'Our fault.') });
+  await submitCode();
+  await screen.findByText('Our fault.');
+
+  expect(services.crashReporter.reportError.mock.calls).toEqual([
+    [new Error('POST /auth/verify failed: 500')],
+  ]);
+});
+
+test('starts when every stored record is damaged', async () => {
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const readItem = getItem.getMockImplementation();
+  getItem.mockResolvedValue('{"version":1,"data":{"theme":7,"entries":[null]}}');
+
+  await launchApp({ 'GET /client': { ...CLIENT, segmentsEnabled: ['EQ'] } });
+  await submitCode();
+  await enterDigits('PIN', '2580');
+
+  expect(await findTabBar()).toBeOnTheScreen();
+  getItem.mockImplementation(readItem);
+});
