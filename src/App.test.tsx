@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen, userEvent } from '@testing-library/react-native';
 
 import { CLIENT, SESSION } from '../test/accountData';
 import { refuse, type StubReplies } from '../test/apiStub';
@@ -25,7 +25,7 @@ async function submitClientId() {
 }
 
 async function enterDigits(label: string, digits: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), digits);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), digits);
 }
 
 async function submitCode() {
@@ -88,7 +88,6 @@ test('sets no PIN when the two entries differ', async () => {
   const { api } = await launchApp({ 'POST /auth/verify': { ...SESSION, hasPin: false } });
   await submitCode();
   await enterDigits('New PIN', '2580');
-  await screen.findByDisplayValue('');
   await enterDigits('Repeat PIN', '2581');
 
   expect(await screen.findByText(/did not match/)).toBeOnTheScreen();

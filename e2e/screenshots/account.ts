@@ -24,15 +24,94 @@ test('first sign-in', async ({ app, page, server, capture }) => {
   await capture('risk-disclosure');
 });
 
+test('code lockout', async ({ app, page, server, capture }) => {
+  await app.launch();
+  await page.getByLabel('Client ID').fill(`${await server.createAccount()}X`);
+  await app.pressButton('Send code');
+  for (const [code, message] of [
+    ['111111', '2 tries left'],
+    ['222222', '1 try left'],
+    ['333333', 'Wait a minute'],
+  ] as const) {
+    await page.getByLabel('Code', { exact: true }).fill(code);
+    await expect(page.getByText(message)).toBeVisible();
+  }
+  await capture('code-lockout');
+});
+
+test('blocked account', async ({ app, page, server, capture }) => {
+  await app.launch();
+  await app.submitClientIdAndCode(await server.createAccount({ status: 'blocked' }));
+  await expect(page.getByText('Call us')).toBeVisible();
+  await capture('blocked');
+});
+
+test('PIN entry and reset', async ({ app, page, server, capture }) => {
+  await app.launch();
+  await app.submitClientIdAndCode((await server.createClient()).clientId);
+  await page.getByLabel('PIN', { exact: true }).fill('1111');
+  await expect(page.getByText('4 tries left')).toBeVisible();
+  await capture('wrong-pin');
+
+  await app.pressButton('Forgot PIN?');
+  await page.getByLabel('PAN').waitFor();
+  await capture('reset-pin');
+});
+
 test('account and settings', async ({ app, page, server, capture }) => {
-  await app.signIn(await server.createClient());
+  const client = await server.createClient({ plan: 'flat' });
+  await server.createSession(client.clientId);
+  await app.signIn(client);
   await app.openTab('Account');
-  await expect(page.getByText('EQUITY')).toBeVisible();
+  await expect(page.getByText(client.clientId)).toBeVisible();
   await capture('account');
 
-  await app.pressButton(/^Settings/);
+  await app.openSettings();
   await capture('settings');
+
+  for (const [name, button, expectedText] of [
+    ['change-pin', 'Change PIN', 'Enter your current PIN'],
+    ['devices', 'Signed-in devices', 'THIS PHONE'],
+    ['plan', /^Plan and fees/, 'Your plan'],
+    ['support', 'Help and about', 'Call us'],
+  ] as const) {
+    await app.pressButton(button);
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await capture(name);
+    await app.pressButton('Back');
+  }
 
   await app.pressButton('Sign out');
   await capture('sign-out');
+});
+
+test('offline', async ({ app, page, server, capture }) => {
+  const client = await server.createClient();
+  await app.signIn(client);
+  await app.openTab('Account');
+  await expect(page.getByText(client.clientId)).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Last updated/).filter({ visible: true })).toBeVisible();
+  await capture('account-offline');
+
+  await app.openSettings();
+  await app.pressButton('Signed-in devices');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('devices-error');
+});
+
+test.describe('with its own clock', () => {
+  test.use({ serverOptions: { isolated: true } });
+
+  test('session expiry', async ({ app, page, server, capture }) => {
+    const client = await server.createClient();
+    await app.signIn(client);
+    await server.setClock(new Date(Date.parse(client.expiresAt) - 600_000).toISOString());
+    await expect(page.getByText('Your session ends')).toBeVisible();
+    await capture('expiry-warning');
+
+    await server.setClock(new Date(Date.parse(client.expiresAt) + 1000).toISOString());
+    await page.getByLabel('Client ID').waitFor();
+    await capture('session-ended');
+  });
 });

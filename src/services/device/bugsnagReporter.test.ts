@@ -10,11 +10,12 @@ const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiJBQjEyMzQifQ.c2lnbmF0dXJl';
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
 async function getSentReports(): Promise<Event[]> {
-  await new Promise((resolve) => setImmediate(resolve));
+  await jest.runAllTimersAsync();
   return mockSendEvent.mock.calls.map(([payload]) => JSON.parse(JSON.stringify(payload.events[0])));
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   mockSendEvent.mockClear();
   fetchSpy.mockResolvedValue(new Response());
 });
