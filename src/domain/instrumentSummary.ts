@@ -24,3 +24,8 @@ export type InstrumentSummary = z.infer<typeof instrumentSummarySchema>;
 export function isExpired({ expiry }: Pick<InstrumentSummary, 'expiry'>, now: Instant): boolean {
   return expiry !== null && expiry < getIstDate(now);
 }
+
+/** The name that goes with the title. An index's title is already its name. */
+export function getInstrumentDescription({ instType, name }: InstrumentSummary): string {
+  return instType === 'INDEX' ? 'Index' : name;
+}

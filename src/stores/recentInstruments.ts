@@ -18,13 +18,13 @@ export function useRecentInstruments(): InstrumentSummary[] {
   return useStore((state) => state.data);
 }
 
-export function recordRecentInstrument(instrument: InstrumentSummary) {
-  return updateData((recents) =>
-    [
-      instrumentSummarySchema.parse(instrument),
-      ...recents.filter(({ token }) => token !== instrument.token),
-    ].slice(0, MAX_RECENT_COUNT),
-  );
+/** `keepIndex` leaves a listed instrument where it is, for a list that stays on screen. */
+export function recordRecentInstrument(instrument: InstrumentSummary, { keepIndex = false } = {}) {
+  return updateData((recents) => {
+    const others = recents.filter(({ token }) => token !== instrument.token);
+    if (keepIndex && others.length < recents.length) return recents;
+    return [instrumentSummarySchema.parse(instrument), ...others].slice(0, MAX_RECENT_COUNT);
+  });
 }
 
 export function clearRecentInstruments() {

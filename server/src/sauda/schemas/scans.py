@@ -5,6 +5,7 @@ from marshmallow import ValidationError, fields, post_load, validate, validates_
 from sauda.domain.enums import Exchange, Segment
 from sauda.domain.scanner.conditions import MAX_CONDITION_COUNT, ScanCondition, ScanOperator
 from sauda.domain.scanner.fields import SCAN_FIELDS_BY_ID, FieldUnit
+from sauda.domain.scanner.templates import PriceDirection
 from sauda.domain.universe import ContractType, Universe
 from sauda.schemas.base import BaseSchema, DecimalString, IdString, Timestamp
 from sauda.schemas.movers import PricedInstrumentSchema
@@ -96,6 +97,7 @@ class ScanFieldSchema(BaseSchema):
 
 class ScanTemplateSchema(BaseSchema):
     id = fields.String(required=True)
+    direction = fields.Enum(PriceDirection, by_value=True, required=True)
     name = fields.String(required=True)
     description = fields.String(required=True)
     conditions = fields.List(fields.Nested(ScanConditionSchema), required=True)

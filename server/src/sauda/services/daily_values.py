@@ -60,7 +60,7 @@ def _load_bars(tokens: Sequence[int]) -> Iterator[tuple[int, list[DailyBar]]]:
         .order_by(Candle.token, Candle.start_time)
     )
     for token, token_rows in groupby(rows, key=lambda row: row[0]):
-        yield token, [DailyBar(get_ist_date(row[1]), *row[2:]) for row in token_rows]
+        yield token, [DailyBar._make((get_ist_date(row[1]), *row[2:])) for row in token_rows]
 
 
 def _build_rows(token: int, bars: list[DailyBar]) -> Iterator[dict[str, Any]]:

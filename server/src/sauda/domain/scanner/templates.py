@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from enum import StrEnum
 
 from sauda.domain.enums import Segment
 from sauda.domain.scanner.conditions import ScanCondition, ScanOperator
@@ -10,9 +11,16 @@ from sauda.domain.scanner.conditions import ScanCondition, ScanOperator
 _ZERO_TOLERANCE = "0.0001"
 
 
+class PriceDirection(StrEnum):
+    UP = "up"
+    DOWN = "down"
+    NONE = "none"
+
+
 @dataclass(frozen=True)
 class ScanTemplate:
     id: str
+    direction: PriceDirection
     name: str
     description: str
     conditions: tuple[ScanCondition, ...]
@@ -26,10 +34,15 @@ class TemplateGroup:
 
 
 def _create_template(
-    template_id: str, name: str, description: str, *conditions: tuple[str, str, str]
+    template_id: str,
+    direction: PriceDirection,
+    name: str,
+    description: str,
+    *conditions: tuple[str, str, str],
 ) -> ScanTemplate:
     return ScanTemplate(
         template_id,
+        direction,
         name,
         description,
         tuple(
@@ -41,16 +54,22 @@ def _create_template(
 
 _MOVES_TEMPLATES = (
     _create_template(
-        "gap-up", "Gap up", "Opened more than 1% above the previous close", ("gapPct", "gt", "1")
+        "gap-up",
+        PriceDirection.UP,
+        "Gap up",
+        "Opened more than 1% above the previous close",
+        ("gapPct", "gt", "1"),
     ),
     _create_template(
         "gap-down",
+        PriceDirection.DOWN,
         "Gap down",
         "Opened more than 1% below the previous close",
         ("gapPct", "lt", "-1"),
     ),
     _create_template(
         "open-equals-low",
+        PriceDirection.UP,
         "Open = low",
         "Has not traded below its open",
         ("openToLowPct", "lt", _ZERO_TOLERANCE),
@@ -58,6 +77,7 @@ _MOVES_TEMPLATES = (
     ),
     _create_template(
         "open-equals-high",
+        PriceDirection.DOWN,
         "Open = high",
         "Has not traded above its open",
         ("highToOpenPct", "lt", _ZERO_TOLERANCE),
@@ -65,12 +85,14 @@ _MOVES_TEMPLATES = (
     ),
     _create_template(
         "upper-circuit",
+        PriceDirection.UP,
         "Upper circuit",
         "Trading at the upper circuit limit",
         ("upperCircuitPct", "lt", _ZERO_TOLERANCE),
     ),
     _create_template(
         "lower-circuit",
+        PriceDirection.DOWN,
         "Lower circuit",
         "Trading at the lower circuit limit",
         ("lowerCircuitPct", "lt", _ZERO_TOLERANCE),
@@ -79,18 +101,21 @@ _MOVES_TEMPLATES = (
 _BREAKOUTS_TEMPLATES = (
     _create_template(
         "year-high",
+        PriceDirection.UP,
         "52-week high",
         "Above the highest price of the past year",
         ("yearHighPct", "gt", "0"),
     ),
     _create_template(
         "year-low",
+        PriceDirection.DOWN,
         "52-week low",
         "Below the lowest price of the past year",
         ("yearLowPct", "lt", "0"),
     ),
     _create_template(
         "near-year-high",
+        PriceDirection.UP,
         "Near 52-week high",
         "Less than 3% under the year's high",
         ("yearHighPct", "gt", "-3"),
@@ -98,6 +123,7 @@ _BREAKOUTS_TEMPLATES = (
     ),
     _create_template(
         "near-year-low",
+        PriceDirection.DOWN,
         "Near 52-week low",
         "Less than 3% over the year's low",
         ("yearLowPct", "lt", "3"),
@@ -105,24 +131,28 @@ _BREAKOUTS_TEMPLATES = (
     ),
     _create_template(
         "above-previous-high",
+        PriceDirection.UP,
         "Above previous high",
         "Trading above the previous day's high",
         ("previousHighPct", "gt", "0"),
     ),
     _create_template(
         "below-previous-low",
+        PriceDirection.DOWN,
         "Below previous low",
         "Trading below the previous day's low",
         ("previousLowPct", "lt", "0"),
     ),
     _create_template(
         "narrow-range-4",
+        PriceDirection.NONE,
         "Narrow range 4",
         "The narrowest range in 4 days",
         ("range4Ratio", "lt", "1"),
     ),
     _create_template(
         "narrow-range-7",
+        PriceDirection.NONE,
         "Narrow range 7",
         "The narrowest range in 7 days",
         ("range7Ratio", "lt", "1"),
@@ -131,12 +161,14 @@ _BREAKOUTS_TEMPLATES = (
 _VOLUME_TEMPLATES = (
     _create_template(
         "volume-spike",
+        PriceDirection.NONE,
         "Volume spike",
         "More than twice the 20-day average volume",
         ("volumeRatio", "gt", "2"),
     ),
     _create_template(
         "rise-on-volume",
+        PriceDirection.UP,
         "Rise on volume",
         "Up over 2% on 1.5 times the usual volume",
         ("changePct", "gt", "2"),
@@ -144,6 +176,7 @@ _VOLUME_TEMPLATES = (
     ),
     _create_template(
         "fall-on-volume",
+        PriceDirection.DOWN,
         "Fall on volume",
         "Down over 2% on 1.5 times the usual volume",
         ("changePct", "lt", "-2"),
@@ -152,19 +185,29 @@ _VOLUME_TEMPLATES = (
 )
 _RSI_TEMPLATES = (
     _create_template(
-        "rsi-above-70", "RSI above 70", "Overbought on the daily chart", ("rsi", "gt", "70")
+        "rsi-above-70",
+        PriceDirection.UP,
+        "RSI above 70",
+        "Overbought on the daily chart",
+        ("rsi", "gt", "70"),
     ),
     _create_template(
-        "rsi-below-30", "RSI below 30", "Oversold on the daily chart", ("rsi", "lt", "30")
+        "rsi-below-30",
+        PriceDirection.DOWN,
+        "RSI below 30",
+        "Oversold on the daily chart",
+        ("rsi", "lt", "30"),
     ),
     _create_template(
         "rsi-leaves-oversold",
+        PriceDirection.UP,
         "RSI leaves oversold",
         "RSI rose through 30 today",
         ("rsi", "crossesAbove", "30"),
     ),
     _create_template(
         "rsi-leaves-overbought",
+        PriceDirection.DOWN,
         "RSI leaves overbought",
         "RSI fell through 70 today",
         ("rsi", "crossesBelow", "70"),
@@ -173,48 +216,56 @@ _RSI_TEMPLATES = (
 _AVERAGES_TEMPLATES = (
     _create_template(
         "crosses-above-sma-20",
+        PriceDirection.UP,
         "Crosses above 20-day",
         "Price rose through its 20-day average today",
         ("sma20Pct", "crossesAbove", "0"),
     ),
     _create_template(
         "crosses-below-sma-20",
+        PriceDirection.DOWN,
         "Crosses below 20-day",
         "Price fell through its 20-day average today",
         ("sma20Pct", "crossesBelow", "0"),
     ),
     _create_template(
         "crosses-above-sma-50",
+        PriceDirection.UP,
         "Crosses above 50-day",
         "Price rose through its 50-day average today",
         ("sma50Pct", "crossesAbove", "0"),
     ),
     _create_template(
         "crosses-below-sma-50",
+        PriceDirection.DOWN,
         "Crosses below 50-day",
         "Price fell through its 50-day average today",
         ("sma50Pct", "crossesBelow", "0"),
     ),
     _create_template(
         "crosses-above-sma-200",
+        PriceDirection.UP,
         "Crosses above 200-day",
         "Price rose through its 200-day average today",
         ("sma200Pct", "crossesAbove", "0"),
     ),
     _create_template(
         "crosses-below-sma-200",
+        PriceDirection.DOWN,
         "Crosses below 200-day",
         "Price fell through its 200-day average today",
         ("sma200Pct", "crossesBelow", "0"),
     ),
     _create_template(
         "golden-cross",
+        PriceDirection.UP,
         "Golden cross",
         "The 50-day average rose through the 200-day",
         ("sma50To200Pct", "crossesAbove", "0"),
     ),
     _create_template(
         "death-cross",
+        PriceDirection.DOWN,
         "Death cross",
         "The 50-day average fell through the 200-day",
         ("sma50To200Pct", "crossesBelow", "0"),
@@ -223,6 +274,7 @@ _AVERAGES_TEMPLATES = (
 _OPEN_INTEREST_TEMPLATES = (
     _create_template(
         "long-build-up",
+        PriceDirection.UP,
         "Long build-up",
         "Price up, open interest up over 3%",
         ("changePct", "gt", "0"),
@@ -230,6 +282,7 @@ _OPEN_INTEREST_TEMPLATES = (
     ),
     _create_template(
         "short-build-up",
+        PriceDirection.DOWN,
         "Short build-up",
         "Price down, open interest up over 3%",
         ("changePct", "lt", "0"),
@@ -237,6 +290,7 @@ _OPEN_INTEREST_TEMPLATES = (
     ),
     _create_template(
         "long-unwinding",
+        PriceDirection.DOWN,
         "Long unwinding",
         "Price down, open interest down over 3%",
         ("changePct", "lt", "0"),
@@ -244,6 +298,7 @@ _OPEN_INTEREST_TEMPLATES = (
     ),
     _create_template(
         "short-covering",
+        PriceDirection.UP,
         "Short covering",
         "Price up, open interest down over 3%",
         ("changePct", "gt", "0"),

@@ -18,7 +18,7 @@ RESULT_TIMEOUT_SECONDS = 4
 RESULT_LIFETIME_SECONDS = 30
 
 
-def run_scan(universe: Universe, conditions: Sequence[ScanCondition]) -> bytes:
+def run_scan(universe: Universe, conditions: Sequence[ScanCondition]) -> bytes | str:
     """Queue the scan and wait for its `ScanResultSchema` as JSON."""
     run_id = uuid.uuid4().hex
     definition = ScanDefinitionSchema().dump({"universe": universe, "conditions": conditions})
@@ -29,7 +29,7 @@ def run_scan(universe: Universe, conditions: Sequence[ScanCondition]) -> bytes:
     reply = get_redis().blpop([_build_result_key(run_id)], timeout=RESULT_TIMEOUT_SECONDS)
     if reply is None:
         raise ApiError(503, "SCAN_TIMEOUT", "The scanner is busy. Try again in a moment.")
-    return bytes(reply[1])
+    return reply[1]
 
 
 def execute_scan(run_id: str, definition: dict[str, Any]) -> None:

@@ -1,0 +1,125 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { Card } from '@/components/common/Card';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { Column, Row } from '@/components/common/Stack';
+import { Text, type TextProps } from '@/components/common/Text';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import {
+  formatCompactQuantity,
+  formatCount,
+  formatInstrumentPrice,
+  MISSING_VALUE,
+} from '@/domain/numberFormat';
+import type { DepthLevel } from '@/domain/quote';
+import { useDepth, useQuote } from '@/hooks/useQuote';
+import { type ColorName, spacing, tintColor } from '@/theme/themes';
+
+const LEVEL_INDICES = [0, 1, 2, 3, 4];
+// Narrower than this, as at 320 wide or with large text, the two sides stack.
+const MIN_SIDE_WIDTH = 140;
+
+export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
+  const { bids = [], asks = [] } = useDepth(instrument.token) ?? {};
+  const isStale = useQuote(instrument.token)?.isStale ?? true;
+  const maxQty = Math.max(1, ...[...bids, ...asks].map(({ qty }) => qty));
+  const sideProps = { instrument, maxQty, isStale };
+  return (
+    <Card style={{ paddingHorizontal: spacing.md }}>
+      <View style={{ paddingHorizontal: spacing.xs }}>
+        <SectionLabel>Market depth</SectionLabel>
+      </View>
+      <Row wrap gap="sm" align="flex-start">
+        <DepthSide {...sideProps} side="Bid" levels={bids} />
+        <DepthSide {...sideProps} side="Offer" levels={asks} />
+      </Row>
+    </Card>
+  );
+}
+
+interface DepthSideProps {
+  instrument: InstrumentSummary;
+  side: 'Bid' | 'Offer';
+  levels: DepthLevel[];
+  maxQty: number;
+  isStale: boolean;
+}
+
+function DepthSide({ instrument, side, levels, maxQty, isStale }: DepthSideProps) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const liveColor = side === 'Bid' ? 'gain' : 'loss';
+  const color = isStale ? 'foregroundStale' : liveColor;
+  const totalQty = levels.reduce((total, level) => total + level.qty, 0);
+  return (
+    <Column style={{ flexGrow: 1, flexBasis: MIN_SIDE_WIDTH * fontScale, gap: 2 }}>
+      <DepthRow cells={[side, 'Orders', 'Qty']} priceColor="foregroundMuted" isMuted />
+      {LEVEL_INDICES.map((index) => {
+        const level = levels[index];
+        if (!level) return <DepthRow key={index} cells={EMPTY_CELLS} isMuted />;
+        const price = formatInstrumentPrice(level.price, instrument);
+        const qty = formatCompactQuantity(level.qty);
+        return (
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={`${side} ${price}, quantity ${qty}, ${formatCount(level.orders, 'order')}`}
+          >
+            <View
+              style={{
+                position: 'absolute',
+                top: 0,
+                bottom: 0,
+                [side === 'Bid' ? 'right' : 'left']: 0,
+                width: `${(level.qty / maxQty) * 100}%`,
+                borderRadius: 4,
+                backgroundColor: tintColor(colors[color]),
+              }}
+            />
+            <DepthRow
+              cells={[price, String(level.orders), qty]}
+              priceColor={color}
+              isMuted={isStale}
+            />
+          </View>
+        );
+      })}
+      <DepthRow cells={['Total', '', formatCompactQuantity(totalQty)]} isMuted={isStale} />
+    </Column>
+  );
+}
+
+type DepthCells = [price: string, orders: string, qty: string];
+
+const EMPTY_CELLS: DepthCells = [MISSING_VALUE, MISSING_VALUE, MISSING_VALUE];
+
+interface DepthRowProps {
+  cells: DepthCells;
+  priceColor?: ColorName;
+  isMuted: boolean;
+}
+
+function DepthRow({ cells, priceColor = 'foregroundMuted', isMuted }: DepthRowProps) {
+  const [price, orders, qty] = cells;
+  return (
+    <Row gap="xs" style={{ minHeight: 22, paddingHorizontal: spacing.xs }}>
+      <Cell color={priceColor} style={{ flexGrow: 1, flexShrink: 0 }}>
+        {price}
+      </Cell>
+      <Cell color="foregroundMuted">{orders}</Cell>
+      <Cell
+        align="right"
+        color={isMuted ? 'foregroundMuted' : 'foreground'}
+        style={{ minWidth: '30%', flexShrink: 0 }}
+      >
+        {qty}
+      </Cell>
+    </Row>
+  );
+}
+
+function Cell(props: TextProps) {
+  return <Text numeric variant="caption" numberOfLines={1} {...props} />;
+}

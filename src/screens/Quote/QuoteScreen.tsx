@@ -1,0 +1,97 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryState } from '@/components/common/QueryState';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Column, Row } from '@/components/common/Stack';
+import { Screen } from '@/components/layout/Screen';
+import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
+import { getInstrumentDescription, type InstrumentSummary } from '@/domain/instrumentSummary';
+import { hasInstrument } from '@/domain/watchlists';
+import { useInstrument } from '@/hooks/queries/instruments';
+import { useWatchlists } from '@/stores/watchlists';
+
+import { AddToListSheet } from './AddToListSheet';
+import { DepthCard } from './DepthCard';
+import { PriceCard } from './PriceCard';
+import { StatsCard } from './StatsCard';
+import { TradeBar } from './TradeBar';
+
+/** `instrument` lets the screen draw before its request returns, and offline. */
+export type QuoteParams = { token: string; instrument?: InstrumentSummary };
+
+export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
+  const { token } = route.params;
+  const navigation = useNavigation();
+  const query = useInstrument(token);
+  const instrument = query.data ?? route.params.instrument;
+  const isListed = useWatchlists().some((watchlist) => hasInstrument(watchlist, token));
+  const [isChoosingList, setIsChoosingList] = useState(false);
+
+  if (!instrument) {
+    return (
+      <Screen title="Quote">
+        <QueryState query={query} skeleton={<QuoteSkeleton />}>
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const isTradable = instrument.instType !== 'INDEX';
+  return (
+    <Screen
+      title={getInstrumentTitle(instrument)}
+      subtitle={`${getInstrumentDescription(instrument)} · ${getInstrumentSubtitle(instrument)}`}
+      onRefresh={query.refetch}
+      actions={
+        <IconButton
+          icon={isListed ? 'bookmark' : 'bookmark-border'}
+          color={isListed ? 'brand' : 'foreground'}
+          label="Add to list"
+          onPress={() => setIsChoosingList(true)}
+        />
+      }
+      footer={isTradable && <TradeBar instrument={instrument} />}
+    >
+      <PriceCard instrument={instrument} />
+      <Row gap="sm" align="stretch">
+        <Button
+          grow
+          size="small"
+          variant="secondary"
+          icon="candlestick-chart"
+          label="Chart"
+          onPress={() => navigation.navigate('Chart', { token })}
+        />
+        {query.data?.hasOptions && (
+          <Button
+            grow
+            size="small"
+            variant="secondary"
+            icon="table-rows"
+            label="Option chain"
+            onPress={() => navigation.navigate('OptionChain', { token })}
+          />
+        )}
+      </Row>
+      {isTradable && <DepthCard instrument={instrument} />}
+      <StatsCard instrument={instrument} limits={query.data} />
+      {isChoosingList && (
+        <AddToListSheet instrument={instrument} onClose={() => setIsChoosingList(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function QuoteSkeleton() {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+      {[168, 44, 200, 170].map((height) => (
+        <Skeleton key={height} height={height} />
+      ))}
+    </Column>
+  );
+}

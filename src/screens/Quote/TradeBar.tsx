@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/common/Button';
+import { Note } from '@/components/common/Note';
+import { Row } from '@/components/common/Stack';
+import { SEGMENT_LABELS } from '@/domain/instrument';
+import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
+import { useClient } from '@/hooks/queries/client';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+import { getServerTime } from '@/services/realtime/serverTime';
+
+/** Buy and Sell, or the reason why the client cannot trade the instrument. */
+export function TradeBar({ instrument }: { instrument: InstrumentSummary }) {
+  const navigation = useNavigation();
+  const guard = useOrderActionGuard();
+  const client = useClient().data;
+
+  if (isExpired(instrument, getServerTime())) {
+    return (
+      <Note icon="event" color="warning">
+        This contract has expired. Search for a later expiry to trade.
+      </Note>
+    );
+  }
+  if (client && !client.segmentsEnabled.includes(instrument.segment)) {
+    return (
+      <Note icon="lock" color="warning">
+        {`${SEGMENT_LABELS[instrument.segment]} trading is not active on your account. Contact your broker to activate it.`}
+      </Note>
+    );
+  }
+
+  const openTicket = (side: 'BUY' | 'SELL') =>
+    guard(() => navigation.navigate('OrderTicket', { token: instrument.token, side }));
+  return (
+    <Row gap="md">
+      <Button grow label="Buy" onPress={() => openTicket('BUY')} />
+      <Button grow variant="danger" label="Sell" onPress={() => openTicket('SELL')} />
+    </Row>
+  );
+}

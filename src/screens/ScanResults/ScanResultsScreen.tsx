@@ -1,0 +1,99 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+
+import { GroupedList } from '@/components/common/GroupedList';
+import { IconButton } from '@/components/common/IconButton';
+import { Note } from '@/components/common/Note';
+import { QueryState } from '@/components/common/QueryState';
+import { Column } from '@/components/common/Stack';
+import { StateMessage } from '@/components/common/StateMessage';
+import { Text } from '@/components/common/Text';
+import { Screen } from '@/components/layout/Screen';
+import { MarketStatusPill } from '@/components/market/MarketStatusPill';
+import { UniverseSelector } from '@/components/market/UniverseSelector';
+import { formatQuantity } from '@/domain/numberFormat';
+import { formatCondition, type ScanDefinition } from '@/domain/scans';
+import { formatListTime } from '@/domain/universe';
+import { useScanCatalog, useScanResults } from '@/hooks/queries/scans';
+import { useConnection } from '@/hooks/useConnection';
+import type { Schema } from '@/services/api/types';
+import { getServerTime } from '@/services/realtime/serverTime';
+import { spacing } from '@/theme/themes';
+
+import { ScanMatchRow } from './ScanMatchRow';
+
+/** `isDraft` marks a trial run from the editor, which is one step back. */
+export type ScanResultsParams = { scan: ScanDefinition; isDraft?: boolean };
+
+export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams>) {
+  const { scan, isDraft } = route.params;
+  const navigation = useNavigation();
+  const fields = useScanCatalog().data?.fields ?? [];
+  const query = useScanResults(scan);
+  const isStale = useConnection().isOffline || query.isError;
+  const editScan = () =>
+    isDraft ? navigation.goBack() : navigation.navigate('ScanEditor', { scan });
+
+  return (
+    <Screen
+      title={scan.name || 'New scan'}
+      titleAccessory={<MarketStatusPill segment={scan.universe.segment} />}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon="refresh"
+            label="Run again"
+            disabled={query.isFetching}
+            onPress={() => void query.refetch()}
+          />
+          <IconButton icon="tune" label="Edit scan" onPress={editScan} />
+        </>
+      }
+    >
+      <UniverseSelector
+        universe={scan.universe}
+        onChange={(universe) => navigation.setParams({ scan: { ...scan, universe } })}
+      />
+      <Note icon="filter-list" color="brand">
+        {scan.conditions.map((condition) => formatCondition(condition, fields)).join(' and ')}
+      </Note>
+      <QueryState
+        query={query}
+        isEmpty={({ items }) => items.length === 0}
+        empty={
+          <StateMessage
+            icon="radar"
+            title="No matches right now"
+            message="Loosen a condition, try another segment or run the scan again later."
+            action={{ label: 'Edit conditions', onPress: editScan }}
+          />
+        }
+      >
+        {(results) => (
+          <GroupedList
+            data={results.items}
+            keyExtractor={({ token }) => token}
+            onRefresh={query.refetch}
+            ListHeaderComponent={<ResultSummary results={results} />}
+            renderRow={(match) => <ScanMatchRow match={match} fields={fields} isStale={isStale} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ResultSummary({ results }: { results: Schema<'ScanResult'> }) {
+  const { items, matchCount, scannedCount } = results;
+  const order = items.length < matchCount ? `The ${items.length} most traded` : 'Most traded first';
+  return (
+    <Column style={{ marginBottom: spacing.sm }}>
+      <Text weight="semibold">
+        {`${formatQuantity(matchCount)} of ${formatQuantity(scannedCount)} ${matchCount === 1 ? 'matches' : 'match'}`}
+      </Text>
+      <Text variant="caption" color="foregroundMuted">
+        {`${order} · ${formatListTime(results, getServerTime())}`}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Stack';
+import { Screen } from '@/components/layout/Screen';
+import { InstrumentRow } from '@/components/market/InstrumentRow';
+import { InstrumentSearch } from '@/components/market/InstrumentSearch';
+import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
+import { getInstrumentDescription, type InstrumentSummary } from '@/domain/instrumentSummary';
+import { hasInstrument, MAX_INSTRUMENT_COUNT } from '@/domain/watchlists';
+import { recordRecentInstrument } from '@/stores/recentInstruments';
+import { addToWatchlist, removeFromWatchlist, useActiveWatchlist } from '@/stores/watchlists';
+import { spacing } from '@/theme/themes';
+
+export function SearchScreen() {
+  const { name, instruments } = useActiveWatchlist();
+  return (
+    <Screen
+      title="Search"
+      subtitle={`Adding to ${name} · ${instruments.length} / ${MAX_INSTRUMENT_COUNT}`}
+      scroll={false}
+    >
+      <InstrumentSearch renderRow={(instrument) => <ResultRow instrument={instrument} />} />
+    </Screen>
+  );
+}
+
+function ResultRow({ instrument }: { instrument: InstrumentSummary }) {
+  const navigation = useNavigation();
+  const watchlist = useActiveWatchlist();
+  const isListed = hasInstrument(watchlist, instrument.token);
+  const fullTitle = `${getInstrumentTitle(instrument)}, ${getInstrumentSubtitle(instrument)}`;
+
+  function openQuote() {
+    void recordRecentInstrument(instrument);
+    navigation.navigate('Quote', { token: instrument.token, instrument });
+  }
+
+  function toggleListing() {
+    if (isListed) return void removeFromWatchlist(watchlist.id, instrument.token);
+    void recordRecentInstrument(instrument, { keepIndex: true });
+    void addToWatchlist(watchlist.id, instrument);
+  }
+
+  return (
+    <Row style={{ paddingRight: spacing.sm }}>
+      <InstrumentRow
+        instrument={instrument}
+        detail={getInstrumentDescription(instrument)}
+        trailing={null}
+        onPress={openQuote}
+        style={{ flex: 1, paddingRight: 0 }}
+      />
+      <IconButton
+        icon={isListed ? 'check-circle' : 'add-circle-outline'}
+        color={isListed ? 'gain' : 'brand'}
+        label={`${isListed ? 'Remove' : 'Add'} ${fullTitle}`}
+        onPress={toggleListing}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { HeroCard } from '@/components/common/Card';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { getChangeColor } from '@/components/market/PriceColumn';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import {
+  formatInstrumentPrice,
+  formatSignedPercent,
+  getChangePercent,
+} from '@/domain/numberFormat';
+import { useHeadlineIndices } from '@/hooks/queries/instruments';
+import { useQuote } from '@/hooks/useQuote';
+import { spacing } from '@/theme/themes';
+
+const STRIP_HEIGHT = 60;
+
+export function IndexStrip() {
+  const { data: indices, isPending } = useHeadlineIndices();
+  if (isPending) return <Skeleton height={STRIP_HEIGHT} />;
+  if (!indices?.length) return null;
+  return (
+    <Row gap="sm" align="stretch">
+      {indices.map((index) => (
+        <IndexCard key={index.token} index={index} />
+      ))}
+    </Row>
+  );
+}
+
+function IndexCard({ index }: { index: InstrumentSummary }) {
+  const navigation = useNavigation();
+  const quote = useQuote(index.token);
+  const changePercent = quote ? getChangePercent(quote.ltp, quote.close) : null;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Quote', { token: index.token, instrument: index })}
+      style={{ flex: 1 }}
+    >
+      <HeroCard style={{ flexGrow: 1, gap: 0, paddingVertical: 10, paddingHorizontal: spacing.md }}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+          {index.name}
+        </Text>
+        <Row wrap justify="space-between" style={{ columnGap: spacing.xs }}>
+          <Text
+            numeric
+            variant="body"
+            weight="semibold"
+            color={quote && !quote.isStale ? 'foreground' : 'foregroundStale'}
+          >
+            {formatInstrumentPrice(quote?.ltp, index)}
+          </Text>
+          {changePercent !== null && (
+            <Text numeric variant="caption" color={getChangeColor(quote)}>
+              {formatSignedPercent(changePercent)}
+            </Text>
+          )}
+        </Row>
+      </HeroCard>
+    </Touchable>
+  );
+}
