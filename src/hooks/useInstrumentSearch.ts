@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { Segment } from '@/domain/instrument';
 import { MIN_QUERY_LENGTH, searchIndex } from '@/domain/instrumentSearch';
 
 import { useSearchIndex, useServerSearch } from './queries/instruments';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_MS = 200;
 
@@ -11,11 +12,7 @@ const DEBOUNCE_MS = 200;
 export function useInstrumentSearch(input: string, segment: Segment | undefined) {
   const text = input.trim().toLowerCase();
   const isActive = text.length >= MIN_QUERY_LENGTH;
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const settledText = useDebouncedValue(text, DEBOUNCE_MS);
 
   const index = useSearchIndex();
   const localResults = useMemo(

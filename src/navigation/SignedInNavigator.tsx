@@ -6,6 +6,11 @@ import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { useClient } from '@/hooks/queries/client';
 
+import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen';
+import { QuoteScreen } from '@/screens/Quote/QuoteScreen';
+import { ScanEditorScreen } from '@/screens/ScanEditor/ScanEditorScreen';
+import { ScanResultsScreen } from '@/screens/ScanResults/ScanResultsScreen';
+import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { ChangePinScreen } from '@/screens/Settings/ChangePinScreen';
 import { DevicesScreen } from '@/screens/Settings/DevicesScreen';
 import { PlanScreen } from '@/screens/Settings/PlanScreen';
@@ -34,6 +39,12 @@ export function SignedInNavigator() {
       <ThemedNavigationContainer {...containerProps}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Quote" component={QuoteScreen} />
+          <Stack.Screen name="EditWatchlist" component={EditWatchlistScreen} />
+          <Stack.Screen name="ScanEditor" component={ScanEditorScreen} />
+          <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />

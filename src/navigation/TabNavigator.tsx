@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AccountScreen } from '@/screens/Account/AccountScreen';
+import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
+import { WatchlistScreen } from '@/screens/Watchlist/WatchlistScreen';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -10,6 +12,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Watchlist" component={WatchlistScreen} />
+      <Tab.Screen name="Markets" component={MarketsScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

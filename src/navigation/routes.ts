@@ -1,5 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { QuoteParams } from '@/screens/Quote/QuoteScreen';
+import type { ScanEditorParams } from '@/screens/ScanEditor/ScanEditorScreen';
+import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen';
+
 export type TabRoutes = {
   Watchlist: undefined;
   Markets: undefined;
@@ -12,7 +16,10 @@ export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Search: undefined;
-  Quote: { token: string };
+  Quote: QuoteParams;
+  EditWatchlist: undefined;
+  ScanEditor: ScanEditorParams;
+  ScanResults: ScanResultsParams;
 
   Chart: { token: string };
   OptionChain: { token: string };

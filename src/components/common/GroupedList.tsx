@@ -16,7 +16,12 @@ interface GroupedListProps<Item> extends Omit<
 }
 
 /** A virtualised list whose rows form one card. */
-export function GroupedList<Item>({ data, renderRow, onRefresh, ...props }: GroupedListProps<Item>) {
+export function GroupedList<Item>({
+  data,
+  renderRow,
+  onRefresh,
+  ...props
+}: GroupedListProps<Item>) {
   return (
     <FlashList
       data={data}

@@ -13,8 +13,9 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Colours the icon; `loss` also colours the title. */
+  /** Colours the icon; `loss` also colours the title, unless `titleColor` is given. */
   color?: ColorName;
+  titleColor?: ColorName;
   value?: string;
   /** Replaces the chevron of a pressable row; pass null for nothing. */
   trailing?: ReactNode;
@@ -29,13 +30,22 @@ export const ROW_STYLE: ViewStyle = {
   paddingHorizontal: spacing.lg,
 };
 
-export function ListRow({ title, subtitle, icon, color, value, trailing, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  titleColor = color === 'loss' ? 'loss' : 'foreground',
+  value,
+  trailing,
+  ...props
+}: ListRowProps) {
   const hasChevron = props.onPress && trailing === undefined;
   const content = (
     <>
       {icon && <IconBadge name={icon} color={color} />}
       <Column grow>
-        <Text variant="body" weight="semibold" color={color === 'loss' ? 'loss' : 'foreground'}>
+        <Text variant="body" weight="semibold" color={titleColor}>
           {title}
         </Text>
         {subtitle !== undefined && (

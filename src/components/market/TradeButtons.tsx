@@ -5,16 +5,24 @@ import { Note } from '@/components/common/Note';
 import { Row } from '@/components/common/Stack';
 import { SEGMENT_LABELS } from '@/domain/instrument';
 import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
+import { formatInstrumentPrice } from '@/domain/numberFormat';
 import { useClient } from '@/hooks/queries/client';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { getServerTime } from '@/services/realtime/serverTime';
 
+interface TradeButtonsProps {
+  instrument: InstrumentSummary;
+  /** Opens the ticket as a limit order at this price. */
+  limitPrice?: string;
+}
+
 /** Buy and Sell, or the reason why the client cannot trade the instrument. */
-export function TradeBar({ instrument }: { instrument: InstrumentSummary }) {
+export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
   const client = useClient().data;
 
+  if (instrument.instType === 'INDEX') return null;
   if (isExpired(instrument, getServerTime())) {
     return (
       <Note icon="event" color="warning">
@@ -30,12 +38,21 @@ export function TradeBar({ instrument }: { instrument: InstrumentSummary }) {
     );
   }
 
+  const limitParams = limitPrice ? { orderType: 'LIMIT' as const, price: limitPrice } : undefined;
+  const priceLabel = limitPrice ? ` at ${formatInstrumentPrice(limitPrice, instrument)}` : '';
   const openTicket = (side: 'BUY' | 'SELL') =>
-    guard(() => navigation.navigate('OrderTicket', { token: instrument.token, side }));
+    guard(() =>
+      navigation.navigate('OrderTicket', { token: instrument.token, side, ...limitParams }),
+    );
   return (
     <Row gap="md">
-      <Button grow label="Buy" onPress={() => openTicket('BUY')} />
-      <Button grow variant="danger" label="Sell" onPress={() => openTicket('SELL')} />
+      <Button grow label={`Buy${priceLabel}`} onPress={() => openTicket('BUY')} />
+      <Button
+        grow
+        variant="danger"
+        label={`Sell${priceLabel}`}
+        onPress={() => openTicket('SELL')}
+      />
     </Row>
   );
 }

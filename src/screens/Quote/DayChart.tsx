@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { buildSparklinePaths } from '@/charting/sparkline';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { getIstDate, toEpochMs } from '@/domain/time';
+import { getIstDate, IST_OFFSET_MS, toEpochMs } from '@/domain/time';
 import { useCandles } from '@/hooks/useCandles';
 import { type ColorName, tintColor } from '@/theme/themes';
 
@@ -20,7 +20,7 @@ export function DayChart({ token, color }: { token: string; color: ColorName }) 
   const { query, candles } = useCandles(token, '5m');
 
   const lastTime = candles[candles.length - 1]?.time ?? 0;
-  const dayStart = toEpochMs(getIstDate(lastTime));
+  const dayStart = toEpochMs(getIstDate(lastTime)) - IST_OFFSET_MS;
   const dayCandles = candles.filter(({ time }) => time >= dayStart);
 
   function renderContent() {

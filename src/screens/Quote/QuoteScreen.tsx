@@ -7,6 +7,8 @@ import { QueryState } from '@/components/common/QueryState';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Column, Row } from '@/components/common/Stack';
 import { Screen } from '@/components/layout/Screen';
+import { SimulatedPricesMark } from '@/components/market/SimulatedPricesMark';
+import { TradeButtons } from '@/components/market/TradeButtons';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import { getInstrumentDescription, type InstrumentSummary } from '@/domain/instrumentSummary';
 import { hasInstrument } from '@/domain/watchlists';
@@ -17,7 +19,6 @@ import { AddToListSheet } from './AddToListSheet';
 import { DepthCard } from './DepthCard';
 import { PriceCard } from './PriceCard';
 import { StatsCard } from './StatsCard';
-import { TradeBar } from './TradeBar';
 
 /** `instrument` lets the screen draw before its request returns, and offline. */
 export type QuoteParams = { token: string; instrument?: InstrumentSummary };
@@ -54,7 +55,7 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
           onPress={() => setIsChoosingList(true)}
         />
       }
-      footer={isTradable && <TradeBar instrument={instrument} />}
+      footer={isTradable && <TradeButtons instrument={instrument} />}
     >
       <PriceCard instrument={instrument} />
       <Row gap="sm" align="stretch">
@@ -79,6 +80,9 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
       </Row>
       {isTradable && <DepthCard instrument={instrument} />}
       <StatsCard instrument={instrument} limits={query.data} />
+      <Row justify="center">
+        <SimulatedPricesMark />
+      </Row>
       {isChoosingList && (
         <AddToListSheet instrument={instrument} onClose={() => setIsChoosingList(false)} />
       )}

@@ -47,7 +47,10 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
           [
             ['Lower circuit', format(limits?.circuitLow)],
             ['Upper circuit', format(limits?.circuitHigh)],
-            ['Lot · tick', `${formatQuantity(instrument.lotSize)} · ${format(instrument.tickSize)}`],
+            [
+              'Lot · tick',
+              `${formatQuantity(instrument.lotSize)} · ${format(instrument.tickSize)}`,
+            ],
           ],
         ];
   if (instrument.expiry) {

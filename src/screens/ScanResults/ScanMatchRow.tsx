@@ -22,7 +22,9 @@ export function ScanMatchRow({ match, fields, isStale }: ScanMatchRowProps) {
         <Row wrap gap="xs">
           {Object.entries(values).map(([fieldId, value]) => {
             const field = findField(fields, fieldId);
-            return <Pill key={fieldId} label={`${field.label} ${formatFieldValue(value, field)}`} />;
+            return (
+              <Pill key={fieldId} label={`${field.label} ${formatFieldValue(value, field)}`} />
+            );
           })}
         </Row>
       }

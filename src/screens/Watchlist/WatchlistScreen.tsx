@@ -7,9 +7,11 @@ import { GroupedList } from '@/components/common/GroupedList';
 import { IconButton } from '@/components/common/IconButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonRows } from '@/components/common/Skeleton';
+import { Row } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
 import { MarketStatusPill } from '@/components/market/MarketStatusPill';
+import { SimulatedPricesMark } from '@/components/market/SimulatedPricesMark';
 import {
   MAX_INSTRUMENT_COUNT,
   MAX_WATCHLIST_COUNT,
@@ -55,6 +57,11 @@ export function WatchlistScreen() {
       kind="tab"
       title="Watchlist"
       titleAccessory={<MarketStatusPill />}
+      subtitle={
+        <Row>
+          <SimulatedPricesMark />
+        </Row>
+      }
       scroll={false}
       actions={
         <>

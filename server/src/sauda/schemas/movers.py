@@ -1,10 +1,21 @@
+from decimal import Decimal
+from typing import Any
+
 from marshmallow import fields
 
 from sauda.domain.enums import Exchange, Segment
 from sauda.domain.movers import MoverKind
 from sauda.domain.universe import ContractType
-from sauda.schemas.base import BaseSchema, DecimalString, Timestamp, Token
+from sauda.schemas.base import MAX_DECIMAL_PLACES, BaseSchema, DecimalString, Timestamp, Token
 from sauda.schemas.instrument import InstrumentSummarySchema
+
+
+class ComputedDecimalString(DecimalString):
+    """A ratio or an indicator's value, rounded to the places that the API allows."""
+
+    def _serialize(self, value: Decimal | float | None, *args: Any, **kwargs: Any) -> Any:
+        rounded = None if value is None else round(Decimal(value), MAX_DECIMAL_PLACES)
+        return super()._serialize(rounded, *args, **kwargs)
 
 
 class MoverQuerySchema(BaseSchema):
@@ -24,8 +35,8 @@ class PricedInstrumentSchema(BaseSchema):
 
 
 class MoverSchema(PricedInstrumentSchema):
-    change_pct = fields.Decimal(
-        places=2, as_string=True, attribute="quote.change_percent", required=True, allow_none=True
+    change_pct = ComputedDecimalString(
+        attribute="quote.change_percent", required=True, allow_none=True
     )
     traded_value = DecimalString(attribute="quote.traded_value", required=True)
 

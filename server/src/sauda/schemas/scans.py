@@ -8,7 +8,7 @@ from sauda.domain.scanner.fields import SCAN_FIELDS_BY_ID, FieldUnit
 from sauda.domain.scanner.templates import PriceDirection
 from sauda.domain.universe import ContractType, Universe
 from sauda.schemas.base import BaseSchema, DecimalString, IdString, Timestamp
-from sauda.schemas.movers import PricedInstrumentSchema
+from sauda.schemas.movers import ComputedDecimalString, PricedInstrumentSchema
 
 MAX_NAME_LENGTH = 40
 
@@ -24,13 +24,15 @@ class UniverseSchema(BaseSchema):
 
 
 class ScanConditionSchema(BaseSchema):
-    field = fields.String(required=True, validate=validate.OneOf(SCAN_FIELDS_BY_ID))
+    field = fields.String(required=True, metadata={"description": "A field ID of the catalogue."})
     op = fields.Enum(ScanOperator, by_value=True, required=True)
     value = DecimalString(required=True)
 
     @validates_schema
-    def validate_operator(self, data: dict[str, Any], **_: Any) -> None:
-        field = SCAN_FIELDS_BY_ID[data["field"]]
+    def validate_field(self, data: dict[str, Any], **_: Any) -> None:
+        field = SCAN_FIELDS_BY_ID.get(data["field"])
+        if field is None:
+            raise ValidationError("Choose a field from the list.", "field")
         if data["op"].is_crossing and not field.supports_crossing:
             raise ValidationError(f"Use above or below with {field.label}.", "op")
 
@@ -75,7 +77,7 @@ class ScanListSchema(BaseSchema):
 
 class ScanMatchSchema(PricedInstrumentSchema):
     field_values = fields.Dict(
-        fields.String(), fields.Decimal(places=4, as_string=True), data_key="values", required=True
+        fields.String(), ComputedDecimalString(), data_key="values", required=True
     )
 
 
