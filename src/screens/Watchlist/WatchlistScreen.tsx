@@ -29,7 +29,6 @@ import {
 import { IndexStrip } from './IndexStrip';
 import { SearchEntry } from './SearchEntry';
 import { SortSheet } from './SortSheet';
-import { useOwnershipLabels } from './useOwnershipLabels';
 import { WatchlistMenu } from './WatchlistMenu';
 import { WatchlistNameSheet } from './WatchlistNameSheet';
 import { WatchlistRow } from './WatchlistRow';
@@ -102,7 +101,6 @@ export function WatchlistScreen() {
 
 function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
   const queryClient = useQueryClient();
-  const ownershipLabels = useOwnershipLabels();
   return (
     <GroupedList
       data={watchlist.instruments}
@@ -113,7 +111,7 @@ function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
         <WatchlistRow
           watchlistId={watchlist.id}
           instrument={instrument}
-          ownershipLabel={ownershipLabels.get(instrument.token)}
+          ownershipLabel={undefined}
         />
       )}
     />
