@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { formatCount } from '@/domain/numberFormat';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+import { useOrderSubmission } from '@/hooks/useOrderSubmission';
+import { api } from '@/services/api/client';
+import { spacing } from '@/theme/themes';
+
+const EXPLANATION =
+  'Each position whose market is open is closed at market, short options first. ' +
+  'Your holdings are not sold.';
+
+export function ExitAllButton({ openCount }: { openCount: number }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const guard = useOrderActionGuard();
+  const { submit, isSubmitting } = useOrderSubmission();
+
+  async function exitAll() {
+    await submit({
+      description: 'Exit all positions',
+      send: async (body) => (await api.post('/positions/exit-all', { body })).items,
+    });
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondaryDanger"
+        label="Exit all positions"
+        style={{ marginTop: spacing.lg }}
+        onPress={() => guard(() => setIsConfirming(true))}
+      />
+      <ConfirmDialog
+        destructive
+        visible={isConfirming}
+        title={`Exit ${formatCount(openCount, 'position')}?`}
+        message={EXPLANATION}
+        confirmLabel="Exit all at market"
+        loading={isSubmitting}
+        onConfirm={exitAll}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

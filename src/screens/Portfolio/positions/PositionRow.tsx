@@ -1,0 +1,55 @@
+import { Pill } from '@/components/common/Pill';
+import { AmountRow } from '@/components/portfolio/AmountRow';
+import { getPnlColor } from '@/components/portfolio/getPnlColor';
+import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
+import { formatInstrumentPrice, formatQuantity, formatSignedDecimal } from '@/domain/numberFormat';
+import { describeNetQty, isIntradayProduct, isPositionOpen } from '@/domain/portfolio/positions';
+import type { Position } from '@/hooks/queries/positions';
+
+import { usePositionPnl } from './usePositionPnl';
+
+function describePosition(position: Position): string {
+  const { instrument, buyQty, sellQty, averagePrice } = position;
+  if (isPositionOpen(position)) {
+    return `${describeNetQty(position)} · avg ${formatInstrumentPrice(averagePrice, instrument)}`;
+  }
+  const sides = [
+    buyQty > 0 && `${formatQuantity(buyQty)} bought`,
+    sellQty > 0 && `${formatQuantity(sellQty)} sold`,
+  ];
+  return sides.filter(Boolean).join(' · ') || 'Settled';
+}
+
+export function PositionRow({ position, onPress }: { position: Position; onPress: () => void }) {
+  const { instrument, product, carryForward } = position;
+  const { ltp, pnl, isStale } = usePositionPnl(position);
+  const isOpen = isPositionOpen(position);
+  const productColor = isIntradayProduct(product) ? 'warning' : 'brand';
+  const details: [string, string][] = [
+    [describePosition(position), `LTP ${formatInstrumentPrice(ltp, instrument)}`],
+  ];
+  // An option's title leaves out its expiry, and several expiries can be held at once.
+  if (carryForward || instrument.instType === 'OPT') {
+    const todayPnl = carryForward ? `Today ${formatSignedDecimal(pnl.today)}` : '';
+    details.push([getInstrumentSubtitle(instrument), todayPnl]);
+  }
+
+  return (
+    <AmountRow
+      testID="position-row"
+      title={getInstrumentTitle(instrument)}
+      badges={
+        <>
+          <Pill label={product} color={isOpen ? productColor : 'foregroundMuted'} />
+          {position.protection && <Pill label="PROTECTED" color="gain" />}
+          {position.isDeliveryNear && <Pill label="DELIVERY DUE" color="highlight" />}
+          {position.warning && <Pill label="NEEDS ATTENTION" color="loss" />}
+        </>
+      }
+      amount={formatSignedDecimal(pnl.overall)}
+      amountColor={getPnlColor(pnl.overall, isStale && isOpen)}
+      details={details}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ValueRow } from '@/components/common/LabelledValue';
+import { Note } from '@/components/common/Note';
+import { Sheet } from '@/components/common/Sheet';
+import { Column, Row } from '@/components/common/Stack';
+import { FieldError, TextField } from '@/components/common/TextField';
+import { getPnlColor } from '@/components/portfolio/getPnlColor';
+import { parseDecimalInput, type Scaled, toDecimalString } from '@/domain/decimal';
+import { getInstrumentTitle } from '@/domain/instrument';
+import { formatInstrumentPrice, formatSignedRupees } from '@/domain/numberFormat';
+import { calculatePositionPnl, describeNetQty } from '@/domain/portfolio/positions';
+import { checkProtection, type ProtectionLevels } from '@/domain/portfolio/protection';
+import { type Position, useProtectPosition } from '@/hooks/queries/positions';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+import { getErrorMessage } from '@/services/api/errors';
+import { pushToast } from '@/stores/toasts';
+
+import { usePositionPnl } from './usePositionPnl';
+
+function parseLevel(text: string): Scaled | undefined {
+  return text.trim() === '' ? undefined : (parseDecimalInput(text) ?? NaN);
+}
+
+function serialiseLevel(level: Scaled | undefined): string | null {
+  return level === undefined ? null : toDecimalString(level);
+}
+
+export function ProtectSheet({ position, onClose }: { position: Position; onClose: () => void }) {
+  const { token, product, instrument, protection } = position;
+  const { ltp } = usePositionPnl(position);
+  const mutation = useProtectPosition();
+  const guard = useOrderActionGuard();
+  const [texts, setTexts] = useState({
+    stopLoss: protection?.stopLoss ?? '',
+    target: protection?.target ?? '',
+    trailStep: protection?.trailStep ?? '',
+  });
+  const levels = {
+    stopLoss: parseLevel(texts.stopLoss),
+    target: parseLevel(texts.target),
+    trailStep: parseLevel(texts.trailStep),
+  };
+  const errors = checkProtection(levels, position, ltp ?? undefined);
+  const hasLevel = levels.stopLoss !== undefined || levels.target !== undefined;
+
+  function saveLevels({ stopLoss, target, trailStep }: ProtectionLevels, message: string) {
+    const body = {
+      token,
+      product,
+      stopLoss: serialiseLevel(stopLoss),
+      target: serialiseLevel(target),
+      trailStep: serialiseLevel(trailStep),
+    };
+    const onSuccess = () => {
+      pushToast({ message, tone: 'success' });
+      onClose();
+    };
+    guard(() => mutation.mutate(body, { onSuccess }));
+  }
+
+  function getFieldProps(name: keyof ProtectionLevels) {
+    return {
+      inputMode: 'decimal',
+      value: texts[name],
+      error: errors[name],
+      onChangeText: (text: string) => setTexts({ ...texts, [name]: text }),
+    } as const;
+  }
+
+  function renderOutcome(name: 'stopLoss' | 'target', label: string) {
+    const level = levels[name];
+    if (level === undefined || errors[name]) return null;
+    const { unrealised } = calculatePositionPnl(position, level);
+    return (
+      <ValueRow label={label} value={formatSignedRupees(unrealised)} color={getPnlColor(unrealised)} />
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Protect ${getInstrumentTitle(instrument)}`}
+      subtitle={`${describeNetQty(position)} · LTP ${formatInstrumentPrice(ltp, instrument)}`}
+      onClose={onClose}
+      footer={
+        <Column gap="xs">
+          <Button
+            label="Save protection"
+            disabled={!hasLevel || Object.values(errors).some(Boolean)}
+            loading={mutation.isPending}
+            onPress={() => saveLevels(levels, 'Protection saved')}
+          />
+          {protection && (
+            <Button
+              variant="textDanger"
+              size="small"
+              label="Remove protection"
+              disabled={mutation.isPending}
+              onPress={() => saveLevels({}, 'Protection removed')}
+            />
+          )}
+        </Column>
+      }
+    >
+      <Row gap="sm" align="flex-start">
+        <TextField grow label="Stop-loss" placeholder="Price" {...getFieldProps('stopLoss')} />
+        <TextField grow label="Target" placeholder="Price" {...getFieldProps('target')} />
+      </Row>
+      <TextField
+        label="Trailing step"
+        hint="Optional"
+        placeholder="The stop follows the price in these steps"
+        {...getFieldProps('trailStep')}
+      />
+      {renderOutcome('stopLoss', 'P&L at the stop-loss')}
+      {renderOutcome('target', 'P&L at the target')}
+      <Note>
+        We exit at market when either price trades, even with the app closed. A gap can fill beyond
+        your price.
+      </Note>
+      {mutation.error && <FieldError message={getErrorMessage(mutation.error)} />}
+    </Sheet>
+  );
+}
