@@ -1,8 +1,17 @@
 from decimal import Decimal
+from enum import StrEnum
 from urllib.parse import quote, urlencode
 
 MAX_PAYMENT_AMOUNT = Decimal(500_000)
 STOCKBROKER_MERCHANT_CODE = "6211"
+
+
+class UpiOutcome(StrEnum):
+    """What the UPI app told the phone. It is unsigned and proves nothing."""
+
+    SUCCESS = "success"
+    FAILURE = "failure"
+    UNKNOWN = "unknown"
 
 
 def build_payment_url(payee_address: str, payee_name: str, reference: str, amount: Decimal) -> str:

@@ -12,7 +12,7 @@ class Conversion(Base):
     """A quantity that the client moved between two products of one instrument."""
 
     __tablename__ = "conversions"
-    __table_args__ = (Index(None, "client_id", "trading_date"),)
+    __table_args__ = (Index(None, "trading_date", "client_id"),)
 
     client_id: Mapped[str] = mapped_column(ForeignKey("clients.id"), primary_key=True)
     client_conversion_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)

@@ -1,0 +1,129 @@
+"""What the end of a session does to one open position."""
+
+import logging
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+
+from sauda.domain.charges import calculate_exercise_tax
+from sauda.domain.enums import OptionType, Product
+from sauda.domain.money import ZERO, format_decimal
+from sauda.domain.orders.positions import Exposure
+from sauda.domain.orders.terms import INTRADAY_PRODUCTS
+from sauda.models.base import db
+from sauda.models.funds import LedgerKind
+from sauda.models.holding import Holding
+from sauda.models.instrument import Instrument
+from sauda.models.pnl_adjustment import AdjustmentKind
+from sauda.models.position import Position
+from sauda.services.charges import get_statutory_rates
+from sauda.services.orders.account import Account
+from sauda.services.orders.day_end import close_position
+from sauda.services.orders.ledger import post_ledger_entry
+from sauda.services.orders.positions import mark_position, set_exposure
+from sauda.services.portfolio_changes import record_pnl_adjustment
+
+logger = logging.getLogger(__name__)
+
+OVERDUE_WARNING = (
+    "We could not close this intraday position before the market closed. It now blocks full"
+    " margin, and we will close it at the next open."
+)
+
+
+@dataclass(frozen=True)
+class SessionClose:
+    trading_date: date
+    next_trading_date: date
+    price_by_token: Mapping[int, Decimal]
+
+
+def settle_position(account: Account, position: Position, close: SessionClose) -> None:
+    expiry = position.instrument.expiry
+    if expiry is not None and expiry < close.next_trading_date:
+        _expire_position(account, position, close)
+    elif position.product is Product.CNC:
+        _move_to_holding(account, position, close)
+    else:
+        _mark_to_close(account, position, close)
+        if position.product in INTRADAY_PRODUCTS:
+            _flag_overdue(position)
+
+
+def _move_to_holding(account: Account, position: Position, close: SessionClose) -> None:
+    holding = account.find_holding(position.token)
+    if holding is None:
+        holding = Holding(
+            client_id=account.client_id, token=position.token, qty=0, t1_qty=0, cost=ZERO
+        )
+        db.session.add(holding)
+    holding.qty += position.net_qty
+    holding.cost += position.cost
+    holding.t1_qty += position.net_qty
+    holding.t1_settles_on = close.next_trading_date
+    holding.last_buy_date = close.trading_date
+    holding.last_buy_qty, holding.last_buy_cost = position.net_qty, position.cost
+    set_exposure(position, Exposure())
+
+
+def _mark_to_close(account: Account, position: Position, close: SessionClose) -> None:
+    price = close.price_by_token.get(position.token)
+    if price is None:
+        return
+    pnl = mark_position(position, price, close.trading_date)
+    # An option's premium is already in cash, so its mark only restarts the day's P&L.
+    if not position.instrument.is_option:
+        description = f"Settled {position.instrument.display_name} at {format_decimal(price)}"
+        _post_settlement(account, close, pnl, max(pnl, ZERO), description)
+
+
+def _flag_overdue(position: Position) -> None:
+    position.is_square_off_overdue = True
+    position.warning = OVERDUE_WARNING
+    logger.warning(
+        "Intraday position carried: client_id=%s token=%s product=%s net_qty=%s",
+        *(position.client_id, position.token, position.product, position.net_qty),
+    )
+
+
+def _expire_position(account: Account, position: Position, close: SessionClose) -> None:
+    instrument = position.instrument
+    price = _get_expiry_price(instrument, close.price_by_token)
+    is_exercised = instrument.is_option and position.net_qty > 0
+    effect = close_position(account, position, price)
+    description = f"{instrument.display_name} expired at {format_decimal(price)}"
+    _post_settlement(account, close, effect.cash_amount, effect.unsettled_amount, description)
+
+    tax = ZERO
+    if is_exercised:
+        rates = get_statutory_rates(instrument, position.product, close.trading_date)
+        tax = calculate_exercise_tax(rates, effect.cash_amount)
+        post_ledger_entry(account, LedgerKind.CHARGES, -tax, f"STT on exercise: {description}")
+        position.charges += tax
+    record_pnl_adjustment(
+        account.client_id,
+        position.token,
+        close.trading_date,
+        AdjustmentKind.EXPIRY,
+        realised_pnl=effect.realised_pnl,
+        charges=tax,
+    )
+
+
+def _get_expiry_price(instrument: Instrument, price_by_token: Mapping[int, Decimal]) -> Decimal:
+    """Return an option's intrinsic value, or the settlement price of any other contract."""
+    if instrument.strike is None or instrument.underlying_token is None:
+        return price_by_token[instrument.token]
+    call_value = price_by_token[instrument.underlying_token] - instrument.strike
+    return max(call_value if instrument.opt_type is OptionType.CE else -call_value, ZERO)
+
+
+def _post_settlement(
+    account: Account, close: SessionClose, amount: Decimal, profit: Decimal, description: str
+) -> None:
+    # A profit that is posted on a later day has already waited its day.
+    unsettled_amount = profit if account.today == close.trading_date else ZERO
+    post_ledger_entry(
+        account, LedgerKind.SETTLEMENT, amount, description, unsettled_amount=unsettled_amount
+    )
