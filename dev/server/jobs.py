@@ -1,11 +1,15 @@
 """Runs the scheduled jobs in the dev server, which has no Celery beat."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from threading import Lock
 
+from dev.server.gateway import drain_gateway, lock_gateway
 from dev.server.stand_ins import get_stand_ins
 from sauda.services.jobs.schedule import list_job_runs
 from sauda.services.jobs.scheduler import run_due_jobs
+
+# Beyond this, no order is left for the gateway to answer, and a catch-up is much faster.
+MAX_STEPPED_DURATION = timedelta(days=7)
 
 # run_due_jobs skips its turn while another caller is active, and a clock move must not be skipped.
 scheduler_lock = Lock()
@@ -19,9 +23,12 @@ def poll_jobs() -> None:
 def advance_clock_with_jobs(target: datetime) -> None:
     """Move the clock to `target`, stopping at each due time so that every job runs on time."""
     clock = get_stand_ins().clock
-    with scheduler_lock:
+    with scheduler_lock, lock_gateway():
+        start = clock.get_now()
+        drain_gateway()
         run_due_jobs()
-        for due_at in sorted({run.due_at for run in list_job_runs(clock.get_now(), target)}):
+        runs = list_job_runs(start, min(target, start + MAX_STEPPED_DURATION))
+        for due_at in sorted({target, *(run.due_at for run in runs)}):
             clock.set_now(due_at)
             run_due_jobs()
-        clock.set_now(target)
+            drain_gateway()

@@ -4,9 +4,10 @@ from ipaddress import ip_address
 
 from flask import Blueprint, abort, request
 
-from dev.server.routes import clients, clock, market
+from dev.server.routes import bank, clients, clock, market
 
 control_blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+control_blueprint.register_blueprint(bank.blueprint)
 control_blueprint.register_blueprint(clients.blueprint)
 control_blueprint.register_blueprint(clock.blueprint)
 control_blueprint.register_blueprint(market.blueprint)

@@ -452,6 +452,115 @@ def upgrade() -> None:
         op.f("ix_client_sessions_expires_at"), "client_sessions", ["expires_at"], unique=False
     )
     op.create_table(
+        "conversions",
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_conversion_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "from_product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "to_product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_conversions_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_conversions_token")
+        ),
+        sa.PrimaryKeyConstraint("client_id", "client_conversion_id", name=op.f("pk_conversions")),
+    )
+    op.create_index(
+        op.f("ix_conversions_trading_date_client_id"),
+        "conversions",
+        ["trading_date", "client_id"],
+        unique=False,
+    )
+    op.create_table(
+        "fund_transfers",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_transfer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="transferdirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "method",
+            sa.Enum("UPI", "bank", name="transfermethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "initiated",
+                "processing",
+                "success",
+                "failed",
+                name="transferstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref", sa.Text(), nullable=False),
+        sa.Column("bank_reference", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_fund_transfers_positive")),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_fund_transfers_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fund_transfers")),
+        sa.UniqueConstraint(
+            "client_id",
+            "client_transfer_id",
+            name=op.f("uq_fund_transfers_client_id_client_transfer_id"),
+        ),
+        sa.UniqueConstraint("ref", name=op.f("uq_fund_transfers_ref")),
+    )
+    op.create_index(
+        op.f("ix_fund_transfers_client_id_id"), "fund_transfers", ["client_id", "id"], unique=False
+    )
+    op.create_index(
+        "ix_fund_transfers_unresolved",
+        "fund_transfers",
+        ["direction", "id"],
+        unique=False,
+        postgresql_where=sa.text("fund_transfers.status IN ('initiated', 'processing')"),
+    )
+    op.create_table(
         "funds",
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("cash", sa.Numeric(precision=20, scale=4), nullable=False),
@@ -480,6 +589,11 @@ def upgrade() -> None:
         sa.Column("t1_settles_on", sa.Date(), nullable=True),
         sa.Column("collateral_qty", sa.BigInteger(), nullable=False),
         sa.Column("cost", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("last_buy_date", sa.Date(), nullable=True),
+        sa.Column("last_buy_qty", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "last_buy_cost", sa.Numeric(precision=20, scale=4), server_default="0", nullable=False
+        ),
         sa.CheckConstraint(
             "t1_qty >= 0 AND collateral_qty >= 0 AND t1_qty + collateral_qty <= qty",
             name=op.f("ck_holdings_quantities"),
@@ -648,6 +762,40 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "pnl_adjustments",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "recharge",
+                "expiry",
+                "conversion",
+                name="adjustmentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("realised_pnl", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.Column("charges", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_pnl_adjustments_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_pnl_adjustments_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pnl_adjustments")),
+    )
+    op.create_index(
+        op.f("ix_pnl_adjustments_client_id_trading_date"),
+        "pnl_adjustments",
+        ["client_id", "trading_date"],
+        unique=False,
+    )
+    op.create_table(
         "positions",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -759,6 +907,22 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_scans_client_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
         sa.UniqueConstraint("client_id", "name", name=op.f("uq_scans_client_id_name")),
+    )
+    op.create_table(
+        "settled_sessions",
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column(
+            "segment",
+            sa.Enum("EQ", "FO", "CDS", "COM", name="segment", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_settled_sessions_client_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "client_id", "segment", "trading_date", name=op.f("pk_settled_sessions")
+        ),
     )
     op.create_table(
         "sign_in_codes",
@@ -958,6 +1122,9 @@ def upgrade() -> None:
         ["client_id", "trading_date", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_trades_trading_date_product"), "trades", ["trading_date", "product"], unique=False
+    )
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1017,6 +1184,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("reference IS NOT NULL"),
     )
     op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_trades_trading_date_product"), table_name="trades")
     op.drop_index(op.f("ix_trades_client_id_trading_date_id"), table_name="trades")
     op.drop_table("trades")
     op.drop_index(op.f("ix_outbox_commands_sent_at"), table_name="outbox_commands")
@@ -1025,12 +1193,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_basket_legs_basket_id"), table_name="basket_legs")
     op.drop_table("basket_legs")
     op.drop_table("sign_in_codes")
+    op.drop_table("settled_sessions")
     op.drop_table("scans")
     op.drop_index(op.f("ix_price_triggers_token_is_above_price"), table_name="price_triggers")
     op.drop_index(op.f("ix_price_triggers_kind_owner_id"), table_name="price_triggers")
     op.drop_table("price_triggers")
     op.drop_index(op.f("ix_positions_token"), table_name="positions")
     op.drop_table("positions")
+    op.drop_index(op.f("ix_pnl_adjustments_client_id_trading_date"), table_name="pnl_adjustments")
+    op.drop_table("pnl_adjustments")
     op.drop_index(
         "ix_orders_working",
         table_name="orders",
@@ -1054,6 +1225,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_holdings_token"), table_name="holdings")
     op.drop_table("holdings")
     op.drop_table("funds")
+    op.drop_index(
+        "ix_fund_transfers_unresolved",
+        table_name="fund_transfers",
+        postgresql_where=sa.text("fund_transfers.status IN ('initiated', 'processing')"),
+    )
+    op.drop_index(op.f("ix_fund_transfers_client_id_id"), table_name="fund_transfers")
+    op.drop_table("fund_transfers")
+    op.drop_index(op.f("ix_conversions_trading_date_client_id"), table_name="conversions")
+    op.drop_table("conversions")
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")
     op.drop_index(op.f("ix_client_sessions_client_id"), table_name="client_sessions")
     op.drop_table("client_sessions")

@@ -3,6 +3,9 @@ import type { Schema } from '@/services/api/types';
 /** The payload of each event that the server publishes for the signed-in client. */
 export interface ClientEventPayloads {
   order: Schema<'Order'>;
+  transfer: { ref: string };
+  /** A conversion or a day job has changed positions, holdings or cash. */
+  portfolio: Record<string, never>;
   /** Raised by the app when a socket connects, since earlier events may have been missed. */
   reconnect: undefined;
 }

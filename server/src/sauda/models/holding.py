@@ -4,6 +4,7 @@ from decimal import Decimal
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from sauda.domain.orders.pricing import calculate_average_price
 from sauda.models.base import Base, BigInt
 from sauda.models.instrument import Instrument
 
@@ -30,5 +31,13 @@ class Holding(Base):
     collateral_qty: Mapped[BigInt] = mapped_column(default=0)
     cost: Mapped[Decimal]
     """What `qty` cost in all, in rupees."""
+    last_buy_date: Mapped[date | None]
+    """The latest session that added shares. Its P&L starts from their cost, not from a close."""
+    last_buy_qty: Mapped[BigInt] = mapped_column(server_default="0")
+    last_buy_cost: Mapped[Decimal] = mapped_column(server_default="0")
 
     instrument: Mapped[Instrument] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def avg_cost(self) -> Decimal:
+        return calculate_average_price(self.cost, self.qty, Decimal(1))

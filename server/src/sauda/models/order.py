@@ -192,6 +192,7 @@ class Trade(Base):
     __table_args__ = (
         UniqueConstraint("order_id", "execution_id"),
         Index(None, "client_id", "trading_date", "id"),
+        Index(None, "trading_date", "product"),
         CheckConstraint("qty > 0 AND price > 0", name="positive"),
     )
 

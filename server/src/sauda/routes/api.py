@@ -3,8 +3,10 @@
 from flask import Flask
 from flask_smorest import Api
 
+from sauda.domain.bank_signature import SIGNATURE_HEADER
 from sauda.routes import (
     back_office,
+    bank,
     baskets,
     broker,
     calendar,
@@ -12,14 +14,17 @@ from sauda.routes import (
     client,
     funds,
     health,
+    holdings,
     instruments,
     movers,
     option_chain,
     orders,
     pin,
     positions,
+    reports,
     scans,
     sign_in,
+    transfers,
 )
 from sauda.routes.error_handlers import register_error_handlers
 from sauda.routes.revalidation import add_etag
@@ -27,6 +32,7 @@ from sauda.schemas.base import DecimalString, ErrorSchema, IdString
 
 BLUEPRINTS = (
     back_office.blueprint,
+    bank.blueprint,
     baskets.blueprint,
     broker.blueprint,
     calendar.blueprint,
@@ -34,14 +40,17 @@ BLUEPRINTS = (
     client.blueprint,
     funds.blueprint,
     health.blueprint,
+    holdings.blueprint,
     instruments.blueprint,
     movers.blueprint,
     option_chain.blueprint,
     orders.blueprint,
     pin.blueprint,
     positions.blueprint,
+    reports.blueprint,
     scans.blueprint,
     sign_in.blueprint,
+    transfers.blueprint,
 )
 
 
@@ -53,6 +62,9 @@ def register_api(app: Flask) -> None:
     api.spec.components.security_scheme("session", {"type": "http", "scheme": "bearer"})
     api.spec.components.security_scheme(
         "backOfficeKey", {"type": "apiKey", "in": "header", "name": back_office.API_KEY_HEADER}
+    )
+    api.spec.components.security_scheme(
+        "bankSignature", {"type": "apiKey", "in": "header", "name": SIGNATURE_HEADER}
     )
     api.register_field(DecimalString, "string", "decimal")
     api.register_field(IdString, "string", None)

@@ -2,6 +2,7 @@
 
 import hmac
 import uuid
+from typing import Any
 
 from flask import request
 from flask_smorest import Blueprint
@@ -9,11 +10,19 @@ from werkzeug.datastructures import FileStorage
 
 from sauda.adapters.files.text_lines import MAX_FILE_BYTES
 from sauda.errors import ApiError, NotFoundError
+from sauda.models.fund_transfer import FundTransfer, TransferDirection
 from sauda.models.import_job import ImportJob
 from sauda.schemas.back_office import ImportJobSchema, UploadSchema
+from sauda.schemas.transfers import (
+    FundTransferSchema,
+    PendingWithdrawalListSchema,
+    TransferOutcomeSchema,
+    TransferQuerySchema,
+)
 from sauda.services.context import get_config
 from sauda.services.imports import jobs
 from sauda.services.imports.importers import IMPORTERS
+from sauda.services.transfers import outcomes, withdrawals
 
 API_KEY_HEADER = "X-Api-Key"
 API_KEY_SECURITY: list[dict[str, list[str]]] = [{"backOfficeKey": []}]
@@ -46,3 +55,21 @@ def start_import(file: FileStorage, kind: str) -> ImportJob:
 def get_import_job(id: uuid.UUID) -> ImportJob:
     """Get an import's progress, or its outcome with each bad row."""
     return jobs.get_import_job(id)
+
+
+@blueprint.get("/withdrawals")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(TransferQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, PendingWithdrawalListSchema)
+def list_pending_withdrawals(**page: Any) -> dict[str, Any]:
+    """List the withdrawals that wait for a payout, oldest first."""
+    return withdrawals.list_pending_withdrawals(**page)
+
+
+@blueprint.post("/withdrawals/outcomes")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(TransferOutcomeSchema, as_kwargs=True)
+@blueprint.response(200, FundTransferSchema)
+def record_withdrawal_outcome(**outcome: Any) -> FundTransfer:
+    """Record that a withdrawal was paid or has failed. Repeating it changes nothing."""
+    return outcomes.record_transfer_outcome(**outcome, direction=TransferDirection.OUT)

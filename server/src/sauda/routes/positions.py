@@ -1,6 +1,8 @@
 from typing import Any
 
+from sauda.models.conversion import Conversion
 from sauda.routes.authentication import create_client_blueprint, get_current_client
+from sauda.schemas.conversion import ConversionRequestSchema, ConversionSchema
 from sauda.schemas.order import ExitRequestSchema, OrderListSchema
 from sauda.schemas.position import (
     PositionListSchema,
@@ -8,6 +10,7 @@ from sauda.schemas.position import (
     ProtectionRequestSchema,
     SquareOffRequestSchema,
 )
+from sauda.services import conversions
 from sauda.services.orders import protection, queries, square_off
 
 blueprint = create_client_blueprint("positions")
@@ -42,4 +45,12 @@ def exit_all_positions(**arguments: Any) -> dict[str, Any]:
 def protect_position(**arguments: Any) -> queries.Overlay:
     """Set a position's stop-loss, target and trailing step. Leaving all out removes them."""
     valuation = protection.protect_position(get_current_client().id, **arguments)
-    return queries.describe_position(valuation)
+    return queries.describe_positions([valuation])[0]
+
+
+@blueprint.post("/positions/convert")
+@blueprint.arguments(ConversionRequestSchema, as_kwargs=True)
+@blueprint.response(200, ConversionSchema)
+def convert_position(**arguments: Any) -> Conversion:
+    """Move all or part of a position between MIS and CNC or NRML."""
+    return conversions.convert_position(get_current_client().id, **arguments)

@@ -49,6 +49,7 @@ class PositionSchema(BaseSchema):
     charges = DecimalString(required=True)
     carry_forward = fields.Boolean(required=True)
     is_square_off_overdue = fields.Boolean(required=True)
+    is_delivery_near = fields.Boolean(required=True)
     warning = fields.String(required=True, allow_none=True)
     protection = fields.Nested(ProtectionSchema, required=True, allow_none=True)
     ltp = DecimalString(required=True, allow_none=True)

@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from decimal import Decimal
 
 from marshmallow import ValidationError, fields, validate
@@ -16,7 +17,10 @@ def validate_whole_paise(amount: Decimal) -> None:
         raise ValidationError("Use at most 2 decimal places.")
 
 
-AMOUNT_RULES = [validate.Range(min=1, error="Enter ₹1 or more."), validate_whole_paise]
+AMOUNT_RULES: list[Callable[[Decimal], object]] = [
+    validate.Range(min=1, error="Enter ₹1 or more."),
+    validate_whole_paise,
+]
 
 
 class TransferRequestSchema(BaseSchema):

@@ -37,6 +37,9 @@ class JobRun:
     superseded_at: datetime | None = None
     """When a later run does the same work, so that a catch-up can skip this one."""
 
+    def is_superseded(self, now: datetime) -> bool:
+        return self.superseded_at is not None and self.superseded_at <= now
+
 
 def list_job_runs(start: datetime, end: datetime) -> list[JobRun]:
     """Return the runs due from `start` to `end`, both inclusive, in time order."""
@@ -62,9 +65,11 @@ def _generate_session_runs(session: Session) -> Iterator[JobRun]:
     segment, opens_at, closes_at = session.segment, session.opens_at, session.closes_at
     reprice_count = -((session.square_off_at - closes_at) // REPRICE_INTERVAL)
     settles_at = closes_at + SETTLEMENT_DELAY
-    next_settles_at = get_calendar().get_next_session(segment, closes_at).closes_at + SETTLEMENT_DELAY
+    next_settles_at = (
+        get_calendar().get_next_session(segment, closes_at).closes_at + SETTLEMENT_DELAY
+    )
 
-    yield JobRun(f"release_amo:{segment}", opens_at, partial(release_amo_orders, segment), closes_at)
+    yield JobRun(f"release_amo:{segment}", opens_at, partial(release_amo_orders, segment))
     yield from _repeat_run(
         f"close_overdue:{segment}",
         [opens_at + delay for delay in OVERDUE_EXIT_DELAYS],

@@ -33,7 +33,11 @@ def _execute_new_runs(now: datetime) -> None:
     if executed_until is None:
         _save_checkpoint(now)
         return
-    new_runs = [run for run in list_job_runs(executed_until, now) if run.due_at > executed_until]
+    new_runs = [
+        run
+        for run in list_job_runs(executed_until, now)
+        if run.due_at > executed_until and not run.is_superseded(now)
+    ]
     for due_at, runs in groupby(new_runs, key=lambda run: run.due_at):
         for run in runs:
             _execute_run(run)
@@ -44,8 +48,12 @@ def _retry_failed_runs(now: datetime) -> None:
     query = select(FailedJobRun).where(FailedJobRun.retry_at <= now).order_by(FailedJobRun.due_at)
     for failure in db.session.scalars(query).all():
         # The run is gone if the back office has changed that day's hours since.
-        runs = list_job_runs(failure.due_at, failure.due_at)
-        if all(_execute_run(run) for run in runs if run.job_name == failure.job_name):
+        runs = [
+            run
+            for run in list_job_runs(failure.due_at, failure.due_at)
+            if run.job_name == failure.job_name and not run.is_superseded(now)
+        ]
+        if all(_execute_run(run) for run in runs):
             with transaction():
                 db.session.delete(failure)
 

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, TextClause, select, tuple_
 
 from sauda.domain.enums import OrderStatus
 from sauda.models.base import db
+from sauda.models.funds import LedgerEntry
 from sauda.models.order import IS_WORKING, Order, Trade
 from sauda.schemas.history import format_cursor
 from sauda.services.context import get_today
@@ -19,6 +20,8 @@ from sauda.services.orders.valuation import (
     get_funds_statement,
     value_positions,
 )
+from sauda.services.paging import build_page
+from sauda.services.physical_delivery import find_tokens_near_delivery
 
 Condition = ColumnElement[bool] | TextClause
 
@@ -54,6 +57,10 @@ def list_trades(client_id: str, **page: Any) -> dict[str, Any]:
     return _list_page(Trade, client_id, [], **page)
 
 
+def list_ledger_entries(client_id: str, **page: Any) -> dict[str, Any]:
+    return _list_page(LedgerEntry, client_id, [], **page)
+
+
 def get_order_detail(client_id: str, order_id: int) -> Overlay:
     with lock_account(client_id) as account:
         order = account.get_order(order_id)
@@ -68,13 +75,20 @@ def get_order_detail(client_id: str, order_id: int) -> Overlay:
 
 def list_positions(client_id: str) -> list[Overlay]:
     with lock_account(client_id) as account:
-        return [describe_position(valuation) for valuation in value_positions(account)]
+        return describe_positions(value_positions(account))
 
 
-def describe_position(valuation: PositionValuation) -> Overlay:
+def describe_positions(valuations: list[PositionValuation]) -> list[Overlay]:
+    open_instruments = (row.position.instrument for row in valuations if row.position.net_qty)
+    delivery_tokens = find_tokens_near_delivery(open_instruments, get_today())
+    return [_describe_position(row, row.position.token in delivery_tokens) for row in valuations]
+
+
+def _describe_position(valuation: PositionValuation, is_delivery_near: bool) -> Overlay:
     position = valuation.position
     return Overlay(
         position,
+        is_delivery_near=is_delivery_near,
         ltp=valuation.ltp,
         mtm=valuation.mtm,
         day_pnl=valuation.day_pnl,
@@ -89,7 +103,7 @@ def get_funds(client_id: str) -> FundsStatement:
 
 
 def _list_page(
-    model: type[Order] | type[Trade],
+    model: type[Order] | type[Trade] | type[LedgerEntry],
     client_id: str,
     conditions: list[Condition],
     *,
@@ -110,7 +124,4 @@ def _list_page(
     if cursor is not None:
         query = query.where(tuple_(model.trading_date, model.id) < cursor)
     rows: list[Any] = list(db.session.scalars(query))
-    if len(rows) <= limit:
-        return {"items": rows}
-    last_row = rows[limit - 1]
-    return {"items": rows[:limit], "next_cursor": format_cursor(last_row.trading_date, last_row.id)}
+    return build_page(rows, limit, lambda row: format_cursor(row.trading_date, row.id))

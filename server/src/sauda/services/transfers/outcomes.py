@@ -40,7 +40,9 @@ def record_transfer_outcome(
             _settle_withdrawal(account, transfer, status, amount)
         transfer.bank_reference = bank_reference
         is_failed = status is TransferStatus.FAILED
-        set_status(account, transfer, status, reason or DEFAULT_FAILURE_REASON if is_failed else None)
+        set_status(
+            account, transfer, status, reason or DEFAULT_FAILURE_REASON if is_failed else None
+        )
         return transfer
 
 
