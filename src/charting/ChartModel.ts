@@ -7,7 +7,7 @@ import { formatIndicatorTitle, getOutputs } from './indicators/definition';
 import { IndicatorSeries } from './indicators/IndicatorSeries';
 import { resolveParameters } from './indicators/parameters';
 import type { VolumeProfile } from './indicators/volumeProfile';
-import { getKagiReversalPercent, type ChartLayout } from './layout';
+import { CHART_TYPE_LABELS, getKagiReversalPercent, type ChartLayout } from './layout';
 import { getTimeWeight } from './timeAxis';
 import { convertToHeikinAshi, convertToKagi, type KagiLine } from './transforms';
 import type { IndexRange } from './viewport';
@@ -57,6 +57,13 @@ export class ChartModel {
 
   constructor(private readonly layout: ChartLayout) {
     this.indicators = createIndicators(layout);
+  }
+
+  /** For a screen reader: "Heikin-Ashi chart, 5m, RSI 14". */
+  get description(): string {
+    const { chartType, interval } = this.layout;
+    const titles = this.indicators.map(({ series }) => formatIndicatorTitle(series.definition, series.values));
+    return [`${CHART_TYPE_LABELS[chartType]} chart`, interval, ...titles].join(', ');
   }
 
   /** Returns a tick if only the last bar has changed since the previous call, else all the data. */

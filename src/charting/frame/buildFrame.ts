@@ -22,6 +22,8 @@ import type {
 
 const MIN_HEIGHT = 60;
 
+export const EMPTY_FRAME: Frame = { layers: [], targets: [], crosshairPrice: null };
+
 function buildPaneLayer(context: FrameContext, pane: Pane): Layer {
   const priceShapes = pane.isPricePane
     ? [
@@ -49,9 +51,7 @@ export function buildFrame(
   measureText: TextMeasurer,
 ): Frame {
   const range = getVisibleRange(viewport);
-  if (range.first > range.last || options.height < MIN_HEIGHT) {
-    return { layers: [], targets: [], crosshairPrice: null };
-  }
+  if (range.first > range.last || options.height < MIN_HEIGHT) return EMPTY_FRAME;
   const context = { ...options, data, viewport, range, measureText };
   const panes = layOutPanes(context);
   const priceLines = buildPriceLines(context, panes[0]!);

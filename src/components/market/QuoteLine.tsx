@@ -1,0 +1,27 @@
+import { Text } from '@/components/common/Text';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import { formatChange, formatInstrumentPrice, getDirection } from '@/domain/numberFormat';
+import { useQuote } from '@/hooks/useQuote';
+import type { TextVariant } from '@/theme/typography';
+
+interface QuoteLineProps {
+  instrument: Pick<InstrumentSummary, 'token' | 'tickSize'>;
+  variant?: TextVariant;
+}
+
+/** The live price and its change on one line: "1,412.60 +18.40 (+1.32%)". */
+export function QuoteLine({ instrument, variant = 'caption' }: QuoteLineProps) {
+  const quote = useQuote(instrument.token);
+  const direction = quote?.close ? getDirection(quote.ltp - quote.close) : 'flat';
+  const changeColor = direction === 'flat' ? 'foregroundMuted' : direction;
+  return (
+    <Text numeric variant={variant} numberOfLines={1} color={quote?.isStale ? 'foregroundStale' : 'foreground'}>
+      {formatInstrumentPrice(quote?.ltp, instrument)}{' '}
+      {quote && (
+        <Text numeric variant="caption" color={quote.isStale ? 'foregroundStale' : changeColor}>
+          {formatChange(quote.ltp, quote.close, instrument)}
+        </Text>
+      )}
+    </Text>
+  );
+}
