@@ -1,7 +1,8 @@
 """The loops that stand in for the gateway process and for Celery beat."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 
 import gevent
 from flask import Flask, Response, request
@@ -16,7 +17,8 @@ logger = logging.getLogger(__name__)
 JOB_POLL_SECONDS = 1
 
 
-def start_background_loops(app: Flask) -> None:
+@contextmanager
+def run_background_loops(app: Flask) -> Iterator[None]:
     # Stands in for the NOTIFY that wakes the production gateway when an order is stored.
     write_finished = Event()
 
@@ -26,8 +28,15 @@ def start_background_loops(app: Flask) -> None:
             write_finished.set()
         return response
 
-    gevent.spawn(_repeat_step, app, drain_gateway, STEP_INTERVAL.total_seconds(), write_finished)
-    gevent.spawn(_repeat_step, app, poll_jobs, JOB_POLL_SECONDS, Event())
+    step_seconds = STEP_INTERVAL.total_seconds()
+    loops = [
+        gevent.spawn(_repeat_step, app, drain_gateway, step_seconds, write_finished),
+        gevent.spawn(_repeat_step, app, poll_jobs, JOB_POLL_SECONDS, Event()),
+    ]
+    try:
+        yield
+    finally:
+        gevent.killall(loops)
 
 
 def _repeat_step(app: Flask, step: Callable[[], None], pause_seconds: float, wake: Event) -> None:

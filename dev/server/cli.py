@@ -13,7 +13,7 @@ from flask_migrate import upgrade
 from gevent.pywsgi import WSGIServer
 
 from dev.server.app import create_dev_app
-from dev.server.background import start_background_loops
+from dev.server.background import run_background_loops
 from dev.server.clock_storage import restore_clock, store_clock
 from dev.server.config import build_dev_config
 from dev.server.seed.logins import describe_logins, seed_logins
@@ -61,8 +61,8 @@ def run_dev_server(
             click.echo(f"Server on port {port}; its clock reads {get_now().astimezone(IST):%c} IST")
         if seed:
             click.echo(describe_logins())
-        start_background_loops(app)
-        serve_until_signal(app, host, port)
+        with run_background_loops(app):
+            serve_until_signal(app, host, port)
     finally:
         if temporary:
             drop_database(config.database_url)

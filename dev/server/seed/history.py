@@ -43,6 +43,24 @@ class History:
 
         return History([*map(derive_bar, self.days)], [*map(derive_bar, self.minutes)])
 
+    def scale_history(self, price_ratio: float, volume_ratio: float = 1) -> "History":
+        def scale_bars(bars: list[Bar]) -> list[Bar]:
+            ratio = price_ratio
+            return [
+                Bar(
+                    start,
+                    end,
+                    open_ * ratio,
+                    high * ratio,
+                    low * ratio,
+                    close * ratio,
+                    volume * volume_ratio,
+                )
+                for start, end, open_, high, low, close, volume in bars
+            ]
+
+        return History(scale_bars(self.days), scale_bars(self.minutes))
+
     def keep_recent(self, day_count: int, minute_day_count: int) -> "History":
         days = self.days[-day_count:]
         if minute_day_count == 0:
@@ -91,8 +109,7 @@ def generate_history(
         if step == MINUTE:
             minutes += bars
 
-    scale = previous_close / days[-2].close
-    return History(days, minutes).derive_history(lambda price, _time: price * scale, 1)
+    return History(days, minutes).scale_history(previous_close / days[-2].close)
 
 
 def _merge_bars(start_time: datetime, bars: Sequence[Bar]) -> Bar:

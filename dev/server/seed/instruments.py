@@ -165,7 +165,7 @@ def _build_contract(
 
 def _derive_future_history(spot: History, expiry: date, volume_ratio: float) -> History:
     basis = 1 + CARRY_RATE * pricing.compute_years_to_expiry(expiry, get_now())
-    return spot.derive_history(lambda price, _time: price * basis, volume_ratio)
+    return spot.scale_history(basis, volume_ratio)
 
 
 def _derive_option_history(

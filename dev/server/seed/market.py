@@ -63,7 +63,7 @@ def _add_instruments() -> Iterator[SeededInstrument]:
         related: list[SeededInstrument] = []
         if spec.symbol in BSE_SYMBOLS:
             recent_spot = spot.keep_recent(len(spot.days), OTHER_MINUTE_DAY_COUNT)
-            history = recent_spot.derive_history(lambda price, _time: price, BSE_VOLUME_RATIO)
+            history = recent_spot.scale_history(1, BSE_VOLUME_RATIO)
             related.append(SeededInstrument(builders.build_underlying(spec, Exchange.BSE), history))
         if spec.lot_size:
             related += builders.build_futures(spec, underlying.token, spot)
