@@ -60,7 +60,7 @@ def import_opening_balances(table: Table) -> None:
                 LedgerEntry.client_id.in_(accounts), LedgerEntry.kind == LedgerKind.OPENING_BALANCE
             )
         )
-        amount_by_client_id = {client_id: amount for client_id, amount in posted_amounts}
+        amount_by_client_id = dict(posted_amounts.all())
         for row in rows:
             account = accounts[row["client_id"]]
             posted_amount = amount_by_client_id.get(account.client_id)

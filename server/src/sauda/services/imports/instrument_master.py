@@ -1,10 +1,11 @@
 """The steps that every importer of instruments shares."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, func, select, update
+from sqlalchemy import and_, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -22,21 +23,24 @@ INDEX_IDENTITY = SPOT_IDENTITY | {"inst_type": InstrumentType.INDEX}
 
 def assign_tokens(rows: Sequence[Row]) -> None:
     """Set each row's "token" from its identity columns, to None if the instrument is new."""
-    source = build_row_source(Instrument, rows, IDENTITY_COLUMNS)
-    columns = Instrument.__table__.columns
-    # Equality of filled-in values lets PostgreSQL hash the join; IS NOT DISTINCT FROM does not.
-    substitutes = {"expiry": date.min, "strike": 0, "opt_type": ""}
-    conditions = [
-        func.coalesce(columns[name], substitutes[name])
-        == func.coalesce(source.c[name], substitutes[name])
-        if name in substitutes
-        else columns[name] == source.c[name]
-        for name in IDENTITY_COLUMNS
-    ]
-    matches = db.session.execute(select(Instrument.token, source).join(source, and_(*conditions)))
-    token_by_identity = {tuple(identity): token for token, *identity in matches}
+    # Shares, futures and options are looked up apart: the unique index serves = and IS NULL, but
+    # not IS NOT DISTINCT FROM.
+    rows_by_filled_names = defaultdict(list)
     for row in rows:
-        row["token"] = token_by_identity.get(tuple(row[name] for name in IDENTITY_COLUMNS))
+        filled_names = tuple(name for name in IDENTITY_COLUMNS if row[name] is not None)
+        rows_by_filled_names[filled_names].append(row)
+
+    columns = Instrument.__table__.columns
+    for names, similar_rows in rows_by_filled_names.items():
+        source = build_row_source(Instrument, similar_rows, names)
+        conditions = [
+            columns[name] == source.c[name] if name in names else columns[name].is_(None)
+            for name in IDENTITY_COLUMNS
+        ]
+        query = select(Instrument.token, source).join(source, and_(*conditions))
+        token_by_identity = {tuple(values): token for token, *values in db.session.execute(query)}
+        for row in similar_rows:
+            row["token"] = token_by_identity.get(tuple(row[name] for name in names))
 
 
 def select_known_rows(table: Table, rows: Sequence[Row]) -> list[Row]:
@@ -126,37 +130,38 @@ def create_indices(symbols: Iterable[str]) -> dict[str, int]:
 def link_underlyings() -> None:
     """Link each contract to its underlying, whichever of the two was imported first."""
     underlying = aliased(Instrument)
+    connection = db.session.connection()
+    is_unlinked = Instrument.underlying_token.is_(None)
 
-    def link(contracts: ColumnElement[bool], candidates: ColumnElement[bool], order: Any) -> None:
-        token = (
-            select(underlying.token)
-            .where(underlying.symbol == Instrument.symbol, candidates)
-            .order_by(order)
-            .limit(1)
-            .scalar_subquery()
-        )
-        db.session.connection().execute(
+    # The contract's own exchange goes first; the other one serves where it has no such listing.
+    for is_on_exchange in (
+        underlying.exchange == Instrument.exchange,
+        underlying.exchange.in_([Exchange.NSE, Exchange.BSE]),
+    ):
+        connection.execute(
             update(Instrument)
-            .where(contracts, Instrument.underlying_token.is_(None), token.is_not(None))
-            .values(underlying_token=token)
+            .where(is_unlinked, Instrument.segment == Segment.FO, is_on_exchange)
+            .where(underlying.symbol == Instrument.symbol, underlying.segment == Segment.EQ)
+            .values(underlying_token=underlying.token, name=underlying.name)
         )
 
-    link(
-        Instrument.segment == Segment.FO,
-        underlying.segment == Segment.EQ,
-        case((underlying.exchange == Instrument.exchange, 0), else_=1),
-    )
     # A currency or commodity option is written on the first future that outlives it.
-    link(
-        Instrument.segment.in_([Segment.CDS, Segment.COM])
-        & (Instrument.inst_type == InstrumentType.OPT),
-        (underlying.exchange == Instrument.exchange)
-        & (underlying.segment == Instrument.segment)
-        & underlying.inst_type.in_(FUTURE_TYPES)
-        & (underlying.expiry >= Instrument.expiry),
-        underlying.expiry,
+    next_future = (
+        select(underlying.token)
+        .where(underlying.symbol == Instrument.symbol, underlying.exchange == Instrument.exchange)
+        .where(underlying.segment == Instrument.segment, underlying.inst_type.in_(FUTURE_TYPES))
+        .where(underlying.expiry >= Instrument.expiry)
+        .order_by(underlying.expiry)
+        .limit(1)
     )
-    db.session.connection().execute(
+    connection.execute(
+        update(Instrument)
+        .where(is_unlinked, Instrument.segment.in_([Segment.CDS, Segment.COM]))
+        .where(Instrument.inst_type == InstrumentType.OPT)
+        .values(underlying_token=next_future.scalar_subquery())
+    )
+
+    connection.execute(
         update(Instrument)
         .where(Instrument.underlying_token == underlying.token, Instrument.name != underlying.name)
         .values(name=underlying.name)
