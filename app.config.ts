@@ -6,24 +6,22 @@ const APPLICATION_ID = 'com.sauda.app';
 const BRAND_BACKGROUND = '#04141B';
 
 function readApiUrl(): string {
-  const { SAUDA_API_URL = '' } = process.env;
-  if (!URL.canParse(SAUDA_API_URL) || new URL(SAUDA_API_URL).protocol !== 'https:') {
+  const apiUrl = process.env.SAUDA_API_URL ?? '';
+  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
     throw new Error(
-      `SAUDA_API_URL must be the server's https:// address, but is "${SAUDA_API_URL}". ` +
+      `SAUDA_API_URL must be the server's https:// address, but is "${apiUrl}". ` +
         'For development, use `npm run dev`.',
     );
   }
-  return SAUDA_API_URL.replace(/\/+$/, '');
+  return apiUrl.replace(/\/+$/, '');
 }
 
 function readBuildNumber(): number {
-  const { SAUDA_BUILD_NUMBER = '1' } = process.env;
-  if (!/^[1-9]\d*$/.test(SAUDA_BUILD_NUMBER)) {
-    throw new Error(
-      `SAUDA_BUILD_NUMBER must be a positive integer, but is "${SAUDA_BUILD_NUMBER}"`,
-    );
+  const text = process.env.SAUDA_BUILD_NUMBER ?? '1';
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new Error(`SAUDA_BUILD_NUMBER must be a positive integer, but is "${text}"`);
   }
-  return Number(SAUDA_BUILD_NUMBER);
+  return Number(text);
 }
 
 const buildNumber = readBuildNumber();

@@ -74,6 +74,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['test/jest/**'], languageOptions: { globals: { jest: 'readonly' } } },
-  // Playwright's fixtures call a function named `use`, which is not React's hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures destructure their first argument, and call a `use` that is not React's.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 ]);

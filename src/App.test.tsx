@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, fireEventAsync, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import { CLIENT, SESSION } from '../test/accountData';
 import { refuse, type StubReplies } from '../test/apiStub';

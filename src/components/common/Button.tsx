@@ -22,6 +22,9 @@ const VARIANTS = {
   textDanger: { label: 'loss' },
 } satisfies Record<string, ButtonColors>;
 
+// A disabled button often says why, as a countdown does, so its label stays readable.
+const DISABLED_COLORS: ButtonColors = { label: 'foregroundMuted', background: 'divider' };
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
@@ -47,7 +50,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const theme = useTheme();
-  const colors: ButtonColors = VARIANTS[variant];
+  const variantColors: ButtonColors = VARIANTS[variant];
+  const isGreyedOut = disabled && !loading && variantColors.background !== undefined;
+  const colors = isGreyedOut ? DISABLED_COLORS : variantColors;
   const isSmall = size === 'small';
   return (
     <Frame
@@ -55,7 +60,7 @@ export function Button({
       aria-busy={loading}
       {...props}
       disabled={disabled || loading}
-      style={[grow && { flex: 1 }, loading && { opacity: 0.8 }, style]}
+      style={[grow && { flex: 1 }, (loading || isGreyedOut) && { opacity: 1 }, style]}
       $colors={colors}
       $height={isSmall ? sizes.touchTarget : sizes.control}
     >

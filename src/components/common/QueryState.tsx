@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { formatDateTime } from '@/domain/time';
+import { formatTimestamp } from '@/domain/time';
 import { useConnection } from '@/hooks/useConnection';
 import { getErrorMessage } from '@/services/api/errors';
+import { getServerTime } from '@/services/realtime/serverTime';
 
 import { Note } from './Note';
 import { SkeletonRows } from './Skeleton';
@@ -48,12 +49,18 @@ export function QueryState<Data>({
   );
 }
 
+/** Queries are stamped by the phone's clock, and every other time on screen is the server's. */
+function formatUpdateTime(dataUpdatedAt: number): string {
+  const now = getServerTime();
+  return formatTimestamp(now - (Date.now() - dataUpdatedAt), now);
+}
+
 export function CachedDataNote({ query }: { query: QueryStatus }) {
   const { isOffline } = useConnection();
   if (!(query.error || isOffline) || query.dataUpdatedAt === 0) return null;
   return (
     <Note icon="history" color="warning">
-      {`Last updated ${formatDateTime(query.dataUpdatedAt)}`}
+      {`Last updated ${formatUpdateTime(query.dataUpdatedAt)}`}
     </Note>
   );
 }

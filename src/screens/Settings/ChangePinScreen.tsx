@@ -8,7 +8,7 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
 import { useNewPin } from '@/hooks/useNewPin';
-import { changePin } from '@/stores/signIn';
+import { changePin, enterPin } from '@/stores/signIn';
 import { pushToast } from '@/stores/toasts';
 import { spacing } from '@/theme/themes';
 
@@ -29,6 +29,11 @@ export function ChangePinScreen() {
     navigation.goBack();
   });
 
+  async function checkCurrentPin(pin: string) {
+    await enterPin(pin);
+    setCurrentPin(pin);
+  }
+
   const stepIndex = currentPin === '' ? 0 : 1 + Number(isConfirming);
   return (
     <Screen title="Change PIN">
@@ -42,7 +47,7 @@ export function ChangePinScreen() {
           </Text>
         </Column>
         <PinField
-          {...(stepIndex === 0 ? { label: 'Current PIN', onSubmit: setCurrentPin } : fieldProps)}
+          {...(stepIndex === 0 ? { label: 'Current PIN', onSubmit: checkCurrentPin } : fieldProps)}
         />
       </Card>
       <Note icon="info-outline">Changing your PIN signs out your other devices.</Note>
