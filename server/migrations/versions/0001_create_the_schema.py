@@ -689,6 +689,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("placement_note", sa.Text(), nullable=False),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column("message", sa.Text(), nullable=True),
         sa.Column("filled_qty", sa.Integer(), nullable=False),

@@ -56,6 +56,8 @@ class Order(Base):
 
     status: Mapped[OrderStatus]
     version: Mapped[int]
+    placement_note: Mapped[str]
+    """The first line of the history. It is kept here so that placing an order inserts less."""
     reject_reason: Mapped[str | None]
     """Why the order was rejected, or cancelled by anyone but the client."""
     message: Mapped[str | None]
@@ -98,6 +100,12 @@ class Order(Base):
         lazy="joined", cascade="all, delete-orphan"
     )
     events: WriteOnlyMapped["OrderEvent"] = relationship(order_by="OrderEvent.version")
+
+    @property
+    def placement_event(self) -> "OrderEvent":
+        return OrderEvent(
+            version=1, status=OrderStatus.PENDING, note=self.placement_note, ts=self.created_at
+        )
 
     @property
     def is_working(self) -> bool:
@@ -157,7 +165,7 @@ class Order(Base):
 
 
 class OrderEvent(Base):
-    """One line of an order's status history."""
+    """One line of an order's status history, from version 2 on."""
 
     __tablename__ = "order_events"
 

@@ -1,9 +1,13 @@
 """One pass of the gateway, the only process that talks to the exchange and the feed."""
 
 import logging
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
+from redis import RedisError
+
+from sauda.domain.quotes import Tick
 from sauda.models.base import db
 from sauda.ports import ExchangeUnavailableError
 from sauda.services.context import get_app_state, get_dependencies, get_now
@@ -25,21 +29,34 @@ class GatewayState:
     needs_recovery: bool = True
     """True after a start or a lost link, until the exchange has been asked about every order."""
     next_sweep_at: datetime | None = None
+    is_quote_store_down: bool = False
 
 
 def run_gateway_cycle() -> int:
     """Handle what is waiting, and return the number of commands sent and reports applied."""
     dependencies = get_dependencies()
     try:
-        ticks = dependencies.market_feed.read_ticks()
-        ingest_ticks(ticks)
-        fire_price_triggers(ticks)
+        _handle_ticks(dependencies.market_feed.read_ticks())
         command_count = _send_commands()
         report_count = dependencies.exchange_gateway.deliver_reports(apply_or_store_report)
         return command_count + report_count
     finally:
         # The loop is long-lived: hold no transaction while idle, and no row into the next pass.
         db.session.close()
+
+
+def _handle_ticks(ticks: Sequence[Tick]) -> None:
+    state = get_app_state(GatewayState)
+    try:
+        ingest_ticks(ticks)
+        state.is_quote_store_down = False
+    except RedisError:
+        # Orders and fills need only PostgreSQL, so they go on.
+        if not state.is_quote_store_down:
+            logger.exception("Redis is unavailable; ticks are dropped until it answers")
+        state.is_quote_store_down = True
+        return
+    fire_price_triggers(ticks)
 
 
 def _send_commands() -> int:

@@ -120,7 +120,9 @@ def lock_account(client_id: str) -> Iterator[Account]:
         yield account
         db.session.flush()
         for order in dict.fromkeys(account.changed_orders):
-            publish_client_event(client_id, ORDER_EVENT, ORDER_SCHEMA.dump(order))
+            # A new order on its way to the exchange is announced with the exchange's answer.
+            if order.version > 1 or order.is_held:
+                publish_client_event(client_id, ORDER_EVENT, ORDER_SCHEMA.dump(order))
 
 
 def lock_accounts(client_ids: Collection[str]) -> dict[str, Account]:

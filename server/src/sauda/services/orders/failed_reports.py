@@ -15,7 +15,7 @@ from sauda.services.transactions import transaction
 
 logger = logging.getLogger(__name__)
 
-RETRY_BATCH_SIZE = 20
+RETRY_BATCH_SIZE = 200
 
 
 def apply_or_store_report(report: ExecutionReport) -> None:

@@ -60,7 +60,8 @@ def create_order(
         target=terms.target,
         stop_loss=terms.stop_loss,
         status=OrderStatus.PENDING,
-        version=0,
+        version=1,
+        placement_note=note,
         filled_qty=0,
         filled_value=ZERO,
         charges=ZERO,
@@ -71,9 +72,10 @@ def create_order(
         command=None,
         trading_date=account.today,
         created_at=account.now,
+        updated_at=account.now,
     )
     db.session.add(order)
-    record_change(account, order, note)
+    account.changed_orders.append(order)
     return order
 
 

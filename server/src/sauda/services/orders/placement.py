@@ -4,12 +4,13 @@ import uuid
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from sauda.domain.enums import OrderStatus, Product, Segment
 from sauda.domain.orders.slicing import derive_slice_id
 from sauda.domain.orders.terms import OrderTerms
 from sauda.errors import InvalidFieldsError
+from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.order import IS_WORKING, Order
 from sauda.services.calendar import get_calendar
@@ -18,7 +19,7 @@ from sauda.services.jobs.client_batch import run_for_clients
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.allocation import reallocate_exits
 from sauda.services.orders.assessment import Assessment, assess_order, get_order_instrument
-from sauda.services.orders.idempotency import find_request_orders
+from sauda.services.orders.idempotency import SELECT_ORDER_IDS, check_deadline, find_request_orders
 from sauda.services.orders.lifecycle import (
     create_order,
     end_order,
@@ -27,6 +28,11 @@ from sauda.services.orders.lifecycle import (
     update_reservation,
 )
 from sauda.services.orders.refusals import Refusal, find_refusal
+
+# One round trip for the usual case. It finds nothing for a repeated request or an unknown token.
+SELECT_INSTRUMENT_OF_NEW_ORDER = select(Instrument).where(
+    Instrument.token == bindparam("token"), ~SELECT_ORDER_IDS.exists()
+)
 
 
 def place_order(
@@ -38,9 +44,13 @@ def place_order(
 ) -> tuple[Order, bool]:
     """Return the order, or its first slice, and whether this call created it."""
     with lock_account(client_id) as account:
-        if original_orders := find_request_orders(account, client_order_id, valid_until):
-            return original_orders[0], False
-        return add_order(account, client_order_id, get_order_instrument(token), terms)[0], True
+        parameters = {"client_id": client_id, "key": client_order_id, "token": token}
+        instrument = db.session.scalar(SELECT_INSTRUMENT_OF_NEW_ORDER, parameters)
+        if instrument is None and (originals := find_request_orders(account, client_order_id)):
+            return originals[0], False
+        check_deadline(account, valid_until)
+        instrument = instrument or get_order_instrument(token)
+        return add_order(account, client_order_id, instrument, terms)[0], True
 
 
 def add_order(

@@ -67,7 +67,7 @@ def get_order_detail(client_id: str, order_id: int) -> Overlay:
         trades = select(Trade).where(Trade.order_id == order.id).order_by(Trade.id)
         return Overlay(
             order,
-            history=db.session.scalars(order.events.select()).all(),
+            history=[order.placement_event, *db.session.scalars(order.events.select())],
             legs=account.list_orders(Order.parent_id == order.id),
             trades=db.session.scalars(trades).all(),
         )

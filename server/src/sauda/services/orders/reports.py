@@ -1,5 +1,7 @@
 """Applies an execution report. A report can come late or twice, and then changes nothing more."""
 
+import logging
+
 from sqlalchemy import exists, select
 
 from sauda.domain.enums import OrderStatus
@@ -19,6 +21,8 @@ from sauda.services.orders.lifecycle import (
 )
 from sauda.services.orders.outbox import parse_request_id
 
+logger = logging.getLogger(__name__)
+
 REFUSAL_KINDS = (ReportKind.REJECTED, ReportKind.REPLACE_REJECTED, ReportKind.CANCEL_REJECTED)
 NO_REASON = "no reason was given"
 
@@ -28,7 +32,7 @@ def apply_report(report: ExecutionReport) -> None:
     client_id = db.session.scalars(select(Order.client_id).where(Order.id == order_id)).one()
     with lock_account(client_id) as account:
         order = account.get_order(order_id)
-        previous_version = order.version
+        previous_version, previous_claim = order.version, _get_claim(order)
         was_status_requested, order.is_status_requested = order.is_status_requested, False
 
         was_refused = False
@@ -40,14 +44,23 @@ def apply_report(report: ExecutionReport) -> None:
         else:
             was_refused = _apply_progress(account, order, sequence, report)
 
+        if was_status_requested and report.cumulative_qty > order.filled_qty:
+            logger.error("Order id=%s lacks fills that the exchange counts in %r", order.id, report)
         if was_status_requested and order.command and order.status is not OrderStatus.PENDING:
             # The exchange knows the order but has not answered this command, so it goes again.
             order.command.sent_at = None
-        if order.version != previous_version:
-            queue_requested_cancel(order)
-            if was_refused and order.is_reduce_only:
-                _warn_of_refused_exit(account, order, report)
+        if order.version == previous_version:
+            return
+        queue_requested_cancel(order)
+        if was_refused and order.is_reduce_only:
+            _warn_of_refused_exit(account, order, report)
+        if order.is_leg or _get_claim(order) != previous_claim:
             update_dependent_orders(account, order, was_refused=was_refused)
+
+
+def _get_claim(order: Order) -> tuple[int, int, str | None]:
+    """Return all that the other orders of the position depend on."""
+    return order.open_qty, order.filled_qty, order.pending_action
 
 
 def _apply_progress(account: Account, order: Order, sequence: int, report: ExecutionReport) -> bool:
