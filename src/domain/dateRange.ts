@@ -34,7 +34,10 @@ export function listDateRangePresets(today: IsoDate): DateRangePreset[] {
     { label: '7 days', range: { from: addDays(today, -6), to: today } },
     { label: '30 days', range: { from: addDays(today, -29), to: today } },
     { label: 'This FY', range: { from: yearStart, to: today } },
-    { label: 'Last FY', range: { from: getMonthStart(yearStart, -12), to: addDays(yearStart, -1) } },
+    {
+      label: 'Last FY',
+      range: { from: getMonthStart(yearStart, -12), to: addDays(yearStart, -1) },
+    },
   ];
 }
 

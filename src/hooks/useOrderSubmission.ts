@@ -10,6 +10,10 @@ import { pushToast } from '@/stores/toasts';
 
 import { useOrderActionGuard } from './useOrderActionGuard';
 
+export function playConfirmHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Medium);
+}
+
 /** Sends a request that creates orders, and tells the client its outcome. */
 export function useOrderSubmission() {
   const guard = useOrderActionGuard();
@@ -20,7 +24,7 @@ export function useOrderSubmission() {
   async function sendRequest(request: OrderRequest): Promise<SubmissionOutcome> {
     isLocked.current = true;
     setIsSubmitting(true);
-    void impactAsync(ImpactFeedbackStyle.Medium);
+    playConfirmHaptic();
     try {
       const outcome = await submitOrderRequest(request);
       if (outcome.kind === 'refused') pushToast({ message: outcome.error.message, tone: 'error' });

@@ -5,9 +5,17 @@ import { SessionExpiryBanner } from '@/components/auth/SessionExpiryBanner';
 import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { useClient } from '@/hooks/queries/client';
+import { useOrderSync } from '@/hooks/useOrderSync';
 
+import { BasketScreen } from '@/screens/Basket/BasketScreen';
+import { BasketOutcomeScreen } from '@/screens/BasketOutcome/BasketOutcomeScreen';
+import { BasketsScreen } from '@/screens/Baskets/BasketsScreen';
 import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen';
+import { OrderDetailScreen } from '@/screens/OrderDetail/OrderDetailScreen';
+import { OrderHistoryScreen } from '@/screens/OrderHistory/OrderHistoryScreen';
+import { OrderTicketScreen } from '@/screens/OrderTicket/OrderTicketScreen';
 import { QuoteScreen } from '@/screens/Quote/QuoteScreen';
+import { RiskLimitsScreen } from '@/screens/RiskLimits/RiskLimitsScreen';
 import { ScanEditorScreen } from '@/screens/ScanEditor/ScanEditorScreen';
 import { ScanResultsScreen } from '@/screens/ScanResults/ScanResultsScreen';
 import { SearchScreen } from '@/screens/Search/SearchScreen';
@@ -16,6 +24,7 @@ import { DevicesScreen } from '@/screens/Settings/DevicesScreen';
 import { PlanScreen } from '@/screens/Settings/PlanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SupportScreen } from '@/screens/Settings/SupportScreen';
+import { TradesScreen } from '@/screens/Trades/TradesScreen';
 
 import type { SignedInRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +38,7 @@ export function SignedInNavigator() {
   const containerProps = useResumableNavigation();
   // Keeps the settings in step with the server while any screen is open.
   useClient();
+  useOrderSync();
 
   return (
     <Background
@@ -45,6 +55,19 @@ export function SignedInNavigator() {
           <Stack.Screen name="EditWatchlist" component={EditWatchlistScreen} />
           <Stack.Screen name="ScanEditor" component={ScanEditorScreen} />
           <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
+
+          <Stack.Screen
+            name="OrderTicket"
+            component={OrderTicketScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+          <Stack.Screen name="Trades" component={TradesScreen} />
+          <Stack.Screen name="Baskets" component={BasketsScreen} />
+          <Stack.Screen name="Basket" component={BasketScreen} />
+          <Stack.Screen name="BasketOutcome" component={BasketOutcomeScreen} />
+          <Stack.Screen name="RiskLimits" component={RiskLimitsScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />

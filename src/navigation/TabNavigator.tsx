@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AccountScreen } from '@/screens/Account/AccountScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
+import { OrdersScreen } from '@/screens/Orders/OrdersScreen';
 import { WatchlistScreen } from '@/screens/Watchlist/WatchlistScreen';
 
 import type { TabRoutes } from './routes';
@@ -14,6 +15,7 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Watchlist" component={WatchlistScreen} />
       <Tab.Screen name="Markets" component={MarketsScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

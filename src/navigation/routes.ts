@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { BasketOutcomeParams } from '@/screens/BasketOutcome/BasketOutcomeScreen';
+import type { OrdersParams } from '@/screens/Orders/OrdersScreen';
+import type { OrderTicketParams } from '@/screens/OrderTicket/ticketParams';
 import type { QuoteParams } from '@/screens/Quote/QuoteScreen';
 import type { ScanEditorParams } from '@/screens/ScanEditor/ScanEditorScreen';
 import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen';
@@ -7,7 +10,7 @@ import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen'
 export type TabRoutes = {
   Watchlist: undefined;
   Markets: undefined;
-  Orders: undefined;
+  Orders: OrdersParams | undefined;
   Portfolio: undefined;
   Account: undefined;
 };
@@ -24,17 +27,14 @@ export type SignedInRoutes = {
   Chart: { token: string };
   OptionChain: { token: string };
 
-  OrderTicket: {
-    token: string;
-    side: 'BUY' | 'SELL';
-    product?: 'CNC' | 'MIS' | 'NRML' | 'BO' | 'CO' | 'SIMPLE' | 'AMO';
-    orderType?: 'LIMIT' | 'MARKET' | 'SL' | 'SLM';
-    qty?: number;
-    price?: string;
-    modifyOrderId?: string;
-  };
+  OrderTicket: OrderTicketParams;
   OrderDetail: { orderId: string };
+  OrderHistory: undefined;
   Trades: undefined;
+  Baskets: undefined;
+  Basket: { basketId: string };
+  BasketOutcome: BasketOutcomeParams;
+  RiskLimits: undefined;
 
   Funds: undefined;
   AddFunds: { amount?: string } | undefined;

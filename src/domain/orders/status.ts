@@ -64,10 +64,13 @@ export function getStatusLabel(order: OrderState): string {
   return order.pendingAction === 'cancel' ? 'Cancelling' : 'Modifying';
 }
 
+export function hasModifiableStatus({ status }: OrderState): boolean {
+  return status === 'open' || status === 'triggerPending';
+}
+
 export function listOrderActions(order: OrderState): OrderAction[] {
   if (!isWorking(order) || order.pendingAction === 'cancel') return [];
-  const isModifiable =
-    !order.pendingAction && (order.status === 'open' || order.status === 'triggerPending');
+  const isModifiable = hasModifiableStatus(order) && !order.pendingAction;
   const modifyActions: OrderAction[] = isModifiable ? ['modify'] : [];
   if (isLeg(order)) return [...modifyActions, 'exit'];
   const isReplaceable = order.status === 'partiallyFilled' && order.role === 'regular';

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import {
+  getInstrumentSubtitle,
+  getInstrumentTitle,
+  type InstrumentIdentity,
+} from '@/domain/instrument';
+import type { Side } from '@/domain/orders/terms';
+
+import { SidePill } from './OrderPills';
+
+interface OrderHeadingProps {
+  side: Side;
+  instrument: InstrumentIdentity;
+  /** Follows the exchange and expiry on the second line. */
+  details: string[];
+  trailing?: ReactNode;
+}
+
+/** The two lines that name an order, a trade or a basket's leg. */
+export function OrderHeading({ side, instrument, details, trailing }: OrderHeadingProps) {
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <SidePill side={side} />
+        <Text variant="body" weight="semibold" style={{ flex: 1 }}>
+          {getInstrumentTitle(instrument)}
+        </Text>
+        {trailing}
+      </Row>
+      <Text variant="caption" color="foregroundMuted">
+        {[getInstrumentSubtitle(instrument), ...details].join(' · ')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { DateRangeSheet } from '@/components/common/DateRangeSheet';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryState } from '@/components/common/QueryState';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { StateMessage } from '@/components/common/StateMessage';
+import { Screen } from '@/components/layout/Screen';
+import { PagedCardList } from '@/components/orders/CardList';
+import { CardSkeletons } from '@/components/orders/CardSkeletons';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { GROUP_LABELS } from '@/domain/orders/status';
+import { addDays, type DateRange, formatDateRange, getIstDate } from '@/domain/time';
+import { useOrderHistory } from '@/hooks/queries/orders';
+import { getServerTime } from '@/services/realtime/serverTime';
+
+const DEFAULT_DAY_COUNT = 7;
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'executed', label: GROUP_LABELS.executed },
+  { value: 'closed', label: GROUP_LABELS.closed },
+] as const;
+
+function getDefaultRange(): DateRange {
+  const today = getIstDate(getServerTime());
+  return { from: addDays(today, 1 - DEFAULT_DAY_COUNT), to: today };
+}
+
+export function OrderHistoryScreen() {
+  const [range, setRange] = useState(getDefaultRange);
+  const [filter, setFilter] = useState<'all' | 'executed' | 'closed'>('all');
+  const [isPickingDates, setIsPickingDates] = useState(false);
+  const query = useOrderHistory(range, filter === 'all' ? undefined : filter);
+  const dateAction = { label: 'Choose dates', onPress: () => setIsPickingDates(true) };
+
+  return (
+    <Screen
+      title="Order history"
+      subtitle={formatDateRange(range)}
+      scroll={false}
+      actions={<IconButton icon="calendar-month" {...dateAction} />}
+    >
+      <SegmentedControl
+        label="Order status"
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
+      />
+      <QueryState
+        query={query}
+        skeleton={<CardSkeletons />}
+        isEmpty={(orders) => orders.length === 0}
+        empty={
+          <StateMessage
+            icon="history"
+            title="No orders on these dates"
+            message="Try a longer period."
+            action={{ ...dateAction, label: 'Choose other dates' }}
+          />
+        }
+      >
+        {(orders) => (
+          <PagedCardList
+            key={`${filter}/${range.from}/${range.to}`}
+            query={query}
+            data={orders}
+            renderItem={({ item }) => <OrderCard order={item} />}
+          />
+        )}
+      </QueryState>
+      {isPickingDates && (
+        <DateRangeSheet value={range} onApply={setRange} onClose={() => setIsPickingDates(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ConfirmBar } from '@/components/orders/ConfirmBar';
+import { getPricePlaces } from '@/domain/decimal';
+import { formatQuantity, formatRupees } from '@/domain/numberFormat';
+import { describeOrder } from '@/domain/orders/descriptions';
+import { changeProduct } from '@/domain/orders/draft';
+import { useOrderPreview } from '@/hooks/queries/orderPreview';
+import { placeOrder } from '@/hooks/queries/orders';
+import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
+import { useOrderSubmission } from '@/hooks/useOrderSubmission';
+
+import { AddToBasketButton } from './AddToBasketButton';
+import { PreviewCard } from './PreviewCard';
+import { TicketChoices } from './TicketChoices';
+import { TicketFields } from './TicketFields';
+import { TicketScreenFrame } from './TicketScreenFrame';
+import { type Ticket, type TicketProps, useTicket, useTicketParamsSetter } from './useTicket';
+import { useTicketBlocker } from './useTicketBlocker';
+
+/** "Confirm buy · 130 at ₹96.00" */
+function getConfirmLabel({ terms, instrument, firstError }: Ticket): string {
+  const action = `Confirm ${terms.product === 'AMO' ? 'AMO ' : ''}${terms.side.toLowerCase()}`;
+  if (firstError) return action;
+  const places = getPricePlaces(instrument.tickSize);
+  const price = terms.price ? formatRupees(terms.price, places) : 'market';
+  return `${action} · ${formatQuantity(terms.qty)} at ${price}`;
+}
+
+export function PlacementTicket(props: TicketProps) {
+  const { instrument } = props;
+  const navigation = useNavigation();
+  const setParams = useTicketParamsSetter();
+  const openOrdersTab = useOpenOrdersTab();
+  const ticket = useTicket(props);
+  const previewState = useOrderPreview(ticket.request);
+  const blocker = useTicketBlocker(ticket, previewState, {
+    label: 'Use AMO',
+    onPress: () => ticket.setDraft(changeProduct(ticket.draft, 'AMO', '')),
+  });
+  const { submit, isSubmitting } = useOrderSubmission();
+
+  async function confirmOrder() {
+    const { request, draft } = ticket;
+    if (!request) return;
+    const outcome = await submit({
+      description: describeOrder({ ...request, instrument }),
+      ticket: { token: instrument.token, draft },
+      send: (key) => {
+        setParams({ isSubmitted: true });
+        return placeOrder({ ...request, ...key });
+      },
+    });
+    if (outcome.kind === 'blocked' || !navigation.isFocused()) return;
+    if (outcome.kind === 'refused') {
+      setParams({ isSubmitted: false });
+      void previewState.refetch();
+    } else {
+      openOrdersTab(outcome.kind === 'answered' ? outcome.orders[0]?.id : undefined);
+    }
+  }
+
+  return (
+    <TicketScreenFrame
+      ticket={ticket}
+      actions={<AddToBasketButton ticket={ticket} />}
+      footer={
+        <ConfirmBar
+          label={getConfirmLabel(ticket)}
+          variant={ticket.draft.side === 'BUY' ? 'primary' : 'danger'}
+          blocker={blocker}
+          isReady={previewState.isCurrent}
+          isSubmitting={isSubmitting}
+          onConfirm={confirmOrder}
+        />
+      }
+    >
+      <TicketChoices ticket={ticket} />
+      <TicketFields ticket={ticket} />
+      <PreviewCard
+        instrument={instrument}
+        preview={previewState.preview}
+        isCurrent={previewState.isCurrent}
+      />
+    </TicketScreenFrame>
+  );
+}

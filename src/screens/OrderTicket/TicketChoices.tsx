@@ -1,0 +1,111 @@
+import { Note } from '@/components/common/Note';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { SegmentedControl, type SegmentOption } from '@/components/common/SegmentedControl';
+import { Column } from '@/components/common/Stack';
+import { SIDE_COLORS } from '@/components/orders/OrderPills';
+import { changeOrderType, changeProduct, toPriceText } from '@/domain/orders/draft';
+import { getProductHint, ORDER_TYPE_HINTS } from '@/domain/orders/hints';
+import {
+  AMO_PRODUCTS,
+  getProductLabel,
+  isOrderTypeAllowed,
+  isProductAllowed,
+  ORDER_TYPE_LABELS,
+  ORDER_TYPES,
+  type Product,
+  PRODUCTS,
+  SIDE_LABELS,
+  SIDES,
+} from '@/domain/orders/terms';
+import { formatShortTime } from '@/domain/time';
+import { useMarketState } from '@/hooks/useMarketState';
+import { useUpcomingSession } from '@/hooks/useUpcomingSession';
+import { useSettings } from '@/stores/settings';
+
+import type { Ticket } from './useTicket';
+
+const SIDE_OPTIONS = SIDES.map((side) => ({
+  value: side,
+  label: SIDE_LABELS[side],
+  color: SIDE_COLORS[side],
+}));
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: SegmentOption<Value>[];
+  value: Value;
+  hint: string;
+  onChange: (value: Value) => void;
+}
+
+function Choice<Value extends string>({ hint, ...controlProps }: ChoiceProps<Value>) {
+  const { hintsOn } = useSettings();
+  return (
+    <Column gap="sm">
+      <SectionLabel>{controlProps.label}</SectionLabel>
+      <SegmentedControl {...controlProps} />
+      {hintsOn && <Note>{hint}</Note>}
+    </Column>
+  );
+}
+
+/** The side, product and order type. */
+export function TicketChoices({ ticket }: { ticket: Ticket }) {
+  const { instrument, draft, setDraft, quote } = ticket;
+  const marketState = useMarketState(instrument);
+  const session = useUpcomingSession(instrument.segment);
+  const squareOffTime = session && formatShortTime(session.squareOffAt);
+  const ltpText = toPriceText(quote?.ltp, instrument);
+  const color = SIDE_COLORS[draft.side];
+
+  function listProductOptions<Value extends Product>(products: readonly Value[]) {
+    return products
+      .filter((product) => isProductAllowed(product, instrument))
+      .map((product) => ({
+        value: product,
+        label: getProductLabel(product),
+        color,
+        disabled: product === 'AMO' && marketState !== 'closed',
+      }));
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label="Side"
+        layout="equal"
+        options={SIDE_OPTIONS}
+        value={draft.side}
+        onChange={(side) => setDraft({ ...draft, side })}
+      />
+      <Choice
+        label="Product"
+        options={listProductOptions(PRODUCTS)}
+        value={draft.product}
+        hint={getProductHint(draft.product, squareOffTime)}
+        onChange={(product) => setDraft(changeProduct(draft, product, ltpText))}
+      />
+      {draft.product === 'AMO' && (
+        <Choice
+          label="Send it as"
+          options={listProductOptions(AMO_PRODUCTS)}
+          value={draft.amoProduct}
+          hint={getProductHint(draft.amoProduct, squareOffTime)}
+          onChange={(amoProduct) => setDraft({ ...draft, amoProduct })}
+        />
+      )}
+      <Choice
+        label="Order type"
+        options={ORDER_TYPES.map((orderType) => ({
+          value: orderType,
+          label: ORDER_TYPE_LABELS[orderType],
+          color,
+          disabled: !isOrderTypeAllowed(orderType, draft.product),
+        }))}
+        value={draft.orderType}
+        hint={ORDER_TYPE_HINTS[draft.orderType]}
+        onChange={(orderType) => setDraft(changeOrderType(draft, orderType, ltpText))}
+      />
+    </>
+  );
+}

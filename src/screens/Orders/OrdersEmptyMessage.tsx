@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { StateMessage } from '@/components/common/StateMessage';
+import type { OrderGroup } from '@/domain/orders/status';
+
+const MESSAGES = {
+  open: {
+    icon: 'receipt-long',
+    title: 'No open orders',
+    message: 'An order waits here until it fills or you cancel it.',
+  },
+  executed: {
+    icon: 'check-circle',
+    title: 'Nothing executed today',
+    message: 'Orders move here as they fill.',
+  },
+  closed: {
+    icon: 'block',
+    title: 'Nothing rejected or cancelled',
+    message: 'If an order does not go through, you will find the reason here.',
+  },
+} as const;
+
+export function OrdersEmptyMessage({ group }: { group: OrderGroup }) {
+  const navigation = useNavigation();
+  const action =
+    group === 'open'
+      ? { label: 'Find something to trade', onPress: () => navigation.navigate('Search') }
+      : { label: 'See earlier orders', onPress: () => navigation.navigate('OrderHistory') };
+  return <StateMessage {...MESSAGES[group]} action={action} />;
+}

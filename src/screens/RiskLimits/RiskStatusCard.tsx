@@ -1,0 +1,48 @@
+import { HeroCard } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { parseDecimal } from '@/domain/decimal';
+import { formatRupees, formatSignedRupees, getDirection } from '@/domain/numberFormat';
+import type { Schema } from '@/services/api/types';
+
+const WARNING_FRACTION = 0.8;
+
+export function RiskStatusCard({ status }: { status: Schema<'RiskStatus'> }) {
+  const { dayPnl, dailyLossLimit, isKillSwitchOn } = status;
+  const limit = dailyLossLimit === null ? undefined : parseDecimal(dailyLossLimit);
+  const loss = Math.max(-parseDecimal(dayPnl), 0);
+  const usedFraction = limit ? Math.min(loss / limit, 1) : 0;
+  const isBlocked = isKillSwitchOn || usedFraction === 1;
+  const direction = getDirection(dayPnl);
+
+  return (
+    <HeroCard>
+      <Row gap="sm" justify="space-between" wrap>
+        <Text variant="caption" color="foregroundMuted">
+          Today’s P&L after charges
+        </Text>
+        <Pill
+          dot
+          label={isBlocked ? 'EXITS ONLY' : 'TRADING OPEN'}
+          color={isBlocked ? 'loss' : 'gain'}
+        />
+      </Row>
+      <Text numeric variant="display" color={direction === 'flat' ? undefined : direction}>
+        {formatSignedRupees(dayPnl)}
+      </Text>
+      {limit && (
+        <ProgressBar
+          fraction={usedFraction}
+          color={usedFraction < WARNING_FRACTION ? 'warning' : 'loss'}
+        />
+      )}
+      <Text variant="caption" color="foregroundMuted">
+        {limit
+          ? `${formatRupees(Math.min(loss, limit))} of your ${formatRupees(limit)} limit used`
+          : 'You have no daily loss limit.'}
+      </Text>
+    </HeroCard>
+  );
+}
