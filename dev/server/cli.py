@@ -3,6 +3,7 @@
 import signal
 from dataclasses import replace
 from datetime import UTC, datetime, time, timedelta
+from pathlib import Path
 
 import click
 import gevent
@@ -14,6 +15,7 @@ from gevent.pywsgi import WSGIServer
 
 from dev.server.app import create_dev_app
 from dev.server.background import run_background_loops
+from dev.server.bhavcopy_seed import BhavcopySet, find_newest_bhavcopies
 from dev.server.clock_storage import restore_clock, store_clock
 from dev.server.config import build_dev_config
 from dev.server.seed.logins import describe_logins, seed_logins
@@ -42,14 +44,27 @@ START_TIME_OF_DAY = time(11, 0)
 @click.option("--start-time", type=datetime.fromisoformat, help="ISO 8601, for a new database.")
 @click.option("--reset", is_flag=True, help="Drop the development database first.")
 @click.option("--temporary", is_flag=True, help="Use a database that is dropped on exit.")
+@click.option(
+    "--bhavcopies",
+    "bhavcopy_directory",
+    type=click.Path(exists=True, file_okay=False, path_type=Path),
+    help="Start from NSE's files in this directory, on the trading day after their date.",
+)
 def run_dev_server(
-    host: str, port: int, seed: bool, start_time: datetime | None, reset: bool, temporary: bool
+    host: str,
+    port: int,
+    seed: bool,
+    start_time: datetime | None,
+    reset: bool,
+    temporary: bool,
+    bhavcopy_directory: Path | None,
 ) -> None:
     config = build_dev_config()
+    bhavcopies = find_newest_bhavcopies(bhavcopy_directory) if bhavcopy_directory else None
     if temporary:
-        name = f"sauda_temporary_{port}"
-        database_url = replace_database_name(config.database_url, name)
-        config = replace(config, database_url=database_url, redis_prefix=name)
+        config = rename_storage(config, f"sauda_temporary_{port}")
+    elif bhavcopies:
+        config = rename_storage(config, f"sauda_dev_nse_{bhavcopies.trade_date:%Y%m%d}")
 
     prepare_storage(config, should_reset=reset or temporary)
     try:
@@ -57,7 +72,7 @@ def run_dev_server(
         with app.app_context():
             upgrade()
             if not restore_clock(get_stand_ins().clock):
-                initialise_database(start_time, should_seed=seed)
+                initialise_database(start_time, bhavcopies, should_seed=seed)
             click.echo(f"Server on port {port}; its clock reads {get_now().astimezone(IST):%c} IST")
         if seed:
             click.echo(describe_logins())
@@ -67,6 +82,11 @@ def run_dev_server(
         if temporary:
             drop_database(config.database_url)
             delete_redis_keys(config.redis_url, config.redis_prefix)
+
+
+def rename_storage(config: Config, name: str) -> Config:
+    database_url = replace_database_name(config.database_url, name)
+    return replace(config, database_url=database_url, redis_prefix=name)
 
 
 def prepare_storage(config: Config, *, should_reset: bool) -> None:
@@ -87,22 +107,28 @@ def prepare_storage(config: Config, *, should_reset: bool) -> None:
         ) from error
 
 
-def initialise_database(start_time: datetime | None, *, should_seed: bool) -> None:
+def initialise_database(
+    start_time: datetime | None, bhavcopies: BhavcopySet | None, *, should_seed: bool
+) -> None:
     config = get_config()
     delete_redis_keys(config.redis_url, config.redis_prefix)
     clock = get_stand_ins().clock
-    clock.set_now(start_time or get_default_start_time())
+    clock.set_now(start_time or get_default_start_time(bhavcopies))
+    if bhavcopies:
+        bhavcopies.import_files()
     # The stored clock marks the database as initialised, so it commits together with the seed.
     with transaction():
-        if should_seed:
+        if should_seed and not bhavcopies:
             seed_market()
+        if should_seed:
             seed_logins()
         store_clock(clock)
 
 
-def get_default_start_time() -> datetime:
+def get_default_start_time(bhavcopies: BhavcopySet | None) -> datetime:
     yesterday = get_ist_date(datetime.now(UTC)) - timedelta(days=1)
-    return combine_ist(get_calendar().add_trading_days(Segment.EQ, yesterday, 1), START_TIME_OF_DAY)
+    last_day = bhavcopies.trade_date if bhavcopies else yesterday
+    return combine_ist(get_calendar().add_trading_days(Segment.EQ, last_day, 1), START_TIME_OF_DAY)
 
 
 def serve_until_signal(app: Flask, host: str, port: int) -> None:

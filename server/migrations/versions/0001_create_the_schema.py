@@ -1124,6 +1124,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_trades_trading_date"),
+        "trades",
+        ["trading_date"],
+        unique=False,
+        postgresql_using="brin",
+    )
+    op.create_index(
         op.f("ix_trades_trading_date_product"), "trades", ["trading_date", "product"], unique=False
     )
     op.create_table(
@@ -1186,6 +1193,7 @@ def downgrade() -> None:
     )
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_trades_trading_date_product"), table_name="trades")
+    op.drop_index(op.f("ix_trades_trading_date"), table_name="trades", postgresql_using="brin")
     op.drop_index(op.f("ix_trades_client_id_trading_date_id"), table_name="trades")
     op.drop_table("trades")
     op.drop_index(op.f("ix_outbox_commands_sent_at"), table_name="outbox_commands")

@@ -199,6 +199,7 @@ class Trade(Base):
     __tablename__ = "trades"
     __table_args__ = (
         UniqueConstraint("order_id", "execution_id"),
+        Index(None, "trading_date", postgresql_using="brin"),
         Index(None, "client_id", "trading_date", "id"),
         Index(None, "trading_date", "product"),
         CheckConstraint("qty > 0 AND price > 0", name="positive"),

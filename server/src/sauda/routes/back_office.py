@@ -2,9 +2,10 @@
 
 import hmac
 import uuid
+from datetime import date
 from typing import Any
 
-from flask import request
+from flask import Response, request
 from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
@@ -12,7 +13,8 @@ from sauda.adapters.files.text_lines import MAX_FILE_BYTES
 from sauda.errors import ApiError, NotFoundError
 from sauda.models.fund_transfer import FundTransfer, TransferDirection
 from sauda.models.import_job import ImportJob
-from sauda.schemas.back_office import ImportJobSchema, UploadSchema
+from sauda.routes.reports import CSV_TYPE, send_csv
+from sauda.schemas.back_office import ImportJobSchema, TradeExportQuerySchema, UploadSchema
 from sauda.schemas.transfers import (
     FundTransferSchema,
     PendingWithdrawalListSchema,
@@ -22,6 +24,7 @@ from sauda.schemas.transfers import (
 from sauda.services.context import get_config
 from sauda.services.imports import jobs
 from sauda.services.imports.importers import IMPORTERS
+from sauda.services.reports.statements import write_all_trades
 from sauda.services.transfers import outcomes, withdrawals
 
 API_KEY_HEADER = "X-Api-Key"
@@ -55,6 +58,15 @@ def start_import(file: FileStorage, kind: str) -> ImportJob:
 def get_import_job(id: uuid.UUID) -> ImportJob:
     """Get an import's progress, or its outcome with each bad row."""
     return jobs.get_import_job(id)
+
+
+@blueprint.get("/trades.csv")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(TradeExportQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, {"type": "string"}, content_type=CSV_TYPE)
+def download_trades(trading_date: date) -> Response:
+    """Download every client's trades of one day."""
+    return send_csv(write_all_trades(trading_date), f"trades-{trading_date}.csv")
 
 
 @blueprint.get("/withdrawals")

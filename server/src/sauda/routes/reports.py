@@ -50,7 +50,7 @@ def list_instrument_pnls(**query: Any) -> dict[str, Any]:
 def download_trade_book(from_date: date, to_date: date) -> Response:
     """Download every trade in the range."""
     file = statements.write_trade_book(get_current_client().id, from_date, to_date)
-    return _send_csv(file, f"trades-{from_date}-to-{to_date}.csv")
+    return send_csv(file, f"trades-{from_date}-to-{to_date}.csv")
 
 
 @blueprint.get("/reports/ledger.csv")
@@ -59,10 +59,10 @@ def download_trade_book(from_date: date, to_date: date) -> Response:
 def download_ledger(from_date: date, to_date: date) -> Response:
     """Download every ledger entry in the range."""
     file = statements.write_ledger(get_current_client().id, from_date, to_date)
-    return _send_csv(file, f"ledger-{from_date}-to-{to_date}.csv")
+    return send_csv(file, f"ledger-{from_date}-to-{to_date}.csv")
 
 
-def _send_csv(file: IO[bytes], file_name: str) -> Response:
+def send_csv(file: IO[bytes], file_name: str) -> Response:
     response = send_file(file, CSV_TYPE, as_attachment=True, download_name=file_name)
     response.cache_control.no_store = True
     return response

@@ -9,6 +9,10 @@ class UploadSchema(BaseSchema):
     file = Upload(required=True)
 
 
+class TradeExportQuerySchema(BaseSchema):
+    trading_date = fields.Date(required=True, data_key="date")
+
+
 class RowErrorSchema(BaseSchema):
     line = fields.Integer(required=True)
     column = fields.String(required=True, allow_none=True)

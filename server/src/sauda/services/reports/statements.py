@@ -32,6 +32,18 @@ def write_trade_book(client_id: str, from_date: date, to_date: date) -> IO[bytes
     return _write_csv(TRADE_COLUMNS, map(_list_trade_cells, trades))
 
 
+def write_all_trades(trading_date: date) -> IO[bytes]:
+    """Write every client's trades of one day, for the back office."""
+    trades = db.session.scalars(
+        select(Trade)
+        .where(Trade.trading_date == trading_date)
+        .order_by(Trade.id)
+        .execution_options(yield_per=FETCH_SIZE)
+    )
+    rows = ((trade.client_id, trade.execution_id, *_list_trade_cells(trade)) for trade in trades)
+    return _write_csv(("Client ID", "Execution ID", *TRADE_COLUMNS), rows)
+
+
 def write_ledger(client_id: str, from_date: date, to_date: date) -> IO[bytes]:
     entries = _iterate_rows(LedgerEntry, client_id, from_date, to_date)
     return _write_csv(LEDGER_COLUMNS, map(_list_ledger_cells, entries))
