@@ -62,7 +62,9 @@ export class ChartModel {
   /** For a screen reader: "Heikin-Ashi chart, 5m, RSI 14". */
   get description(): string {
     const { chartType, interval } = this.layout;
-    const titles = this.indicators.map(({ series }) => formatIndicatorTitle(series.definition, series.values));
+    const titles = this.indicators.map(({ series }) =>
+      formatIndicatorTitle(series.definition, series.values),
+    );
     return [`${CHART_TYPE_LABELS[chartType]} chart`, interval, ...titles].join(', ');
   }
 

@@ -20,7 +20,9 @@ function findLayout(layouts: (ChartLayout & { token: string })[], token: string)
 
 /** Returns undefined until the saved layouts have been read. */
 export function useChartLayout(token: string): ChartLayout | undefined {
-  return layoutStore.useStore(({ data, isLoaded }) => (isLoaded ? findLayout(data, token) : undefined));
+  return layoutStore.useStore(({ data, isLoaded }) =>
+    isLoaded ? findLayout(data, token) : undefined,
+  );
 }
 
 export function changeChartLayout(token: string, changes: Partial<ChartLayout>): void {

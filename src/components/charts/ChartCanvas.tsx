@@ -53,7 +53,13 @@ export const ChartCanvas = memo(function ChartCanvas({
     if (!data || !fonts) return EMPTY_FRAME;
     const frameOptions = { ...options, profiles: state.profiles.get() };
     const viewport = getViewport(state, plotWidth);
-    return buildFrame(data, viewport, state.crosshair.get(), frameOptions, createTextMeasurer(fonts));
+    return buildFrame(
+      data,
+      viewport,
+      state.crosshair.get(),
+      frameOptions,
+      createTextMeasurer(fonts),
+    );
   }, [state, options, fonts, plotWidth]);
 
   const picture = useDerivedValue(
@@ -75,7 +81,8 @@ export const ChartCanvas = memo(function ChartCanvas({
       return { ...getVisibleRange(viewport), barCount: viewport.barCount, isAtLatest };
     },
     (view, previousView) => {
-      if (view && JSON.stringify(view) !== JSON.stringify(previousView)) scheduleOnRN(onViewChange, view);
+      if (view && JSON.stringify(view) !== JSON.stringify(previousView))
+        scheduleOnRN(onViewChange, view);
     },
     [state, plotWidth, onViewChange],
   );
@@ -83,7 +90,8 @@ export const ChartCanvas = memo(function ChartCanvas({
   useAnimatedReaction(
     () => (state.motionCount.get() > 0 ? undefined : frame.get().crosshairPrice),
     (price, previousPrice) => {
-      if (price !== undefined && price !== previousPrice) scheduleOnRN(onCrosshairPriceChange, price);
+      if (price !== undefined && price !== previousPrice)
+        scheduleOnRN(onCrosshairPriceChange, price);
     },
     [state, frame, onCrosshairPriceChange],
   );
@@ -95,7 +103,13 @@ export const ChartCanvas = memo(function ChartCanvas({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         <Canvas style={{ width, height }}>
           <Picture picture={picture} />
         </Canvas>

@@ -61,9 +61,18 @@ export function InteractiveChart({
 
   const pricePlaces = getPricePlaces(tickSize);
   const labelLength = formatFloat(candles[candles.length - 1]?.high ?? 0, pricePlaces).length;
-  const axisWidth = Math.max(labelLength, MIN_AXIS_CHARACTER_COUNT) * AXIS_CHARACTER_WIDTH + AXIS_PADDING;
+  const axisWidth =
+    Math.max(labelLength, MIN_AXIS_CHARACTER_COUNT) * AXIS_CHARACTER_WIDTH + AXIS_PADDING;
   const options = useMemo(
-    () => ({ ...size, axisWidth, pricePlaces, isStale, priceLines, tickSize: toFloat(tickSize), pixelRatio: PixelRatio.get() }),
+    () => ({
+      ...size,
+      axisWidth,
+      pricePlaces,
+      isStale,
+      priceLines,
+      tickSize: toFloat(tickSize),
+      pixelRatio: PixelRatio.get(),
+    }),
     [size, axisWidth, pricePlaces, isStale, priceLines, tickSize],
   );
 
@@ -85,7 +94,11 @@ export function InteractiveChart({
     <View
       testID="chart-area"
       style={{ flex: 1, overflow: 'hidden' }}
-      onLayout={({ nativeEvent: { layout: { width, height } } }) =>
+      onLayout={({
+        nativeEvent: {
+          layout: { width, height },
+        },
+      }) =>
         // A covered screen can be laid out at size zero.
         width > 0 && setSize({ width, height })
       }

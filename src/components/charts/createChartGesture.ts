@@ -20,7 +20,13 @@ interface ChartGestureOptions {
 }
 
 /** Every handler runs on the UI thread, and only a tap calls back into React. */
-export function createChartGesture({ state, frame, plotWidth, height, onTap }: ChartGestureOptions) {
+export function createChartGesture({
+  state,
+  frame,
+  plotWidth,
+  height,
+  onTap,
+}: ChartGestureOptions) {
   const { barWidth, scrollOffset, crosshair, motionCount } = state;
 
   const startMotion = () => {

@@ -80,7 +80,12 @@ function createPaint(shape: Shape, colors: Theme['colors']): SkPaint {
   return paint;
 }
 
-export function paintFrame(canvas: SkCanvas, frame: Frame, colors: Theme['colors'], fonts: ChartFonts): void {
+export function paintFrame(
+  canvas: SkCanvas,
+  frame: Frame,
+  colors: Theme['colors'],
+  fonts: ChartFonts,
+): void {
   for (const { clip, shapes } of frame.layers) {
     canvas.save();
     canvas.clipRect(clip, ClipOp.Intersect, false);

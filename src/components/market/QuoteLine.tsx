@@ -15,7 +15,12 @@ export function QuoteLine({ instrument, variant = 'caption' }: QuoteLineProps) {
   const direction = quote?.close ? getDirection(quote.ltp - quote.close) : 'flat';
   const changeColor = direction === 'flat' ? 'foregroundMuted' : direction;
   return (
-    <Text numeric variant={variant} numberOfLines={1} color={quote?.isStale ? 'foregroundStale' : 'foreground'}>
+    <Text
+      numeric
+      variant={variant}
+      numberOfLines={1}
+      color={quote?.isStale ? 'foregroundStale' : 'foreground'}
+    >
       {formatInstrumentPrice(quote?.ltp, instrument)}{' '}
       {quote && (
         <Text numeric variant="caption" color={quote.isStale ? 'foregroundStale' : changeColor}>

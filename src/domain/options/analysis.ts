@@ -46,7 +46,9 @@ export function analyseOption(
 
 /** "12.8%" */
 export function formatVolatility(volatility: number | undefined): string {
-  return volatility === undefined ? MISSING_VALUE : `${formatDecimal(toScaled(volatility * 100), 1)}%`;
+  return volatility === undefined
+    ? MISSING_VALUE
+    : `${formatDecimal(toScaled(volatility * 100), 1)}%`;
 }
 
 export function formatGreek(analysis: OptionAnalysis | null, name: keyof Greeks): string {

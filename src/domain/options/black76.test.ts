@@ -1,7 +1,18 @@
 import { analyseOption, formatGreek, formatVolatility } from './analysis';
-import { calculateGreeks, calculateImpliedVolatility, calculateOptionPrice, type OptionInputs } from './black76';
+import {
+  calculateGreeks,
+  calculateImpliedVolatility,
+  calculateOptionPrice,
+  type OptionInputs,
+} from './black76';
 
-const call: OptionInputs = { optionType: 'CE', forward: 105, strike: 100, yearsToExpiry: 0.5, rate: 0.1 };
+const call: OptionInputs = {
+  optionType: 'CE',
+  forward: 105,
+  strike: 100,
+  yearsToExpiry: 0.5,
+  rate: 0.1,
+};
 const put: OptionInputs = { ...call, optionType: 'PE' };
 
 describe('textbook values', () => {
@@ -56,18 +67,26 @@ describe('implied volatility', () => {
 
 describe('analyseOption', () => {
   const now = Date.parse('2027-01-05T15:30:00+05:30');
-  const chain = { expiresAt: '2027-01-12T15:30:00+05:30', spotPrice: '25000', forwardPrice: '25030' };
+  const chain = {
+    expiresAt: '2027-01-12T15:30:00+05:30',
+    spotPrice: '25000',
+    forwardPrice: '25030',
+  };
 
   it('shows dashes for a price below intrinsic value', () => {
     const analysis = analyseOption(chain, { optionType: 'CE', strike: '24900', price: '120' }, now);
 
-    expect([formatVolatility(analysis?.impliedVolatility), formatGreek(analysis, 'delta')]).toEqual(['–', '–']);
+    expect([formatVolatility(analysis?.impliedVolatility), formatGreek(analysis, 'delta')]).toEqual(
+      ['–', '–'],
+    );
   });
 
   it('moves the forward price with the live spot price', () => {
     const option = { optionType: 'CE', strike: '25100', price: '180' } as const;
     const laterChain = { ...chain, spotPrice: '25070', forwardPrice: '25100' };
 
-    expect(analyseOption(chain, option, now, '25070')).toEqual(analyseOption(laterChain, option, now));
+    expect(analyseOption(chain, option, now, '25070')).toEqual(
+      analyseOption(laterChain, option, now),
+    );
   });
 });

@@ -32,12 +32,18 @@ function getNormalDensity(x: number): number {
 /** The Zelen and Severo approximation, whose error is below 7.5e-8. */
 function getNormalCdf(x: number): number {
   const t = 1 / (1 + 0.2316419 * Math.abs(x));
-  const polynomial = NORMAL_CDF_COEFFICIENTS.reduce((sum, coefficient) => (sum + coefficient) * t, 0);
+  const polynomial = NORMAL_CDF_COEFFICIENTS.reduce(
+    (sum, coefficient) => (sum + coefficient) * t,
+    0,
+  );
   const tail = getNormalDensity(x) * polynomial;
   return x < 0 ? tail : 1 - tail;
 }
 
-function getTerms({ optionType, forward, strike, yearsToExpiry, rate }: OptionInputs, volatility: number) {
+function getTerms(
+  { optionType, forward, strike, yearsToExpiry, rate }: OptionInputs,
+  volatility: number,
+) {
   const deviation = volatility * Math.sqrt(yearsToExpiry);
   const d1 = Math.log(forward / strike) / deviation + deviation / 2;
   const sign = optionType === 'CE' ? 1 : -1;
@@ -46,7 +52,11 @@ function getTerms({ optionType, forward, strike, yearsToExpiry, rate }: OptionIn
 
 export function calculateOptionPrice(inputs: OptionInputs, volatility: number): number {
   const { d1, d2, sign, discount } = getTerms(inputs, volatility);
-  return sign * discount * (inputs.forward * getNormalCdf(sign * d1) - inputs.strike * getNormalCdf(sign * d2));
+  return (
+    sign *
+    discount *
+    (inputs.forward * getNormalCdf(sign * d1) - inputs.strike * getNormalCdf(sign * d2))
+  );
 }
 
 export function calculateGreeks(inputs: OptionInputs, volatility: number): Greeks {
@@ -54,7 +64,8 @@ export function calculateGreeks(inputs: OptionInputs, volatility: number): Greek
   const { deviation, d1, sign, discount } = getTerms(inputs, volatility);
   const density = discount * getNormalDensity(d1);
   const vega = forward * density * Math.sqrt(yearsToExpiry);
-  const yearlyTheta = rate * calculateOptionPrice(inputs, volatility) - (vega * volatility) / (2 * yearsToExpiry);
+  const yearlyTheta =
+    rate * calculateOptionPrice(inputs, volatility) - (vega * volatility) / (2 * yearsToExpiry);
   return {
     delta: sign * discount * getNormalCdf(sign * d1),
     gamma: density / (forward * deviation),
@@ -68,7 +79,9 @@ export function calculateImpliedVolatility(inputs: OptionInputs, price: number):
   const { optionType, forward, strike, yearsToExpiry } = inputs;
   const intrinsicValue = Math.max(0, optionType === 'CE' ? forward - strike : strike - forward);
   const isSolvable =
-    yearsToExpiry > 0 && price > intrinsicValue && price < calculateOptionPrice(inputs, MAX_VOLATILITY);
+    yearsToExpiry > 0 &&
+    price > intrinsicValue &&
+    price < calculateOptionPrice(inputs, MAX_VOLATILITY);
   if (!isSolvable) return null;
 
   // Bisection, because Newton's method diverges where vega is near zero.

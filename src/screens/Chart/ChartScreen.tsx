@@ -55,7 +55,13 @@ export function ChartScreen({ route }: { route: { params: { token: string } } })
   );
 }
 
-function InstrumentChart({ instrument, layout }: { instrument: InstrumentSummary; layout: ChartLayout }) {
+function InstrumentChart({
+  instrument,
+  layout,
+}: {
+  instrument: InstrumentSummary;
+  layout: ChartLayout;
+}) {
   const { token } = instrument;
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -70,9 +76,16 @@ function InstrumentChart({ instrument, layout }: { instrument: InstrumentSummary
     crosshairPrice !== null && crosshairPrice > 0
       ? toDecimalString(toScaled(crosshairPrice), getPricePlaces(instrument.tickSize))
       : undefined;
-  const tradeButtons = instrument.instType !== 'INDEX' && <TradeButtons instrument={instrument} limitPrice={limitPrice} />;
+  const tradeButtons = instrument.instType !== 'INDEX' && (
+    <TradeButtons instrument={instrument} limitPrice={limitPrice} />
+  );
   const intervalControl = (
-    <SegmentedControl label="Interval" options={INTERVAL_OPTIONS} value={layout.interval} onChange={(interval) => changeChartLayout(token, { interval })} />
+    <SegmentedControl
+      label="Interval"
+      options={INTERVAL_OPTIONS}
+      value={layout.interval}
+      onChange={(interval) => changeChartLayout(token, { interval })}
+    />
   );
   const header = {
     title: getInstrumentTitle(instrument),
@@ -81,8 +94,16 @@ function InstrumentChart({ instrument, layout }: { instrument: InstrumentSummary
     actions: (
       <>
         {isLandscape && intervalControl}
-        <IconButton icon="candlestick-chart" label="Chart type" onPress={() => setOpenSheet('chartType')} />
-        <IconButton icon="stacked-line-chart" label="Indicators" onPress={() => setOpenSheet('indicators')} />
+        <IconButton
+          icon="candlestick-chart"
+          label="Chart type"
+          onPress={() => setOpenSheet('chartType')}
+        />
+        <IconButton
+          icon="stacked-line-chart"
+          label="Indicators"
+          onPress={() => setOpenSheet('indicators')}
+        />
         <IconButton
           icon={isLandscape ? 'fullscreen-exit' : 'screen-rotation'}
           label={isLandscape ? 'Portrait view' : 'Landscape view'}
@@ -110,10 +131,19 @@ function InstrumentChart({ instrument, layout }: { instrument: InstrumentSummary
       {!isLandscape && tradeButtons && <TradeBar>{tradeButtons}</TradeBar>}
       <BottomInset style={{ height: insets.bottom }} />
 
-      {openSheet === 'chartType' && <ChartTypeSheet token={token} layout={layout} onClose={closeSheet} />}
-      {openSheet === 'indicators' && <IndicatorSheet token={token} indicators={layout.indicators} onClose={closeSheet} />}
+      {openSheet === 'chartType' && (
+        <ChartTypeSheet token={token} layout={layout} onClose={closeSheet} />
+      )}
+      {openSheet === 'indicators' && (
+        <IndicatorSheet token={token} indicators={layout.indicators} onClose={closeSheet} />
+      )}
       {editedIndex !== undefined && (
-        <IndicatorEditor token={token} indicators={layout.indicators} settingIndex={editedIndex} onClose={() => setEditedIndex(undefined)} />
+        <IndicatorEditor
+          token={token}
+          indicators={layout.indicators}
+          settingIndex={editedIndex}
+          onClose={() => setEditedIndex(undefined)}
+        />
       )}
     </Background>
   );
@@ -128,9 +158,20 @@ const ChartFrame = styled.View(({ theme }) => ({
   backgroundColor: theme.colors.cardBackground,
 }));
 
-const TradeBar = styled.View(({ theme }) => ({ paddingVertical: spacing.md, paddingHorizontal: spacing.lg, borderTopWidth: 1, borderColor: theme.colors.divider, backgroundColor: theme.colors.cardBackground }));
+const TradeBar = styled.View(({ theme }) => ({
+  paddingVertical: spacing.md,
+  paddingHorizontal: spacing.lg,
+  borderTopWidth: 1,
+  borderColor: theme.colors.divider,
+  backgroundColor: theme.colors.cardBackground,
+}));
 
 // In landscape the buttons float, because resizing the chart would move the crosshair's price.
-const FloatingBar = styled.View({ position: 'absolute', left: spacing.lg, bottom: spacing.xxl, width: 340 });
+const FloatingBar = styled.View({
+  position: 'absolute',
+  left: spacing.lg,
+  bottom: spacing.xxl,
+  width: 340,
+});
 
 const BottomInset = styled.View(({ theme }) => ({ backgroundColor: theme.colors.cardBackground }));

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { defineDecimal } from '@/charting/indicators/parameters';
-import { CHART_TYPE_LABELS, CHART_TYPES, getKagiReversalPercent, type ChartLayout, type ChartType } from '@/charting/layout';
+import {
+  CHART_TYPE_LABELS,
+  CHART_TYPES,
+  getKagiReversalPercent,
+  type ChartLayout,
+  type ChartType,
+} from '@/charting/layout';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
@@ -14,7 +20,10 @@ import { ParameterSheet } from './ParameterSheet';
 
 const TYPE_DETAILS: Record<ChartType, { icon: IconName; description: string }> = {
   candle: { icon: 'candlestick-chart', description: 'Open, high, low and close' },
-  hollowCandle: { icon: 'check-box-outline-blank', description: 'Hollow when it closes above its open' },
+  hollowCandle: {
+    icon: 'check-box-outline-blank',
+    description: 'Hollow when it closes above its open',
+  },
   heikinAshi: { icon: 'waterfall-chart', description: 'Averaged candles that show the trend' },
   bar: { icon: 'align-vertical-center', description: 'Open on the left, close on the right' },
   coloredBar: { icon: 'palette', description: 'Coloured against the previous close' },
@@ -48,7 +57,9 @@ export function ChartTypeSheet({ token, layout, onClose }: ChartTypeSheetProps) 
         description={`How far the price must turn to start a new line on the ${interval} chart.`}
         parameters={{ percent: defineDecimal(defaultPercent, 'Reversal (%)', 0.01, 50) }}
         values={{ percent: reversalPercent }}
-        onSave={({ percent }) => saveChanges({ kagiReversalPercents: { ...kagiReversalPercents, [interval]: percent } })}
+        onSave={({ percent }) =>
+          saveChanges({ kagiReversalPercents: { ...kagiReversalPercents, [interval]: percent } })
+        }
         onClose={onClose}
       />
     );
@@ -61,7 +72,13 @@ export function ChartTypeSheet({ token, layout, onClose }: ChartTypeSheetProps) 
       onClose={onClose}
       footer={
         layout.chartType === 'aagi' && (
-          <Button label={`Reversal: ${reversalPercent}%`} icon="tune" variant="secondary" size="small" onPress={() => setIsEditingReversal(true)} />
+          <Button
+            label={`Reversal: ${reversalPercent}%`}
+            icon="tune"
+            variant="secondary"
+            size="small"
+            onPress={() => setIsEditingReversal(true)}
+          />
         )
       }
     >

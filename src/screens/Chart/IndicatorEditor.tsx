@@ -12,7 +12,11 @@ interface IndicatorEditorProps {
   onClose: () => void;
 }
 
-export function removeIndicator(token: string, indicators: IndicatorSetting[], settingIndex: number) {
+export function removeIndicator(
+  token: string,
+  indicators: IndicatorSetting[],
+  settingIndex: number,
+) {
   changeChartLayout(token, { indicators: indicators.filter((_, index) => index !== settingIndex) });
   pushToast({
     tone: 'info',
@@ -21,7 +25,12 @@ export function removeIndicator(token: string, indicators: IndicatorSetting[], s
   });
 }
 
-export function IndicatorEditor({ token, indicators, settingIndex, onClose }: IndicatorEditorProps) {
+export function IndicatorEditor({
+  token,
+  indicators,
+  settingIndex,
+  onClose,
+}: IndicatorEditorProps) {
   const setting = indicators[settingIndex];
   const definition = setting && findIndicator(setting.id);
   if (!definition) return null;
@@ -33,7 +42,9 @@ export function IndicatorEditor({ token, indicators, settingIndex, onClose }: In
       values={setting.params}
       onSave={(params) => {
         changeChartLayout(token, {
-          indicators: indicators.map((other) => (other === setting ? { ...setting, params } : other)),
+          indicators: indicators.map((other) =>
+            other === setting ? { ...setting, params } : other,
+          ),
         });
         onClose();
       }}

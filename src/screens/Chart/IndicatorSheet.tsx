@@ -1,7 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { findIndicator, INDICATOR_CATEGORIES, INDICATORS, searchIndicators } from '@/charting/indicators/catalogue';
+import {
+  findIndicator,
+  INDICATOR_CATEGORIES,
+  INDICATORS,
+  searchIndicators,
+} from '@/charting/indicators/catalogue';
 import { formatIndicatorTitle, type IndicatorDefinition } from '@/charting/indicators/definition';
 import { resolveParameters } from '@/charting/indicators/parameters';
 import { MAX_INDICATOR_COUNT, type IndicatorSetting } from '@/charting/layout';
@@ -43,7 +48,9 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
   const isFull = indicators.length >= MAX_INDICATOR_COUNT;
 
   function addIndicator({ id, parameters }: IndicatorDefinition) {
-    changeChartLayout(token, { indicators: [...indicators, { id, params: resolveParameters(parameters) }] });
+    changeChartLayout(token, {
+      indicators: [...indicators, { id, params: resolveParameters(parameters) }],
+    });
     onClose();
   }
 
@@ -51,14 +58,25 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
     <Column style={{ paddingBottom: spacing.sm }}>
       <SectionLabel>On this chart</SectionLabel>
       {indicators.map((setting, index) => (
-        <ActiveRow key={index} setting={setting} onEdit={() => setEditedIndex(index)} onRemove={() => removeIndicator(token, indicators, index)} />
+        <ActiveRow
+          key={index}
+          setting={setting}
+          onEdit={() => setEditedIndex(index)}
+          onRemove={() => removeIndicator(token, indicators, index)}
+        />
       ))}
       <SectionLabel>{CATEGORIES[categoryIndex]!.name}</SectionLabel>
     </Column>
   );
 
   return (
-    <Sheet visible scroll={false} title="Indicators" subtitle={`${indicators.length} of ${MAX_INDICATOR_COUNT} on this chart`} onClose={onClose}>
+    <Sheet
+      visible
+      scroll={false}
+      title="Indicators"
+      subtitle={`${indicators.length} of ${MAX_INDICATOR_COUNT} on this chart`}
+      onClose={onClose}
+    >
       <TextField
         label="Search indicators"
         hideLabel
@@ -69,7 +87,13 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
         onChangeText={setSearchText}
       />
       {!isSearching && (
-        <SegmentedControl label="Category" layout="scroll" options={CATEGORY_OPTIONS} value={categoryIndex} onChange={setCategoryIndex} />
+        <SegmentedControl
+          label="Category"
+          layout="scroll"
+          options={CATEGORY_OPTIONS}
+          value={categoryIndex}
+          onChange={setCategoryIndex}
+        />
       )}
       {isFull && (
         <Note icon="info-outline" color="warning">
@@ -83,12 +107,25 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <CatalogueRow definition={item} disabled={isFull} onPress={() => addIndicator(item)} />}
+        renderItem={({ item }) => (
+          <CatalogueRow definition={item} disabled={isFull} onPress={() => addIndicator(item)} />
+        )}
         ListHeaderComponent={activeRows && categoryIndex === 0 ? activeRows : null}
-        ListEmptyComponent={<StateMessage icon="search-off" title="No such indicator" message="Try its short name, such as RSI, or clear the search to browse." />}
+        ListEmptyComponent={
+          <StateMessage
+            icon="search-off"
+            title="No such indicator"
+            message="Try its short name, such as RSI, or clear the search to browse."
+          />
+        }
       />
       {editedIndex !== undefined && (
-        <IndicatorEditor token={token} indicators={indicators} settingIndex={editedIndex} onClose={() => setEditedIndex(undefined)} />
+        <IndicatorEditor
+          token={token}
+          indicators={indicators}
+          settingIndex={editedIndex}
+          onClose={() => setEditedIndex(undefined)}
+        />
       )}
     </Sheet>
   );
@@ -111,7 +148,13 @@ function ActiveRow({ setting, onEdit, onRemove }: ActiveRowProps) {
         {title}
       </Text>
       {definition && <IconButton icon="tune" label={`Edit ${title}`} size={22} onPress={onEdit} />}
-      <IconButton icon="delete-outline" label={`Remove ${title}`} color="foregroundMuted" size={22} onPress={onRemove} />
+      <IconButton
+        icon="delete-outline"
+        label={`Remove ${title}`}
+        color="foregroundMuted"
+        size={22}
+        onPress={onRemove}
+      />
     </Row>
   );
 }

@@ -33,7 +33,12 @@ interface LiveChartProps {
 }
 
 /** The part of the screen that renders on each tick. */
-export function LiveChart({ instrument, layout, onEditIndicator, onCrosshairPriceChange }: LiveChartProps) {
+export function LiveChart({
+  instrument,
+  layout,
+  onEditIndicator,
+  onCrosshairPriceChange,
+}: LiveChartProps) {
   const { token } = instrument;
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -72,7 +77,11 @@ export function LiveChart({ instrument, layout, onEditIndicator, onCrosshairPric
             icon="candlestick-chart"
             title="No trades to chart yet"
             message="Candles appear here as soon as it trades."
-            action={isIntraday(layout.interval) ? { label: 'Show daily candles', onPress: showDaily } : undefined}
+            action={
+              isIntraday(layout.interval)
+                ? { label: 'Show daily candles', onPress: showDaily }
+                : undefined
+            }
           />
         )}
       </QueryState>
@@ -84,7 +93,9 @@ export function LiveChart({ instrument, layout, onEditIndicator, onCrosshairPric
     <>
       {(isCoarse || query.error) && (
         <Notes>
-          {isCoarse && <Note icon="data-saver-on">{`Data saver: ${history.spanMs / MINUTE_MS}-minute candles`}</Note>}
+          {isCoarse && (
+            <Note icon="data-saver-on">{`Data saver: ${history.spanMs / MINUTE_MS}-minute candles`}</Note>
+          )}
           <CachedDataNote query={query} />
         </Notes>
       )}
@@ -101,9 +112,17 @@ export function LiveChart({ instrument, layout, onEditIndicator, onCrosshairPric
         onReachStart={loadOlderCandles}
       >
         <View style={{ position: 'absolute', left: spacing.md, top: '45%' }}>
-          {olderCandles.isPending && <ActivityIndicator aria-label="Loading older candles" color={colors.brand} />}
+          {olderCandles.isPending && (
+            <ActivityIndicator aria-label="Loading older candles" color={colors.brand} />
+          )}
           {olderCandles.isError && (
-            <Button label="Retry older candles" icon="refresh" variant="secondary" size="small" onPress={loadOlderCandles} />
+            <Button
+              label="Retry older candles"
+              icon="refresh"
+              variant="secondary"
+              size="small"
+              onPress={loadOlderCandles}
+            />
           )}
         </View>
       </InteractiveChart>
@@ -111,4 +130,8 @@ export function LiveChart({ instrument, layout, onEditIndicator, onCrosshairPric
   );
 }
 
-const Notes = styled.View({ gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.md });
+const Notes = styled.View({
+  gap: spacing.xs,
+  paddingTop: spacing.sm,
+  paddingHorizontal: spacing.md,
+});

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 
-import { resolveParameters, validateParameters, type Parameters, type ParameterValues } from '@/charting/indicators/parameters';
+import {
+  resolveParameters,
+  validateParameters,
+  type Parameters,
+  type ParameterValues,
+} from '@/charting/indicators/parameters';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { Row } from '@/components/common/Stack';
@@ -21,8 +26,18 @@ function mapValues<From, To>(record: Record<string, From>, convert: (value: From
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, convert(value)]));
 }
 
-export function ParameterSheet({ title, description, parameters, values, onSave, onRemove, onClose }: ParameterSheetProps) {
-  const [texts, setTexts] = useState(() => mapValues(resolveParameters(parameters, values), String));
+export function ParameterSheet({
+  title,
+  description,
+  parameters,
+  values,
+  onSave,
+  onRemove,
+  onClose,
+}: ParameterSheetProps) {
+  const [texts, setTexts] = useState(() =>
+    mapValues(resolveParameters(parameters, values), String),
+  );
   const enteredValues = mapValues(texts, (text) => toFloat(parseDecimalInput(text) ?? NaN));
   const errors = validateParameters(parameters, enteredValues);
   const fields = Object.entries(parameters);
@@ -37,7 +52,12 @@ export function ParameterSheet({ title, description, parameters, values, onSave,
         <Row gap="md">
           {onRemove && <Button label="Remove" variant="secondaryDanger" grow onPress={onRemove} />}
           {fields.length > 0 && (
-            <Button label="Save" grow disabled={Object.keys(errors).length > 0} onPress={() => onSave(enteredValues)} />
+            <Button
+              label="Save"
+              grow
+              disabled={Object.keys(errors).length > 0}
+              onPress={() => onSave(enteredValues)}
+            />
           )}
         </Row>
       }

@@ -37,10 +37,14 @@ export function usePriceLines(token: string): PriceLine[] {
   const { data: holdings } = useHoldings();
   return useMemo(
     () => [
-      ...(orders ?? []).filter((order) => order.token === token && isWorking(order)).flatMap(createOrderLine),
+      ...(orders ?? [])
+        .filter((order) => order.token === token && isWorking(order))
+        .flatMap(createOrderLine),
       ...(positions ?? [])
         .filter((position) => position.token === token && position.netQty !== 0)
-        .map(({ averagePrice, netQty }) => createAverageLine(averagePrice, netQty > 0 ? 'LONG' : 'SHORT', netQty)),
+        .map(({ averagePrice, netQty }) =>
+          createAverageLine(averagePrice, netQty > 0 ? 'LONG' : 'SHORT', netQty),
+        ),
       ...(holdings ?? [])
         .filter((holding) => holding.token === token)
         .map(({ avgCost, qty }) => createAverageLine(avgCost, 'HELD', qty)),

@@ -9,12 +9,21 @@ import { getServerTime } from '@/services/realtime/serverTime';
 
 /** Returns the mean IV of the call and the put at the strike nearest to the forward price. */
 function getAtmVolatility(chain: ExpiryChain, now: number): number | undefined {
-  const getDistance = (row: ChainRow) => Math.abs(toFloat(row.strike) - toFloat(chain.forwardPrice ?? 0));
+  const getDistance = (row: ChainRow) =>
+    Math.abs(toFloat(row.strike) - toFloat(chain.forwardPrice ?? 0));
   const [row] = [...chain.rows].sort((first, second) => getDistance(first) - getDistance(second));
   if (!row) return undefined;
   const volatilities = [
-    analyseOption(chain, { optionType: 'CE', strike: row.strike, price: row.call?.ltp ?? null }, now),
-    analyseOption(chain, { optionType: 'PE', strike: row.strike, price: row.put?.ltp ?? null }, now),
+    analyseOption(
+      chain,
+      { optionType: 'CE', strike: row.strike, price: row.call?.ltp ?? null },
+      now,
+    ),
+    analyseOption(
+      chain,
+      { optionType: 'PE', strike: row.strike, price: row.put?.ltp ?? null },
+      now,
+    ),
   ].flatMap((analysis) => analysis?.impliedVolatility ?? []);
   if (volatilities.length === 0) return undefined;
   return volatilities.reduce((sum, volatility) => sum + volatility) / volatilities.length;
@@ -31,7 +40,10 @@ export function ChainSummary({ chain }: { chain: ExpiryChain }) {
   const { putCallRatio } = chain;
   return (
     <Row gap="sm" align="flex-start">
-      <Stat label="Put/call ratio" value={putCallRatio ? formatDecimal(putCallRatio) : MISSING_VALUE} />
+      <Stat
+        label="Put/call ratio"
+        value={putCallRatio ? formatDecimal(putCallRatio) : MISSING_VALUE}
+      />
       <Stat label="ATM IV" value={formatVolatility(getAtmVolatility(chain, now))} align="center" />
       <Stat label="Expires" value={describeExpiry(chain, now)} align="right" />
     </Row>

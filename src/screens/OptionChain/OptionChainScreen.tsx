@@ -61,7 +61,12 @@ export function OptionChainScreen({ route }: { route: { params: { token: string 
       <QueryState query={query} skeleton={<SkeletonRows rowCount={8} />}>
         {() =>
           chain ? (
-            <StrikeList key={chain.expiry} chain={chain} showsGreeks={showsGreeks} onSelect={setSelection} />
+            <StrikeList
+              key={chain.expiry}
+              chain={chain}
+              showsGreeks={showsGreeks}
+              onSelect={setSelection}
+            />
           ) : (
             <StateMessage
               icon="table-rows"
@@ -72,7 +77,9 @@ export function OptionChainScreen({ route }: { route: { params: { token: string 
           )
         }
       </QueryState>
-      {chain && selection && <OptionSheet chain={chain} selection={selection} onClose={() => setSelection(undefined)} />}
+      {chain && selection && (
+        <OptionSheet chain={chain} selection={selection} onClose={() => setSelection(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,11 @@ export function OptionSheet({ chain, selection, onClose }: OptionSheetProps) {
   const navigation = useNavigation();
   const { hintsOn } = useSettings();
   const quote = useQuote(token);
-  const analysis = useOptionAnalysis(chain, { optionType, strike, price: quote?.ltp ?? option.ltp });
+  const analysis = useOptionAnalysis(chain, {
+    optionType,
+    strike,
+    price: quote?.ltp ?? option.ltp,
+  });
   const instrument = { ...chain.sampleOption, token, strike, optType: optionType };
 
   // A sheet is a modal window, which would stay above the next screen.
@@ -66,8 +70,22 @@ export function OptionSheet({ chain, selection, onClose }: OptionSheetProps) {
         </Note>
       )}
       <Row gap="md">
-        <Button label="Depth" icon="table-rows" variant="secondary" size="small" grow onPress={() => navigation.navigate('Quote', { token })} />
-        <Button label="Chart" icon="candlestick-chart" variant="secondary" size="small" grow onPress={() => navigation.navigate('Chart', { token })} />
+        <Button
+          label="Depth"
+          icon="table-rows"
+          variant="secondary"
+          size="small"
+          grow
+          onPress={() => navigation.navigate('Quote', { token })}
+        />
+        <Button
+          label="Chart"
+          icon="candlestick-chart"
+          variant="secondary"
+          size="small"
+          grow
+          onPress={() => navigation.navigate('Chart', { token })}
+        />
       </Row>
     </Sheet>
   );

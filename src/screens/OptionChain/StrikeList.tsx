@@ -40,7 +40,10 @@ export function StrikeList({ chain, showsGreeks, onSelect }: StrikeListProps) {
     return strikes.filter((strike) => strike < scaledSpotPrice).length;
   });
   const items = useMemo<ListItem[]>(
-    () => (spotIndex === undefined ? rows : [...rows.slice(0, spotIndex), 'spot', ...rows.slice(spotIndex)]),
+    () =>
+      spotIndex === undefined
+        ? rows
+        : [...rows.slice(0, spotIndex), 'spot', ...rows.slice(spotIndex)],
     [rows, spotIndex],
   );
   const [initialIndex] = useState(() =>
@@ -48,10 +51,15 @@ export function StrikeList({ chain, showsGreeks, onSelect }: StrikeListProps) {
   );
   const maximumOi = Math.max(...rows.flatMap(({ call, put }) => [call?.oi ?? 0, put?.oi ?? 0]));
 
-  const streamVisibleRows = useCallback(({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) => {
-    const options = viewableItems.flatMap(({ item }) => (item === 'spot' ? [] : [item.call, item.put]));
-    setVisibleTokens(options.flatMap((option) => option?.token ?? []));
-  }, []);
+  const streamVisibleRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) => {
+      const options = viewableItems.flatMap(({ item }) =>
+        item === 'spot' ? [] : [item.call, item.put],
+      );
+      setVisibleTokens(options.flatMap((option) => option?.token ?? []));
+    },
+    [],
+  );
 
   return (
     <Table>
@@ -106,7 +114,11 @@ const Table = styled.View(({ theme }) => ({
 
 const SpotFrame = styled.View({ flexDirection: 'row', alignItems: 'center', paddingVertical: 2 });
 
-const SpotRule = styled.View(({ theme }) => ({ flex: 1, height: 1, backgroundColor: theme.colors.brand }));
+const SpotRule = styled.View(({ theme }) => ({
+  flex: 1,
+  height: 1,
+  backgroundColor: theme.colors.brand,
+}));
 
 const SpotTag = styled.View(({ theme }) => ({
   paddingVertical: 2,

@@ -33,7 +33,9 @@ interface StrikeRowProps {
 
 /** Five columns must share a phone's width, so large text grows less here and shrinks to fit. */
 function CellText(props: TextProps) {
-  return <Text numeric numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} {...props} />;
+  return (
+    <Text numeric numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} {...props} />
+  );
 }
 
 function formatStrike(strike: string): string {
@@ -108,11 +110,17 @@ function OptionCell({
             <CellText variant="caption" color="foregroundMuted">
               {oiText}
             </CellText>
-            <OiBar $optionType={optionType} style={{ width: `${Math.min(1, oi / maximumOi || 0) * 90}%` }} />
+            <OiBar
+              $optionType={optionType}
+              style={{ width: `${Math.min(1, oi / maximumOi || 0) * 90}%` }}
+            />
           </>
         )}
       </Column>
-      <CellText weight="semibold" color={isOffline || quote?.isStale ? 'foregroundStale' : 'foreground'}>
+      <CellText
+        weight="semibold"
+        color={isOffline || quote?.isStale ? 'foregroundStale' : 'foreground'}
+      >
         {priceText}
       </CellText>
     </SideButton>
