@@ -73,7 +73,7 @@ def test_imported_candle_is_served(import_text, share, client):
 
     reply = client.get("/candles", token=share.token, interval="1D").json
 
-    assert len(reply["candles"]["close"]) == 2
+    assert len(reply["candles"]["c"]) == 2
 
 
 def test_candle_whose_high_is_below_its_close_is_refused(import_text, share):
