@@ -1,9 +1,7 @@
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as createUuid } from 'uuid';
-
 import { SECOND_MS } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
+import { createRandomId } from '@/services/device/randomId';
 import { getServerTime } from '@/services/realtime/serverTime';
 
 import { type Order, receiveOrders } from './orderUpdates';
@@ -48,7 +46,7 @@ export async function submitOrderRequest({
   ...details
 }: OrderRequest): Promise<SubmissionOutcome> {
   const clientId = getClientId();
-  const clientOrderId = createUuid({ random: getRandomBytes(16) });
+  const clientOrderId = createRandomId();
   const validUntil = getServerTime() + REQUEST_VALIDITY_MS;
   inFlightIds.add(clientOrderId);
   try {

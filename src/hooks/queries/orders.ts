@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { isWorking, type OrderGroup } from '@/domain/orders/status';
 import { type DateRange, SECOND_MS } from '@/domain/time';
@@ -14,14 +14,11 @@ import {
 } from '@/stores/orderUpdates';
 import { pushToast } from '@/stores/toasts';
 
+import { usePagedQuery } from './usePagedQuery';
+
 const CURRENT_ORDERS_PAGE_SIZE = 200;
 const CANCEL_POLL_INTERVAL_MS = SECOND_MS / 2;
 const MAX_CANCEL_POLL_COUNT = 16;
-
-export const CURSOR_PAGING = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor?: string | null }) => page.nextCursor ?? undefined,
-};
 
 async function fetchCurrentOrders(signal: AbortSignal): Promise<Order[]> {
   const orders: Order[] = [];
@@ -30,7 +27,7 @@ async function fetchCurrentOrders(signal: AbortSignal): Promise<Order[]> {
     const query = { limit: CURRENT_ORDERS_PAGE_SIZE, cursor };
     const page = await api.get('/orders', { query, signal });
     orders.push(...page.items);
-    cursor = CURSOR_PAGING.getNextPageParam(page);
+    cursor = page.nextCursor;
   } while (cursor);
   return orders;
 }
@@ -44,13 +41,9 @@ export function useOrders() {
 }
 
 export function useOrderHistory(range: DateRange, group?: OrderGroup) {
-  return useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: ['orderHistory', range, group ?? 'all'],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/orders', { query: { ...range, group, cursor: pageParam }, signal }),
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return usePagedQuery(['orderHistory', range, group ?? 'all'], (cursor) =>
+    api.get('/orders', { query: { ...range, group, cursor } }),
+  );
 }
 
 function fetchOrder(id: string, signal?: AbortSignal) {

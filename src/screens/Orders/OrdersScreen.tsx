@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -50,7 +50,8 @@ function getVisibleGroup(orders: Order[], { group, followedOrderId }: OrdersPara
   );
 }
 
-export function OrdersScreen({ route }: StaticScreenProps<OrdersParams | undefined>) {
+export function OrdersScreen() {
+  const route = useRoute<RouteProp<{ Orders: OrdersParams | undefined }>>();
   const navigation = useNavigation();
   const { setParams } = useNavigation<{ setParams: (params: OrdersParams) => void }>();
   const query = useOrders();
