@@ -1,14 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import { test as base, expect } from '@playwright/test';
-import sirv from 'sirv';
 
 import { DevServer, type DevServerOptions } from './devServer';
 import { PreviewApp } from './previewApp';
-
-const PREVIEW_DIRECTORY = 'dev/app/preview/dist';
+import { startPreviewServer } from './previewServer';
 
 interface TestFixtures {
   /** Set with `test.use`. A test that moves the clock needs `isolated: true`. */
@@ -26,10 +20,9 @@ interface WorkerFixtures {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   previewUrl: [
     async ({}, use) => {
-      const fileServer = createServer(sirv(PREVIEW_DIRECTORY)).listen(0, '127.0.0.1');
-      await once(fileServer, 'listening');
-      await use(`http://127.0.0.1:${(fileServer.address() as AddressInfo).port}`);
-      fileServer.close();
+      const previewServer = await startPreviewServer();
+      await use(previewServer.url);
+      previewServer.close();
     },
     { scope: 'worker' },
   ],
