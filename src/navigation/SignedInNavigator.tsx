@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SessionExpiryBanner } from '@/components/auth/SessionExpiryBanner';
@@ -14,6 +15,7 @@ import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen
 import { OrderDetailScreen } from '@/screens/OrderDetail/OrderDetailScreen';
 import { OrderHistoryScreen } from '@/screens/OrderHistory/OrderHistoryScreen';
 import { OrderTicketScreen } from '@/screens/OrderTicket/OrderTicketScreen';
+import { OptionChainScreen } from '@/screens/OptionChain/OptionChainScreen';
 import { QuoteScreen } from '@/screens/Quote/QuoteScreen';
 import { RiskLimitsScreen } from '@/screens/RiskLimits/RiskLimitsScreen';
 import { ScanEditorScreen } from '@/screens/ScanEditor/ScanEditorScreen';
@@ -30,6 +32,11 @@ import type { SignedInRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useResumableNavigation } from './useResumableNavigation';
+
+// The chart and its indicator library are a few hundred modules that start-up need not evaluate.
+const ChartScreen = lazy(async () => ({
+  default: (await import('@/screens/Chart/ChartScreen')).ChartScreen,
+}));
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
@@ -68,6 +75,15 @@ export function SignedInNavigator() {
           <Stack.Screen name="Basket" component={BasketScreen} />
           <Stack.Screen name="BasketOutcome" component={BasketOutcomeScreen} />
           <Stack.Screen name="RiskLimits" component={RiskLimitsScreen} />
+
+          <Stack.Screen
+            name="Chart"
+            component={ChartScreen}
+            layout={({ children }) => <Suspense fallback={<Background />}>{children}</Suspense>}
+            // Dragging the chart to the right would otherwise go back on iOS.
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="OptionChain" component={OptionChainScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />

@@ -13,7 +13,7 @@ import { fontAssets } from '@/theme/fontAssets';
 import { fontFamilies } from '@/theme/typography';
 
 import { createChartGesture } from './createChartGesture';
-import { CHART_FONT_SIZE, createTextMeasurer, paintFrame } from './paintFrame';
+import { CHART_FONT_SIZE, createChartFonts, createTextMeasurer, paintFrame } from './paintFrame';
 import { getViewport, type ChartState } from './useChartState';
 
 /** The bars on screen while the chart is at rest. */
@@ -44,7 +44,10 @@ export const ChartCanvas = memo(function ChartCanvas({
   const { colors } = useTheme();
   const regular = useFont(fontAssets[fontFamilies.regular], CHART_FONT_SIZE);
   const semibold = useFont(fontAssets[fontFamilies.semibold], CHART_FONT_SIZE);
-  const fonts = useMemo(() => regular && semibold && { regular, semibold }, [regular, semibold]);
+  const fonts = useMemo(
+    () => regular && semibold && createChartFonts(regular, semibold),
+    [regular, semibold],
+  );
   const { width, height } = options;
   const plotWidth = width - options.axisWidth;
 

@@ -26,6 +26,13 @@ export interface ChartFonts {
   semibold: SkFont;
 }
 
+export function createChartFonts(regular: SkFont, semibold: SkFont): ChartFonts {
+  // Otherwise each glyph's advance is rounded to a whole point, which spaces small text unevenly.
+  regular.setLinearMetrics(true);
+  semibold.setLinearMetrics(true);
+  return { regular, semibold };
+}
+
 export function createTextMeasurer(fonts: ChartFonts): TextMeasurer {
   return (text, isBold) => {
     const font = isBold ? fonts.semibold : fonts.regular;

@@ -1,8 +1,10 @@
 import { Text } from '@/components/common/Text';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
-import { formatChange, formatInstrumentPrice, getDirection } from '@/domain/numberFormat';
+import { formatChange, formatInstrumentPrice } from '@/domain/numberFormat';
 import { useQuote } from '@/hooks/useQuote';
 import type { TextVariant } from '@/theme/typography';
+
+import { getChangeColor } from './PriceColumn';
 
 interface QuoteLineProps {
   instrument: Pick<InstrumentSummary, 'token' | 'tickSize'>;
@@ -12,8 +14,6 @@ interface QuoteLineProps {
 /** The live price and its change on one line: "1,412.60 +18.40 (+1.32%)". */
 export function QuoteLine({ instrument, variant = 'caption' }: QuoteLineProps) {
   const quote = useQuote(instrument.token);
-  const direction = quote?.close ? getDirection(quote.ltp - quote.close) : 'flat';
-  const changeColor = direction === 'flat' ? 'foregroundMuted' : direction;
   return (
     <Text
       numeric
@@ -23,7 +23,7 @@ export function QuoteLine({ instrument, variant = 'caption' }: QuoteLineProps) {
     >
       {formatInstrumentPrice(quote?.ltp, instrument)}{' '}
       {quote && (
-        <Text numeric variant="caption" color={quote.isStale ? 'foregroundStale' : changeColor}>
+        <Text numeric variant="caption" color={getChangeColor(quote)}>
           {formatChange(quote.ltp, quote.close, instrument)}
         </Text>
       )}
