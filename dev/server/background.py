@@ -11,6 +11,7 @@ from gevent.event import Event
 from dev.server.exchange.random_market import STEP_INTERVAL
 from dev.server.gateway import drain_gateway
 from dev.server.jobs import poll_jobs
+from sauda.sockets.server import stop_sockets
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +38,7 @@ def run_background_loops(app: Flask) -> Iterator[None]:
         yield
     finally:
         gevent.killall(loops)
+        stop_sockets(app)
 
 
 def _repeat_step(app: Flask, step: Callable[[], None], pause_seconds: float, wake: Event) -> None:

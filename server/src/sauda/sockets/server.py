@@ -10,6 +10,7 @@ from flask_socketio import SocketIO
 from sauda.sockets.handlers import StreamNamespace
 from sauda.sockets.stream_tasks import StreamTasks
 
+EXTENSION_NAME = "sauda_stream_tasks"
 # The largest valid message, a connect with 100 tokens, is under 2 KB.
 MAX_MESSAGE_BYTES = 8 * 1024
 
@@ -27,8 +28,13 @@ def register_sockets(app: Flask) -> None:
         "manage_session": False,
     }
     socketio = SocketIO(app, **options)
-    socketio.on_namespace(StreamNamespace(StreamTasks(app, socketio)))
+    tasks = app.extensions[EXTENSION_NAME] = StreamTasks(app, socketio)
+    socketio.on_namespace(StreamNamespace(tasks))
     app.wsgi_app = decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+
+
+def stop_sockets(app: Flask) -> None:
+    app.extensions[EXTENSION_NAME].stop_tasks()
 
 
 def decline_compression(wsgi_app: WSGIApplication) -> WSGIApplication:

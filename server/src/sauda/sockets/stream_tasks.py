@@ -9,6 +9,7 @@ import gevent
 from flask import Flask
 from flask_socketio import SocketIO, disconnect
 from gevent.event import Event
+from gevent.pool import Group
 
 from sauda.errors import ApiError
 from sauda.services.auth.sessions import find_live_session_ids
@@ -34,7 +35,7 @@ class StreamTasks:
         with app.app_context():
             self._registry = get_app_state(SubscriberRegistry)
         self._broadcaster = Broadcaster(self._registry, socketio)
-        self._is_started = False
+        self._tasks = Group()
         self._next_cycle_time = 0.0
         self._waiting_subscribers: set[Subscriber] = set()
         self._update_requested = Event()
@@ -42,12 +43,14 @@ class StreamTasks:
 
     def start_tasks(self) -> None:
         """Return once client events are being received, so that a new socket misses none."""
-        if not self._is_started:
-            self._is_started = True
+        if not self._tasks:
             for step in (self._broadcast, self._forward_client_events, self._check_sessions):
-                gevent.spawn(self._repeat_step, step)
+                self._tasks.spawn(self._repeat_step, step)
         if not self._listening.wait(LISTEN_TIMEOUT_SECONDS):
             raise ApiError(503, "STREAM_UNAVAILABLE", "Live prices are unavailable. Try again.")
+
+    def stop_tasks(self) -> None:
+        self._tasks.kill()
 
     def request_update(self, subscriber: Subscriber) -> None:
         self._waiting_subscribers.add(subscriber)

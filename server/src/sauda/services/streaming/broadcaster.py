@@ -4,13 +4,14 @@ from collections.abc import Callable, Iterable
 from typing import Protocol
 
 from sauda.domain.enums import Segment
-from sauda.domain.quote_codec import QuoteFrame, encode_delta, encode_snapshots
+from sauda.domain.quote_codec import encode_snapshots
 from sauda.domain.quotes import MarketState
 from sauda.services.context import get_now
 from sauda.services.quotes.cache import read_encoded_depths
 from sauda.services.quotes.feed_state import get_market_states
+from sauda.services.streaming.delta_cache import DeltaCache
 from sauda.services.streaming.frame_source import FrameSource
-from sauda.services.streaming.subscriber import Subscriber, SubscriberRegistry
+from sauda.services.streaming.subscriber import Subscriber, SubscriberRegistry, collect_tokens
 
 CYCLE_SECONDS = 0.25
 DATA_SAVER_CYCLE_COUNT = 4
@@ -60,7 +61,7 @@ class Broadcaster:
 
     def serve_new_subscriptions(self, subscribers: list[Subscriber]) -> None:
         """Send first snapshots between cycles, so that a screen does not wait for the next one."""
-        self._source.load_missing_frames({t for each in subscribers for t in each.sent_frames})
+        self._source.load_missing_frames(collect_tokens(subscribers))
         self._send_quotes(subscribers)
         self._send_heartbeats(subscribers)
 
@@ -69,37 +70,29 @@ class Broadcaster:
         depths = read_encoded_depths(
             list({each.depth_token or 0 for each in due_subscribers} - {0})
         )
-        # Subscribers that are in step hold the same previous frame, so it is encoded once.
-        deltas_by_previous_frame: dict[QuoteFrame, str | None] = {}
+        # Subscribers that are in step hold the same frames object, so a token is encoded once.
+        delta_caches: dict[int, DeltaCache] = {}
         for subscriber in due_subscribers:
-            self._send_changed_frames(subscriber, deltas_by_previous_frame)
+            frames_id = id(subscriber.sent_frames)
+            if frames_id not in delta_caches:
+                delta_caches[frames_id] = DeltaCache(subscriber.sent_frames, self._source.frames)
+            self._send_changed_frames(subscriber, delta_caches[frames_id])
+
             depth = depths.get(subscriber.depth_token or 0)
             if depth is not None and depth != subscriber.sent_depth:
                 subscriber.sent_depth = depth
                 self._emitter.emit(DEPTH_EVENT, depth, to=subscriber.socket_id)
 
-    def _send_changed_frames(
-        self, subscriber: Subscriber, deltas_by_previous_frame: dict[QuoteFrame, str | None]
-    ) -> None:
-        frames, sent_frames = self._source.frames, subscriber.sent_frames
-        snapshots: list[QuoteFrame] = []
-        deltas: list[str] = []
-        for token, previous in sent_frames.items():
-            frame = frames.get(token)
-            if frame is None or frame is previous:
-                continue
-            sent_frames[token] = frame
-            delta = None
-            if previous is not None and (delta := deltas_by_previous_frame.get(previous)) is None:
-                delta = deltas_by_previous_frame[previous] = encode_delta(previous, frame)
-            if delta is None:
-                snapshots.append(frame)
-            else:
-                deltas.append(delta)
-
-        if snapshots:
+    def _send_changed_frames(self, subscriber: Subscriber, deltas: DeltaCache) -> None:
+        frames = subscriber.sent_frames = self._source.frames
+        batch = "".join(map(deltas.__getitem__, subscriber.streaming_tokens))
+        snapshot_tokens = subscriber.pending_tokens | (
+            deltas.snapshot_tokens & subscriber.streaming_tokens
+        )
+        if snapshots := [frame for token in snapshot_tokens if (frame := frames.get(token))]:
+            subscriber.start_streaming({frame.token for frame in snapshots})
             self._emitter.emit(SNAPSHOT_EVENT, encode_snapshots(snapshots), to=subscriber.socket_id)
-        if batch := "".join(deltas):
+        if batch:
             self._emitter.emit(DELTAS_EVENT, batch, to=subscriber.socket_id)
 
     def _send_heartbeats(self, subscribers: list[Subscriber]) -> None:
@@ -115,7 +108,7 @@ class Broadcaster:
         heartbeat = (int(get_now().timestamp() * 1000), state_codes)
         for subscriber in due_subscribers:
             subscriber.next_heartbeat_cycle = self._cycle_index + HEARTBEAT_CYCLE_COUNT
-            subscriber.unacknowledged_heartbeat_count += 1
+            subscriber.record_heartbeat()
             self._emitter.emit(
                 HEARTBEAT_EVENT,
                 heartbeat,

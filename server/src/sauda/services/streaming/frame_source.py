@@ -13,7 +13,8 @@ from sauda.services.quotes.store import get_quotes, get_trading_date
 class FrameSource:
     """Polls Redis instead of listening to it, so a lost message cannot leave a price wrong.
 
-    An unchanged quote keeps the same frame object, which lets callers compare by identity.
+    Each refresh replaces `frames`, so an earlier one stays valid as the base of a delta. An
+    unchanged quote keeps its frame object, which lets callers compare by identity.
     """
 
     def __init__(self) -> None:

@@ -4,9 +4,9 @@ import uuid
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 
-from sauda.domain.quote_codec import QuoteFrame
 from sauda.errors import ApiError
 from sauda.schemas.socket_events import MAX_SUBSCRIBED_TOKENS
+from sauda.services.streaming.delta_cache import Frames
 
 # Quotes pause at this count, which bounds what can queue anywhere between here and the phone.
 MAX_UNACKNOWLEDGED_HEARTBEATS = 2
@@ -18,8 +18,11 @@ class Subscriber:
     client_id: str
     session_id: uuid.UUID
     is_data_saver: bool = False
-    # The last frame sent for each subscribed token; None until its snapshot is sent.
-    sent_frames: dict[int, QuoteFrame | None] = field(default_factory=dict)
+    # A subscribed token is pending until its snapshot is sent, and streaming afterwards.
+    pending_tokens: set[int] = field(default_factory=set)
+    streaming_tokens: set[int] = field(default_factory=set)
+    # What the app holds for the streaming tokens, which the next deltas refer to.
+    sent_frames: Frames = field(default_factory=dict)
     depth_token: int | None = None
     sent_depth: str | None = None
     next_heartbeat_cycle: int = 0
@@ -30,15 +33,21 @@ class Subscriber:
         return self.unacknowledged_heartbeat_count >= MAX_UNACKNOWLEDGED_HEARTBEATS
 
     def subscribe(self, tokens: Iterable[int]) -> None:
-        sent_frames = dict.fromkeys(tokens) | self.sent_frames
-        if len(sent_frames) > MAX_SUBSCRIBED_TOKENS:
-            message = f"A socket holds at most {MAX_SUBSCRIBED_TOKENS} tokens: {len(sent_frames)}."
+        pending_tokens = self.pending_tokens.union(tokens) - self.streaming_tokens
+        token_count = len(pending_tokens) + len(self.streaming_tokens)
+        if token_count > MAX_SUBSCRIBED_TOKENS:
+            message = f"A socket holds at most {MAX_SUBSCRIBED_TOKENS} tokens, not {token_count}."
             raise ApiError(422, "TOO_MANY_TOKENS", message)
-        self.sent_frames = sent_frames
+        self.pending_tokens = pending_tokens
 
     def unsubscribe(self, tokens: Iterable[int]) -> None:
-        for token in tokens:
-            self.sent_frames.pop(token, None)
+        removed_tokens = set(tokens)
+        self.pending_tokens -= removed_tokens
+        self.streaming_tokens -= removed_tokens
+
+    def start_streaming(self, tokens: set[int]) -> None:
+        self.pending_tokens -= tokens
+        self.streaming_tokens |= tokens
 
     def set_depth_token(self, depth_token: int | None) -> None:
         self.depth_token = depth_token
@@ -46,6 +55,14 @@ class Subscriber:
 
     def set_data_saver(self, data_saver: bool) -> None:
         self.is_data_saver = data_saver
+
+    def record_heartbeat(self) -> None:
+        self.unacknowledged_heartbeat_count += 1
+        if self.is_behind:
+            # The shared frames cover every socket's tokens; keep only this one's while it waits.
+            self.sent_frames = {
+                token: self.sent_frames.get(token) for token in self.streaming_tokens
+            }
 
     def acknowledge_heartbeat(self, *_arguments: object) -> None:
         self.unacknowledged_heartbeat_count -= 1
@@ -81,4 +98,11 @@ class SubscriberRegistry:
         return list(self._subscribers_by_client_id.get(client_id, ()))
 
     def get_tokens(self) -> set[int]:
-        return set[int]().union(*(each.sent_frames for each in self._subscribers.values()))
+        return collect_tokens(self._subscribers.values())
+
+
+def collect_tokens(subscribers: Iterable[Subscriber]) -> set[int]:
+    tokens: set[int] = set()
+    for subscriber in subscribers:
+        tokens.update(subscriber.pending_tokens, subscriber.streaming_tokens)
+    return tokens
