@@ -16,7 +16,7 @@ MODULE_COMMANDS = {
     "api": _GUNICORN,
     "realtime": _GUNICORN,
     "gateway": "sauda.production.gateway",
-    "worker": f"{_CELERY} worker --concurrency 2",
+    "worker": f"{_CELERY} worker --without-gossip --without-mingle --concurrency 2",
     "beat": f"{_CELERY} beat",
 }
 MONITORED_ROLES = ("api", "realtime", "gateway")

@@ -38,6 +38,9 @@ def build_logging_config(level: str) -> dict[str, Any]:
             # The app logs each request itself, with its ID and without its query string.
             "gunicorn.access": {"handlers": [], "propagate": False},
             "alembic.runtime.plugins": {"level": "WARNING"},
+            # Without a level, these add a plain-text handler of their own.
+            "engineio.server": {"level": "ERROR"},
+            "socketio.server": {"level": "ERROR"},
             # These log two lines for each task, and a task runs every two seconds.
             "celery.app.trace": {"level": "WARNING"},
             "celery.beat": {"level": "WARNING"},
