@@ -33,7 +33,9 @@ def run_fault_test() -> None:
     directory = Path(tempfile.mkdtemp(prefix="sauda-faults-"))
     print(f"Logs: {directory} (kept if the run fails)", flush=True)
     with ExitStack() as cleanup:
-        problems = FaultRun(Testbed(cleanup, directory, generator, timeout), size, generator).execute()
+        problems = FaultRun(
+            Testbed(cleanup, directory, generator, timeout), size, generator
+        ).execute()
 
     if problems:
         sys.exit("\n".join([f"{len(problems)} problems:", *problems[:MAX_PRINTED_PROBLEM_COUNT]]))

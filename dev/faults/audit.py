@@ -12,6 +12,7 @@ from dev.fix_counterparty.order_book import OrderBook, VenueOrder
 from sauda.models.base import db
 from sauda.models.failed_report import FailedReport
 from sauda.models.order import Order, OutboxCommand, Trade
+from sauda.services.ledger_check import find_ledger_discrepancies
 from sauda.services.orders.outbox import parse_request_id
 
 
@@ -22,6 +23,7 @@ def find_problems(traders: Sequence[Trader], book: OrderBook) -> list[str]:
         *_compare_requests(traders, orders),
         *_compare_with_exchange(book, orders),
         *_compare_views(traders, orders),
+        *find_ledger_discrepancies(),
     ]
 
 

@@ -43,7 +43,7 @@ class RandomMarket:
         limit = {"orderType": "LIMIT", "price": offset_price(generator.randint(-3, 3))}
         terms_with_weights: list[tuple[dict[str, str], int]] = [
             (limit | {"product": "MIS"}, 50),
-            (limit | {"product": "CNC"}, 15),
+            (limit | {"product": "CNC"}, 15 if side == "BUY" else 2),
             (limit | {"product": "BO", "target": "4", "stopLoss": "4"}, 4),
             (limit | {"product": "CO", "stopLoss": offset_price(-8)}, 1),
             ({"product": "MIS", "orderType": "MARKET"}, 22),

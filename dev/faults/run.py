@@ -78,7 +78,9 @@ class FaultRun:
         """Spread the faults evenly over the orders, every kind once before any comes again."""
         names: list[str] = []
         for index in range(1, self._size.fault_count + 1):
-            if not self._wait_for_orders(self._size.order_count * index // (self._size.fault_count + 1)):
+            if not self._wait_for_orders(
+                self._size.order_count * index // (self._size.fault_count + 1)
+            ):
                 return
             all_names = list(self._testbed.faults)
             names = names or self._generator.sample(all_names, len(all_names))

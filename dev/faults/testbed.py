@@ -50,7 +50,9 @@ class Testbed:
             for role in ("api", "realtime")
         )
         self.faults: dict[str, Callable[[], None]] = {
-            "kill the active gateway": lambda: self._kill(self.deployment.wait_for_active_gateway()),
+            "kill the active gateway": lambda: self._kill(
+                self.deployment.wait_for_active_gateway()
+            ),
             "kill an API process": lambda: self._kill_any("api"),
             "kill a realtime process": lambda: self._kill_any("realtime"),
             "kill the worker": lambda: self._kill_any("worker"),

@@ -49,7 +49,9 @@ class Trader:
         while not stop_event.wait(self._generator.uniform(0.5, 2)):
             with (
                 suppress(*SOCKET_ERRORS),
-                closing(EventSocket(realtime_url, self.credentials.session_token, tokens)) as socket,
+                closing(
+                    EventSocket(realtime_url, self.credentials.session_token, tokens)
+                ) as socket,
             ):
                 self._fetch_orders(stop_event)
                 for name, *arguments in socket.read_events():

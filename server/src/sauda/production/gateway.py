@@ -15,6 +15,8 @@ from sauda.adapters.fix.market_feed import FixMarketFeed
 from sauda.adapters.fix.session import FixSession
 from sauda.adapters.fix.store import DatabaseSessionStore, SessionStore
 from sauda.adapters.system_clock import SystemClock
+from sauda.models.failed_report import FailedReport
+from sauda.models.order import OutboxCommand
 from sauda.production.app import create_app
 from sauda.production.environment import (
     AppEnvironment,
@@ -25,8 +27,9 @@ from sauda.production.environment import (
 from sauda.production.feed_subscriptions import update_subscriptions
 from sauda.production.fix_settings import build_session_settings
 from sauda.production.leadership import Leadership, open_leadership
-from sauda.production.monitoring import start_monitoring_server
+from sauda.production.monitoring import count_rows, start_monitoring_server
 from sauda.services.gateway import run_gateway_cycle
+from sauda.services.quotes.ingestion import flush_market_data
 
 logger = logging.getLogger("sauda.production.gateway")
 
@@ -40,6 +43,8 @@ IS_ACTIVE = Gauge("sauda_gateway_active", "1 while this gateway holds the lock")
 IS_LOGGED_ON = Gauge("sauda_fix_logged_on", "1 while the FIX session is logged on", ["session"])
 CYCLE_SECONDS = Histogram("sauda_gateway_cycle_seconds", "Time of one gateway cycle")
 CYCLE_ERRORS = Counter("sauda_gateway_cycle_errors", "Gateway cycles that raised an exception")
+OUTBOX_COMMANDS = Gauge("sauda_outbox_commands", "Commands that the exchange has not answered")
+FAILED_REPORTS = Gauge("sauda_failed_reports", "Execution reports that could not be applied")
 
 
 class GatewayProcess:
@@ -59,6 +64,8 @@ class GatewayProcess:
         IS_ACTIVE.set_function(self.is_active)
         IS_LOGGED_ON.labels("orders").set_function(self._exchange.is_connected)
         IS_LOGGED_ON.labels("feed").set_function(self._feed.is_connected)
+        OUTBOX_COMMANDS.set_function(lambda: count_rows(self.app, OutboxCommand))
+        FAILED_REPORTS.set_function(lambda: count_rows(self.app, FailedReport))
 
     def is_active(self) -> bool:
         return self._exchange.session is not None
@@ -106,6 +113,7 @@ class GatewayProcess:
                 if not (work_count or was_notified or orders.has_backlog or feed.has_backlog):
                     sources = [source for source in (leadership, orders.get_socket()) if source]
                     select.select(sources, [], [], IDLE_WAIT_SECONDS)
+            flush_market_data()
 
     def _run_cycle(self) -> int:
         try:

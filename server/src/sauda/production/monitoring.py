@@ -1,6 +1,7 @@
 """Metrics and probes, on a port of their own that the public proxy does not forward."""
 
 import logging
+import math
 from collections.abc import Callable, Mapping
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
@@ -8,7 +9,9 @@ from typing import Any
 
 from flask import Flask
 from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
+from sqlalchemy import func, select
 
+from sauda.models.base import Base, db
 from sauda.routes.error_handlers import STORAGE_ERRORS
 from sauda.services.health import check_storage
 
@@ -55,6 +58,15 @@ def start_monitoring_server(
 
     server = MonitoringServer((settings["METRICS_HOST"], settings["METRICS_PORT"]), Handler)
     Thread(target=server.serve_forever, daemon=True).start()
+
+
+def count_rows(app: Flask, model: type[Base]) -> float:
+    """Return NaN while PostgreSQL is down, so that the other metrics are still served."""
+    try:
+        with app.app_context():
+            return db.session.scalars(select(func.count()).select_from(model)).one()
+    except STORAGE_ERRORS:
+        return math.nan
 
 
 def _is_storage_available(app: Flask) -> bool:

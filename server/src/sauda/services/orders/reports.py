@@ -50,6 +50,7 @@ def apply_report(report: ExecutionReport) -> None:
             # The exchange knows the order but has not answered this command, so it goes again.
             order.command.sent_at = None
         if order.version == previous_version:
+            _announce_last_change(account, order)
             return
         queue_requested_cancel(order)
         if was_refused and order.is_reduce_only:
@@ -61,6 +62,16 @@ def apply_report(report: ExecutionReport) -> None:
 def _get_claim(order: Order) -> tuple[int, int, str | None]:
     """Return all that the other orders of the position depend on."""
     return order.open_qty, order.filled_qty, order.pending_action
+
+
+def _announce_last_change(account: Account, order: Order) -> None:
+    """A report may be repeated because the gateway died between its commit and its events.
+
+    The client's socket stays up in that case, so nothing else would correct its view.
+    """
+    account.changed_orders += account.list_orders(
+        Order.trading_date == order.trading_date, Order.updated_at == order.updated_at
+    )
 
 
 def _apply_progress(account: Account, order: Order, sequence: int, report: ExecutionReport) -> bool:
