@@ -18,6 +18,8 @@ from sauda.schemas.files.cells import (
     TextCell,
 )
 
+validate_plan_id = validate.Regexp(r"^[a-z0-9_-]+$", error="Use letters, digits, - and _.")
+
 
 class PlanIdCell(TextCell):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> str:
@@ -44,7 +46,7 @@ class PhoneNumberCell(fields.Field[str]):
 class FeeRuleRowSchema(RowSchema):
     key_fields = ("plan_id", "exchange", "segment")
 
-    plan_id = PlanIdCell(data_key="plan", required=True)
+    plan_id = PlanIdCell(data_key="plan", required=True, validate=validate_plan_id)
     name = TextCell(required=True)
     depository_charge = NumberCell(required=True, max_places=2, validate=NOT_NEGATIVE)
     exchange = ChoiceCell(Exchange, required=True)
