@@ -5,18 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionExpiryBanner } from '@/components/auth/SessionExpiryBanner';
 import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
+import { SquareOffBanner } from '@/components/portfolio/SquareOffBanner';
 import { useClient } from '@/hooks/queries/client';
+import { useAccountSync } from '@/hooks/useAccountSync';
 import { useOrderSync } from '@/hooks/useOrderSync';
 
+import { AddFundsScreen } from '@/screens/AddFunds/AddFundsScreen';
 import { BasketScreen } from '@/screens/Basket/BasketScreen';
 import { BasketOutcomeScreen } from '@/screens/BasketOutcome/BasketOutcomeScreen';
 import { BasketsScreen } from '@/screens/Baskets/BasketsScreen';
 import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen';
+import { FundsScreen } from '@/screens/Funds/FundsScreen';
+import { LedgerScreen } from '@/screens/Ledger/LedgerScreen';
+import { OptionChainScreen } from '@/screens/OptionChain/OptionChainScreen';
 import { OrderDetailScreen } from '@/screens/OrderDetail/OrderDetailScreen';
 import { OrderHistoryScreen } from '@/screens/OrderHistory/OrderHistoryScreen';
 import { OrderTicketScreen } from '@/screens/OrderTicket/OrderTicketScreen';
-import { OptionChainScreen } from '@/screens/OptionChain/OptionChainScreen';
 import { QuoteScreen } from '@/screens/Quote/QuoteScreen';
+import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
 import { RiskLimitsScreen } from '@/screens/RiskLimits/RiskLimitsScreen';
 import { ScanEditorScreen } from '@/screens/ScanEditor/ScanEditorScreen';
 import { ScanResultsScreen } from '@/screens/ScanResults/ScanResultsScreen';
@@ -27,6 +33,7 @@ import { PlanScreen } from '@/screens/Settings/PlanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SupportScreen } from '@/screens/Settings/SupportScreen';
 import { TradesScreen } from '@/screens/Trades/TradesScreen';
+import { WithdrawScreen } from '@/screens/Withdraw/WithdrawScreen';
 
 import type { SignedInRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -46,12 +53,14 @@ export function SignedInNavigator() {
   // Keeps the settings in step with the server while any screen is open.
   useClient();
   useOrderSync();
+  useAccountSync();
 
   return (
     <Background
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <ConnectionBanner />
+      <SquareOffBanner />
       <SessionExpiryBanner />
       <ThemedNavigationContainer {...containerProps}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -84,6 +93,11 @@ export function SignedInNavigator() {
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="OptionChain" component={OptionChainScreen} />
+          <Stack.Screen name="Funds" component={FundsScreen} />
+          <Stack.Screen name="AddFunds" component={AddFundsScreen} />
+          <Stack.Screen name="Withdraw" component={WithdrawScreen} />
+          <Stack.Screen name="Ledger" component={LedgerScreen} />
+          <Stack.Screen name="Reports" component={ReportsScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { AccountScreen } from '@/screens/Account/AccountScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
 import { OrdersScreen } from '@/screens/Orders/OrdersScreen';
+import { PortfolioScreen } from '@/screens/Portfolio/PortfolioScreen';
 import { WatchlistScreen } from '@/screens/Watchlist/WatchlistScreen';
 
 import type { TabRoutes } from './routes';
@@ -16,6 +17,7 @@ export function TabNavigator() {
       <Tab.Screen name="Watchlist" component={WatchlistScreen} />
       <Tab.Screen name="Markets" component={MarketsScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Portfolio" component={PortfolioScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

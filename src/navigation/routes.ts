@@ -38,6 +38,8 @@ export type SignedInRoutes = {
 
   Funds: undefined;
   AddFunds: { amount?: string } | undefined;
+  Withdraw: undefined;
+  Ledger: undefined;
   Reports: undefined;
 
   Settings: undefined;

@@ -6,12 +6,21 @@ import { createPhoneServices } from '@/services/device/phoneServices';
 import { configureNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { consoleCrashReporter } from '../consoleCrashReporter';
+import { StandInUpiApp, standInUpiLauncher } from '../StandInUpiApp';
 
 // The dev server runs on the machine that serves this bundle.
 const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
 const apiUrl = `http://${host}:${Constants.expoConfig?.extra?.serverPort}`;
 
 configureNetworkProbe(apiUrl);
-const services = createPhoneServices(apiUrl, consoleCrashReporter);
+const services = {
+  ...createPhoneServices(apiUrl, consoleCrashReporter),
+  upiLauncher: standInUpiLauncher,
+};
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <StandInUpiApp />
+  </>
+));

@@ -3,15 +3,10 @@ import Constants from 'expo-constants';
 import type { DeviceServices, SharedFile } from '@/services/device/deviceServices';
 
 import { consoleCrashReporter } from '../consoleCrashReporter';
+import { standInUpiLauncher } from '../StandInUpiApp';
 
 const serverPort =
   new URLSearchParams(location.search).get('serverPort') ?? Constants.expoConfig?.extra?.serverPort;
-
-async function launchPayment(url: string): Promise<string> {
-  const amount = new URL(url).searchParams.get('am');
-  const isPaid = confirm(`Stand-in UPI app: pay ₹${amount}?`);
-  return `Status=${isPaid ? 'SUCCESS' : 'FAILURE'}`;
-}
 
 async function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const link = document.createElement('a');
@@ -31,7 +26,7 @@ export const browserServices: DeviceServices = {
     deleteItem: async (key) => localStorage.removeItem(key),
   },
   crashReporter: consoleCrashReporter,
-  upiLauncher: { launchPayment },
+  upiLauncher: standInUpiLauncher,
   fileSharer: { shareFile: downloadFile },
   orientationLock: { lockOrientation: async () => undefined },
   appSwitcherGuard: { hideContent: async () => undefined },

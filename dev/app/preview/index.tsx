@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import { configureNetworkProbe } from '@/services/realtime/networkProbe';
 
+import { StandInUpiApp } from '../StandInUpiApp';
 import { browserServices } from './browserServices';
 
 configureNetworkProbe(browserServices.apiUrl);
@@ -10,5 +11,10 @@ configureNetworkProbe(browserServices.apiUrl);
 // Skia's modules read CanvasKit when they are imported, so the app is imported after it has loaded.
 void LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(async () => {
   const { App } = await import('@/App');
-  registerRootComponent(() => <App services={browserServices} />);
+  registerRootComponent(() => (
+    <>
+      <App services={browserServices} />
+      <StandInUpiApp />
+    </>
+  ));
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ROW_STYLE } from '@/components/common/ListRow';
@@ -14,8 +14,8 @@ interface AmountRowProps {
   leading?: ReactNode;
   amount: string;
   amountColor?: ColorName;
-  /** Each line is a caption under the title and a caption under the amount. */
-  details: readonly (readonly [string, string])[];
+  /** Each line is a caption under the title, and a caption or a pill under the amount. */
+  details: readonly (readonly [string, string | ReactElement])[];
   onPress?: () => void;
   testID?: string;
 }
@@ -51,9 +51,13 @@ export function AmountRow({
             <Text variant="caption" color="foregroundMuted" style={{ flex: 1 }}>
               {start}
             </Text>
-            <Text numeric variant="caption" color="foregroundMuted" style={END_STYLE}>
-              {end}
-            </Text>
+            {typeof end === 'string' ? (
+              <Text numeric variant="caption" color="foregroundMuted" style={END_STYLE}>
+                {end}
+              </Text>
+            ) : (
+              end
+            )}
           </Row>
         ))}
       </Column>

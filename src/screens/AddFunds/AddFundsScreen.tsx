@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -28,14 +27,16 @@ function describeError(error: unknown): string {
     : getErrorMessage(error);
 }
 
-export function AddFundsScreen({ route }: StaticScreenProps<{ amount?: string } | undefined>) {
+export function AddFundsScreen({ route }: { route: { params?: { amount?: string } } }) {
   const [text, setText] = useState(route.params?.amount ?? '');
   const { amount, error } = checkTransferAmount(text, MAX_UPI_AMOUNT, LIMIT_MESSAGE);
   const available = useFunds().data?.available;
   const payment = useAddFunds();
 
   if (payment.data) {
-    return <TransferResultScreen title={TITLE} transfer={payment.data} onTryAgain={payment.reset} />;
+    return (
+      <TransferResultScreen title={TITLE} transfer={payment.data} onTryAgain={payment.reset} />
+    );
   }
 
   function startPayment(paymentAmount: Scaled) {

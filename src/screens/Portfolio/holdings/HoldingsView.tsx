@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
-import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { GroupedList } from '@/components/common/GroupedList';
 import { QueryState } from '@/components/common/QueryState';
-import { GroupedItem } from '@/components/common/RowGroup';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -66,13 +64,10 @@ export function HoldingsView() {
         }
       >
         {(holdings) => (
-          <FlashList
+          <GroupedList
             data={sortHoldings(holdings, prices, sort)}
             keyExtractor={({ token }) => token}
-            maintainVisibleContentPosition={{ disabled: true }}
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={{ paddingBottom: spacing.lg }}
-            refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+            onRefresh={query.refetch}
             ListHeaderComponent={
               <Column gap="md" style={{ paddingBottom: spacing.md }}>
                 <HoldingsSummary holdings={holdings} prices={prices} />
@@ -89,15 +84,13 @@ export function HoldingsView() {
                 )}
               </Column>
             }
-            renderItem={({ item, index }) => (
-              <GroupedItem isFirst={index === 0} isLast={index === holdings.length - 1}>
-                <HoldingRow
-                  holding={item}
-                  snapshotPrice={prices[item.token]}
-                  showsToday={sort === 'todayPnl'}
-                  onPress={() => setSelectedToken(item.token)}
-                />
-              </GroupedItem>
+            renderRow={(item) => (
+              <HoldingRow
+                holding={item}
+                snapshotPrice={prices[item.token]}
+                showsToday={sort === 'todayPnl'}
+                onPress={() => setSelectedToken(item.token)}
+              />
             )}
           />
         )}

@@ -29,7 +29,7 @@ import { usePositionPnl } from './usePositionPnl';
 export type PositionAction = 'squareOff' | 'convert' | 'protect';
 
 const DELIVERY_WARNING =
-  'This contract settles by delivery. Close it before it expires, or you may have to pay for ' +
+  'This contract can settle by delivery. Close it before it expires, or you may have to pay for ' +
   'or deliver its full value.';
 
 interface PositionDetailSheetProps {
@@ -120,7 +120,10 @@ function PositionFigures({ position }: { position: Position }) {
       <ValueRow label="Charges today" value={formatSignedRupees(-pnl.charges)} />
       <Divider />
       {isOpen && (
-        <ValueRow label={describeNetQty(position)} value={`avg ${showPrice(position.averagePrice)}`} />
+        <ValueRow
+          label={describeNetQty(position)}
+          value={`avg ${showPrice(position.averagePrice)}`}
+        />
       )}
       {buyQty > 0 && (
         <ValueRow

@@ -19,14 +19,14 @@ import { PositionRow } from './PositionRow';
 import { PositionSheets } from './PositionSheets';
 import { PositionsSummary } from './PositionsSummary';
 
-const SECTION_TITLES = ['Today', 'Carried forward', 'Closed today'] as const;
+const SECTION_TITLES = ['Today', 'Carried forward', 'Closed or moved today'] as const;
 
 function getPositionKey({ token, product }: Position): string {
   return `${token}:${product}`;
 }
 
 function getSectionTitle(position: Position): (typeof SECTION_TITLES)[number] {
-  if (!isPositionOpen(position)) return 'Closed today';
+  if (!isPositionOpen(position)) return 'Closed or moved today';
   return position.carryForward ? 'Carried forward' : 'Today';
 }
 

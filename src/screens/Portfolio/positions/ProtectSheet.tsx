@@ -74,7 +74,11 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
     if (level === undefined || errors[name]) return null;
     const { unrealised } = calculatePositionPnl(position, level);
     return (
-      <ValueRow label={label} value={formatSignedRupees(unrealised)} color={getPnlColor(unrealised)} />
+      <ValueRow
+        label={label}
+        value={formatSignedRupees(unrealised)}
+        color={getPnlColor(unrealised)}
+      />
     );
   }
 
@@ -120,6 +124,11 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
         We exit at market when either price trades, even with the app closed. A gap can fill beyond
         your price.
       </Note>
+      {product === 'CNC' && (
+        <Note icon="schedule" color="warning">
+          This ends when the shares move to Holdings after the close. Use a GTT for later days.
+        </Note>
+      )}
       {mutation.error && <FieldError message={getErrorMessage(mutation.error)} />}
     </Sheet>
   );
