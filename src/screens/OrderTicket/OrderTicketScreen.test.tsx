@@ -1,0 +1,175 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+
+import { CLIENT } from '../../../test/accountData';
+import { NO_REPLY, refuse, type StubReplies } from '../../../test/apiStub';
+import { goLive, goOffline, publishQuote } from '../../../test/market';
+import { buildOrder, FUTURE, PREVIEW, SHARE } from '../../../test/orderData';
+import { renderScreen } from '../../../test/render';
+import { OrderTicketScreen } from './OrderTicketScreen';
+import type { OrderTicketParams } from './ticketParams';
+
+jest.mock('expo-haptics');
+
+const CONFIRM_BUTTON = ['button', { name: /^Confirm/ }] as const;
+
+async function renderTicket(params: Partial<OrderTicketParams> = {}, replies: StubReplies = {}) {
+  const route = { params: { token: SHARE.token, side: 'BUY' as const, ...params } };
+  const result = await renderScreen(<OrderTicketScreen route={route} />, {
+    'GET /instruments/101': SHARE,
+    'GET /instruments/102': FUTURE,
+    'GET /calendar': { sessions: [], holidays: [] },
+    'POST /orders/preview': PREVIEW,
+    'POST /orders': buildOrder({ status: 'pending' }),
+    ...replies,
+  });
+  goLive();
+  publishQuote(route.params.token, 100);
+  return result;
+}
+
+async function typeInto(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function findEnabledConfirmButton() {
+  return screen.findByRole('button', { name: /^Confirm/, disabled: false });
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it('Acceptance check 3: Lot validation', async () => {
+  await renderTicket({ token: FUTURE.token });
+  await findEnabledConfirmButton();
+
+  await typeInto('Quantity', '30');
+
+  expect(screen.getByRole('alert', { name: /multiple of 50/ })).toBeOnTheScreen();
+  expect(screen.getByRole(...CONFIRM_BUTTON)).toBeDisabled();
+});
+
+it('Acceptance check 4: SL trigger rule', async () => {
+  await renderTicket({ orderType: 'SL' });
+
+  await typeInto('Price', '100');
+  await typeInto('Trigger', '101');
+
+  expect(screen.getByRole('alert', { name: /at or below the price/ })).toBeOnTheScreen();
+});
+
+it('Acceptance check 5: AMO timing', async () => {
+  const { api } = await renderTicket();
+  expect(await screen.findByRole('radio', { name: 'AMO' })).toBeDisabled();
+
+  goLive({ EQ: 'closed' });
+  fireEvent.press(screen.getByRole('radio', { name: 'AMO' }));
+  fireEvent.press(await findEnabledConfirmButton());
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /orders')).toMatchObject([
+      { body: { product: 'AMO', amoProduct: 'CNC' } },
+    ]),
+  );
+});
+
+it.each([
+  ['Acceptance check 6: Zero-brokerage preview', { brokerage: '0.00' }, 'Brokerage: ₹0.00'],
+  ['Acceptance check 7: Flat-fee preview', { brokerage: '9.00' }, 'Brokerage: ₹9.00'],
+  ['Acceptance check 8: Leverage margin', { requiredMargin: '1000' }, 'Required margin: ₹1,000.00'],
+])("%s shows the server's figure", async (_, figures, expected) => {
+  await renderTicket({}, { 'POST /orders/preview': { ...PREVIEW, ...figures } });
+
+  expect(await screen.findByLabelText(expected)).toBeOnTheScreen();
+});
+
+it('does not enable Confirm with a preview of older inputs', async () => {
+  const { api } = await renderTicket();
+  await findEnabledConfirmButton();
+  api.replies['POST /orders/preview'] = NO_REPLY;
+
+  await typeInto('Quantity', '7');
+
+  expect(screen.getByRole('button', { name: /^Checking margin/ })).toBeDisabled();
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole(...CONFIRM_BUTTON)).toBeDisabled();
+});
+
+it('offers to add the shortfall, charges included', async () => {
+  const refusal = { rejectCode: 'INSUFFICIENT_FUNDS', rejectReason: 'Not enough funds.' };
+  const { onNavigate } = await renderTicket(
+    {},
+    { 'POST /orders/preview': { ...PREVIEW, ...refusal, available: '4000.00' } },
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add funds' }));
+
+  expect(screen.getByRole(...CONFIRM_BUTTON)).toBeDisabled();
+  expect(onNavigate).toHaveBeenCalledWith('AddFunds', { amount: '1007' });
+});
+
+it('places one order, with one haptic, for a double tap', async () => {
+  const { api, onNavigate } = await renderTicket();
+  const button = await findEnabledConfirmButton();
+
+  // Both taps arrive before the render that disables the button.
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+  expect(api.getRequests('POST /orders')).toHaveLength(1);
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+it('sends nothing while offline', async () => {
+  const { api } = await renderTicket();
+  const button = await findEnabledConfirmButton();
+  goOffline();
+
+  fireEvent.press(button);
+
+  expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
+  expect(api.getRequests('POST /orders')).toEqual([]);
+});
+
+it('stays open with the reason when the server refuses the request', async () => {
+  const replies = { 'POST /orders': refuse(422, 'ORDER_EXPIRED', 'This order was too late.') };
+  const { onNavigate } = await renderTicket({}, replies);
+
+  fireEvent.press(await findEnabledConfirmButton());
+
+  expect(await screen.findByText('This order was too late.')).toBeOnTheScreen();
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+it('leaves for Orders when it is resumed after its order was sent', async () => {
+  const { onNavigate } = await renderTicket({ isSubmitted: true });
+
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', expect.objectContaining({ screen: 'Orders' }));
+});
+
+it('hides the helper text when hints are off', async () => {
+  await renderTicket({}, { 'GET /client': { ...CLIENT, hintsOn: false } });
+  await screen.findByText(/^ZERO PLAN/);
+
+  expect(screen.queryByText(/^Trades now/)).toBeNull();
+});
+
+it('modifies a triggered stop as a limit order, with its version', async () => {
+  const order = buildOrder({ orderType: 'SL', trigger: '499.00', version: 4 });
+  const { api } = await renderTicket(
+    { modifyOrderId: order.id },
+    { 'GET /orders': { items: [order] }, 'PUT /orders/1': order },
+  );
+
+  await typeInto('Price', '501');
+  fireEvent.press(await findEnabledConfirmButton());
+
+  await waitFor(() => expect(api.getRequests('PUT /orders/1')).toHaveLength(1));
+  expect(api.getRequests('PUT /orders/1')[0]?.body).toEqual({
+    version: 4,
+    qty: 100,
+    price: '501.0000',
+  });
+});
