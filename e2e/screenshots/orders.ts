@@ -116,6 +116,10 @@ test('orders and trades', async ({ app, page, server, screens, capture }) => {
   await app.pressButton('Back');
 
   await screens.selectChoices(/^Open/);
+  await app.pressButton('Cancel all open orders');
+  await capture('orders-cancel-all');
+  await app.pressButton('Keep orders');
+
   await page.context().setOffline(true);
   await expect(page.getByText(/^Last updated/).filter({ visible: true })).toBeVisible();
   await capture('orders-offline');
@@ -142,6 +146,10 @@ test('empty, loading and unconfirmed', async ({ app, page, server, screens, capt
   await app.pressButton('Trades');
   await expect(page.getByText('No trades today')).toBeVisible();
   await capture('trades-empty');
+  await app.pressButton('Back');
+  await screens.openTool('Baskets');
+  await expect(page.getByText('No baskets yet')).toBeVisible();
+  await capture('baskets-empty');
   await app.pressButton('Back');
 
   await screens.openTicket('RELIANCE');
@@ -208,6 +216,7 @@ test('baskets and risk limits', async ({ app, page, server, screens, capture }) 
   await capture('basket-confirm');
   await app.pressButton('Place basket');
   await expect(page.getByText('4 filled')).toBeVisible();
+  await expect(page.getByText(/^Sold 65/)).toBeHidden();
   await capture('basket-outcome');
   await app.pressButton('Go to Orders');
 
@@ -221,5 +230,24 @@ test('baskets and risk limits', async ({ app, page, server, screens, capture }) 
   await capture('risk-limits-confirm');
   await app.pressButton('Confirm');
   await expect(page.getByText('Changes on 13 Jan')).toBeVisible();
+  await expect(page.getByText('Risk limits saved')).toBeHidden();
   await capture('risk-limits-scheduled');
+});
+
+test('refused stop', async ({ app, page, server, capture }) => {
+  const client = await server.createClient();
+  const { token } = await server.createInstrument({ symbol: 'RELIANCE', ltp: '1412.60' });
+  await placeOrder(client, token, { product: 'CO', qty: 50, price: '1410', stopLoss: '1400' });
+  // The simulated exchange accepts this stop, so the server's warning is put into the reply.
+  await server.printTrade(token, '1410');
+  await page.route(/\/positions$/, async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    const warning = 'The exchange refused your stop-loss. This position is not protected.';
+    await route.fulfill({ response, json: { items: [{ ...items[0], warning }] } });
+  });
+  await app.signIn(client);
+  await app.openTab('Orders');
+  await expect(page.getByText('needs your attention')).toBeVisible();
+  await capture('orders-refused-stop');
 });

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/domain/time';
 import { queryClient } from '@/services/query/queryClient';
 import { reconcilePendingRequests } from '@/stores/orderSubmission';
 import { receiveOrders } from '@/stores/orderUpdates';
-import { usePendingOrderStore } from '@/stores/pendingOrders';
+import { useHasUnresolvedRequest } from '@/stores/pendingOrders';
 
 import { useClientEvent, useReconnect } from './useClientEvent';
 import { useConnection } from './useConnection';
@@ -18,9 +18,7 @@ function refetchOrderDetails(): void {
 /** Applies live order events and resolves unanswered requests. Mount it once while signed in. */
 export function useOrderSync(): void {
   const { isLive } = useConnection();
-  const hasUnresolvedRequest = usePendingOrderStore(({ data }) =>
-    data.some(({ isNotPlaced }) => !isNotPlaced),
-  );
+  const hasUnresolvedRequest = useHasUnresolvedRequest();
 
   useClientEvent('order', (order) => receiveOrders([order]));
   useReconnect(refetchOrderDetails);

@@ -29,6 +29,10 @@ const { useStore, updateData } = createClientStore({
 
 export const usePendingOrderStore = useStore;
 
+export function useHasUnresolvedRequest(): boolean {
+  return useStore(({ data }) => data.some(({ isNotPlaced }) => !isNotPlaced));
+}
+
 export function addPendingRequest(request: PendingRequest): Promise<boolean> {
   return updateData((requests) => {
     const evicted = requests.filter(({ isNotPlaced }) => isNotPlaced).slice(MAX_NOT_PLACED_COUNT);

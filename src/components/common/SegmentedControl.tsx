@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme/themes';
 
@@ -34,6 +34,10 @@ const CHIP_STYLES = {
   scroll: undefined,
 };
 
+// Below this width, the ticket's six products fit one row only with tighter chips.
+const COMPACT_SCREEN_WIDTH = 380;
+const COMPACT_CHIP_STYLE = { flexGrow: 1, minWidth: 40, paddingHorizontal: 2 };
+
 /** A row of chips of which one is selected. */
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -43,8 +47,15 @@ export function SegmentedControl<Value extends string | number>({
   layout = 'fill',
   trailing,
 }: SegmentedControlProps<Value>) {
+  const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH && layout === 'fill';
   const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap={layout === 'fill'}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={isCompact ? 'xs' : 'sm'}
+      align="stretch"
+      wrap={layout === 'fill'}
+    >
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -55,7 +66,7 @@ export function SegmentedControl<Value extends string | number>({
           color={option.color}
           disabled={option.disabled}
           onPress={() => onChange(option.value)}
-          style={CHIP_STYLES[layout]}
+          style={isCompact ? COMPACT_CHIP_STYLE : CHIP_STYLES[layout]}
         />
       ))}
     </Row>

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { StateMessage } from '@/components/common/StateMessage';
 import { getDeviceServices } from '@/services/device/deviceServices';
+import { queryClient } from '@/services/query/queryClient';
 
 import { Background } from './Screen';
 
@@ -17,6 +18,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
     getDeviceServices().crashReporter.reportError(error);
   }
 
+  private retryRender = () => {
+    // A damaged reply restored from storage would fail in the same way again.
+    queryClient.clear();
+    this.setState({ hasFailed: false });
+  };
+
   override render() {
     if (!this.state.hasFailed) return this.props.children;
     return (
@@ -26,7 +33,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
           color="loss"
           title="Something went wrong"
           message="This screen could not be shown. Your orders and positions are not affected."
-          action={{ label: 'Retry', onPress: () => this.setState({ hasFailed: false }) }}
+          action={{ label: 'Retry', onPress: this.retryRender }}
         />
       </Background>
     );

@@ -3,10 +3,11 @@ import { Row } from '@/components/common/Stack';
 import { describeOrder } from '@/domain/orders/descriptions';
 import { listOrderActions, type OrderAction } from '@/domain/orders/status';
 import type { Order } from '@/stores/orderUpdates';
+import { spacing } from '@/theme/themes';
 
 const ACTION_BUTTONS = {
   modify: { label: 'Modify', variant: 'secondary', flex: 1 },
-  replace: { label: 'Cancel the rest and place again', variant: 'secondary', flex: 3 },
+  replace: { label: 'Cancel the rest and place again', variant: 'secondary', flex: 4 },
   cancel: { label: 'Cancel', variant: 'secondaryDanger', flex: 1 },
   exit: { label: 'Exit', variant: 'secondaryDanger', flex: 1 },
 } as const;
@@ -33,7 +34,7 @@ export function OrderActionButtons({ order, size, onAction }: OrderActionButtons
             aria-label={`${label}: ${describeOrder(order)}`}
             variant={variant}
             size={size}
-            style={{ flex, minWidth: 80 }}
+            style={{ flex, minWidth: 72, paddingHorizontal: spacing.xs }}
             onPress={() => onAction(order, action)}
           />
         );

@@ -47,6 +47,12 @@ export function isWorking({ status }: Pick<OrderState, 'status'>): boolean {
   return !FINAL_STATUSES.includes(status);
 }
 
+/** An AMO is pending for hours by design; other pending orders are answered within moments. */
+export function isAwaitingExchange(order: OrderState): boolean {
+  const isNew = order.status === 'pending' && order.product !== 'AMO';
+  return isWorking(order) && (isNew || order.pendingAction !== null);
+}
+
 /** A leg is the stop-loss or target of a bracket or cover order. */
 export function isLeg({ parentId, role }: OrderState): boolean {
   return parentId !== null && role !== 'exit';

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { isWorking, type OrderGroup } from '@/domain/orders/status';
+import { isAwaitingExchange, isWorking, type OrderGroup } from '@/domain/orders/status';
 import { type DateRange, SECOND_MS } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
@@ -17,6 +17,7 @@ import { pushToast } from '@/stores/toasts';
 import { usePagedQuery } from './usePagedQuery';
 
 const CURRENT_ORDERS_PAGE_SIZE = 200;
+const AWAITED_ANSWER_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const CANCEL_POLL_INTERVAL_MS = SECOND_MS / 2;
 const MAX_CANCEL_POLL_COUNT = 16;
 
@@ -37,6 +38,9 @@ export function useOrders() {
   return useQuery({
     queryKey: CURRENT_ORDERS_KEY,
     queryFn: ({ signal }) => mergeConcurrentUpdates(() => fetchCurrentOrders(signal)),
+    // Events are not acknowledged, so a lost one must not leave an order pending on screen.
+    refetchInterval: ({ state }) =>
+      state.data?.some(isAwaitingExchange) ? AWAITED_ANSWER_POLL_INTERVAL_MS : false,
   });
 }
 

@@ -78,7 +78,7 @@ function FilledBasket({ basket, cachedDataNote, onAddLeg }: FilledBasketProps) {
         {totals}
         <ValueRow label="Available funds" value={formatAmount(preview?.available)} />
       </Card>
-      <Note>Buys go first. Each order needs its own margin, and fills on its own.</Note>
+      <Note>Buys go first. Each order needs its own margin.</Note>
       <ConfirmDialog
         visible={isConfirming}
         title={`Place ${orderCount}?`}

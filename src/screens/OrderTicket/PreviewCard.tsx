@@ -22,10 +22,10 @@ function listPreviewNotes(preview: OrderPreview, pricePlaces: number): string[] 
   const { protectionLimit, sliceCount, exitQty } = preview;
   return [
     protectionLimit &&
-      `It trades no worse than ${formatRupees(protectionLimit, pricePlaces)}. Any rest waits at that price.`,
+      `Price protection: ${formatRupees(protectionLimit, pricePlaces)} or better. The rest waits there.`,
     sliceCount > 1 &&
       `Above the exchange’s freeze limit, so it goes as ${sliceCount} orders. The charges cover all of them.`,
-    exitQty > 0 && `${formatQuantity(exitQty)} close what you hold, and need no margin.`,
+    exitQty > 0 && `No margin is needed to exit the ${formatQuantity(exitQty)} that you have.`,
   ].filter((note) => typeof note === 'string');
 }
 
@@ -39,7 +39,13 @@ export const PreviewCard = memo(function PreviewCard(props: PreviewCardProps) {
   const charges = preview?.charges;
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
+      {preview &&
+        listPreviewNotes(preview, pricePlaces).map((note) => (
+          <Note key={note} icon="info-outline" color="brand">
+            {note}
+          </Note>
+        ))}
       <Card aria-busy={!isCurrent}>
         <ValueRow emphasis label="Required margin" {...getRowProps(preview?.requiredMargin)} />
         <ValueRow label="Available funds" {...getRowProps(preview?.available)} />
@@ -69,13 +75,6 @@ export const PreviewCard = memo(function PreviewCard(props: PreviewCardProps) {
           />
         )}
       </Card>
-      {preview &&
-        isCurrent &&
-        listPreviewNotes(preview, pricePlaces).map((note) => (
-          <Note key={note} icon="info-outline" color="brand">
-            {note}
-          </Note>
-        ))}
     </Column>
   );
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { StateMessage } from '@/components/common/StateMessage';
 import type { OrderGroup } from '@/domain/orders/status';
+import { useHasUnresolvedRequest } from '@/stores/pendingOrders';
 
 const MESSAGES = {
   open: {
@@ -23,6 +24,8 @@ const MESSAGES = {
 
 export function OrdersEmptyMessage({ group }: { group: OrderGroup }) {
   const navigation = useNavigation();
+  // An order that is being checked may belong here, and an empty list would invite a repeat.
+  if (useHasUnresolvedRequest()) return null;
   const action =
     group === 'open'
       ? { label: 'Find something to trade', onPress: () => navigation.navigate('Search') }

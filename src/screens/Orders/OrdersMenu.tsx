@@ -11,7 +11,7 @@ const ENTRIES = [
     route: 'Baskets',
     icon: 'layers',
     title: 'Baskets',
-    subtitle: 'Save up to 20 orders and place them together',
+    subtitle: 'Place up to 20 saved orders together',
   },
   {
     route: 'RiskLimits',
