@@ -96,7 +96,7 @@ test('a saved scan finds a rising share after a relaunch', async ({ app, page, s
   await page.getByRole('radio', { name: 'Scanner' }).click();
   await app.pressButton(/^Big movers/);
 
-  await expect(page.getByTestId('scan-match')).toHaveText([/SOARING.*Change \+31\.00%/]);
+  await expect(page.getByTestId('scan-match')).toHaveText([/SOARING.*Change: \+31\.00%/]);
   await page.getByTestId('scan-match').click();
   await expect(page.getByRole('heading', { name: 'SOARING' })).toBeVisible();
 });

@@ -22,6 +22,7 @@ SHARE_SERIES = {"EQ", "BE", "BZ", "SM", "ST", "SZ", "RR", "IV"}
 
 @pytest.fixture
 def evening_client(server):
+    """A client on the evening of the files' date, when their closes are the current quotes."""
     server.stand_ins.clock.set_now(datetime.fromisoformat("2026-10-08T18:00+05:30"))
     with server.app.app_context():
         import_file("cash-bhavcopy", CASH_BHAVCOPY)
@@ -61,7 +62,7 @@ def write_mcx_instruments(path):
             f"MCX,COM,COM,{r['underlying']},{r['expiry']},1,{r['tick_size']},{r['price_multiplier']}"
             for r in csv.DictReader(source)
         ]
-    header = "exchange,segment,inst_type,symbol,expiry,lot_size,tick_size,price_multiplier"
+    header = "exchange,segment,type,symbol,expiry,lot_size,tick_size,price_multiplier"
     path.write_text("\n".join([header, *lines]))
     return path
 

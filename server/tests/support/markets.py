@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from sqlalchemy import insert
 
+from dev.server.stand_ins import get_stand_ins
 from sauda.domain.enums import CandleInterval, Exchange, InstrumentType, Segment
 from sauda.domain.quotes import Quote
 from sauda.domain.time import combine_ist
@@ -30,6 +31,8 @@ def insert_instrument(symbol, **fields):
     instrument = Instrument(symbol=symbol, **defaults | fields)
     db.session.add(instrument)
     db.session.commit()
+    # Otherwise the simulated exchange would move the prices that a test sets.
+    get_stand_ins().exchange.mark_scripted(instrument.token)
     return instrument
 
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'styled-components/native';
 
@@ -41,9 +41,9 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
     if (!isActive) return <RecentInstruments segment={segment} renderRow={renderRow} />;
     if (results.length === 0) {
       return (
-        <QueryState query={serverQuery}>
+<MessageScroll><QueryState query={serverQuery}>
           {() => <NoMatch segment={segment} onWiden={() => setSegment(undefined)} />}
-        </QueryState>
+</QueryState></MessageScroll>
       );
     }
     return (
@@ -104,6 +104,15 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
   );
 }
 
+/** The keyboard leaves a small phone less room than a message needs. */
+function MessageScroll({ children }: { children: ReactElement }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      {children}
+    </ScrollView>
+  );
+}
+
 function ResultList(props: { instruments: InstrumentSummary[]; renderRow: RenderRow }) {
   return (
     <GroupedList
@@ -123,11 +132,11 @@ function RecentInstruments({ segment, renderRow }: { segment?: Segment; renderRo
   );
   if (recents.length === 0) {
     return (
-      <StateMessage
+<MessageScroll><StateMessage
         icon="search"
         title="Type at least 2 characters"
         message="Try “reliance”, “nifty 25000 ce”, “banknifty fut” or “gold dec”."
-      />
+      /></MessageScroll>
     );
   }
   return (

@@ -82,7 +82,7 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
               <InstrumentRow
                 testID="mover-row"
                 instrument={instrument}
-                detail={formatCompactRupees(tradedValue)}
+                marks={<Text numeric variant="caption" color={kind === 'value' ? 'highlight' : 'foregroundMuted'}>{formatCompactRupees(tradedValue)}</Text>}
                 trailing={<PriceColumn instrument={instrument} price={{ ltp, close, isStale }} />}
               />
             )}

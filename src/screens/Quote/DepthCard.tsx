@@ -13,6 +13,8 @@ import {
   MISSING_VALUE,
 } from '@/domain/numberFormat';
 import type { DepthLevel } from '@/domain/quote';
+import { useConnection } from '@/hooks/useConnection';
+import { useMarketState } from '@/hooks/useMarketState';
 import { useDepth, useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing, tintColor } from '@/theme/themes';
 
@@ -21,19 +23,33 @@ const LEVEL_INDICES = [0, 1, 2, 3, 4];
 const MIN_SIDE_WIDTH = 140;
 
 export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
-  const { bids = [], asks = [] } = useDepth(instrument.token) ?? {};
+  const depth = useDepth(instrument.token);
+  const { bids = [], asks = [] } = depth ?? {};
+  const { isOffline } = useConnection();
+  const isClosed = useMarketState(instrument) === 'closed';
   const isStale = useQuote(instrument.token)?.isStale ?? true;
   const maxQty = Math.max(1, ...[...bids, ...asks].map(({ qty }) => qty));
   const sideProps = { instrument, maxQty, isStale };
+
+  /** Returns nothing while depth is on its way, so that the blank table holds its place. */
+  function getEmptyMessage(): string | undefined {
+    if (bids.length + asks.length > 0) return undefined;
+    if (isOffline) return 'Bids and offers show again when you reconnect.';
+    if (isClosed) return 'Bids and offers show when the market opens.';
+    return depth && 'No bids or offers right now.';
+  }
+  const emptyMessage = getEmptyMessage();
+
   return (
     <Card style={{ paddingHorizontal: spacing.md }}>
-      <View style={{ paddingHorizontal: spacing.xs }}>
+      <Column gap="sm" style={{ paddingHorizontal: spacing.xs }}>
         <SectionLabel>Market depth</SectionLabel>
-      </View>
-      <Row wrap gap="sm" align="flex-start">
+        {emptyMessage && <Text color="foregroundMuted">{emptyMessage}</Text>}
+      </Column>
+      {!emptyMessage && <Row wrap gap="sm" align="flex-start">
         <DepthSide {...sideProps} side="Bid" levels={bids} />
         <DepthSide {...sideProps} side="Offer" levels={asks} />
-      </Row>
+      </Row>}
     </Card>
   );
 }

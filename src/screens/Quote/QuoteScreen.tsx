@@ -45,7 +45,7 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
   return (
     <Screen
       title={getInstrumentTitle(instrument)}
-      subtitle={`${getInstrumentDescription(instrument)} · ${getInstrumentSubtitle(instrument)}`}
+      subtitle={`${getInstrumentSubtitle(instrument)} · ${getInstrumentDescription(instrument)}`}
       onRefresh={query.refetch}
       actions={
         <IconButton

@@ -57,7 +57,7 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
     rows.push([
       ['Open interest', formatSize(quote?.oi)],
       ['Expiry', formatDate(instrument.expiry)],
-      ['Units a lot', formatQuantity(instrument.lotSize * toFloat(instrument.priceMultiplier))],
+      ['Contract size', formatQuantity(instrument.lotSize * toFloat(instrument.priceMultiplier))],
     ]);
   }
 

@@ -17,7 +17,7 @@ export interface ConditionDraft extends ScanCondition {
 
 const NEW_CONDITION: ScanCondition = { field: 'changePct', op: 'gt', value: '' };
 const NAME_ERROR = 'Give the scan a name.';
-const VALUE_ERROR = 'Enter a number with up to 4 decimal places.';
+const VALUE_ERROR = 'Enter a number, like 2.5';
 
 function serializeForm({ name, universe, conditions }: ScanDefinition): string {
   const rows = conditions.map(({ field, op, value }) => [field, op, value]);

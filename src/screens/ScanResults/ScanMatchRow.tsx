@@ -23,7 +23,7 @@ export function ScanMatchRow({ match, fields, isStale }: ScanMatchRowProps) {
           {Object.entries(values).map(([fieldId, value]) => {
             const field = findField(fields, fieldId);
             return (
-              <Pill key={fieldId} label={`${field.label} ${formatFieldValue(value, field)}`} />
+              <Pill key={fieldId} label={`${field.label}: ${formatFieldValue(value, field)}`} />
             );
           })}
         </Row>

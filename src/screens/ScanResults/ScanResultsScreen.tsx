@@ -8,7 +8,6 @@ import { Column } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Text } from '@/components/common/Text';
 import { Screen } from '@/components/layout/Screen';
-import { MarketStatusPill } from '@/components/market/MarketStatusPill';
 import { UniverseSelector } from '@/components/market/UniverseSelector';
 import { formatQuantity } from '@/domain/numberFormat';
 import { formatCondition, type ScanDefinition } from '@/domain/scans';
@@ -36,7 +35,6 @@ export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams
   return (
     <Screen
       title={scan.name || 'New scan'}
-      titleAccessory={<MarketStatusPill segment={scan.universe.segment} />}
       scroll={false}
       actions={
         <>

@@ -1,64 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
 import { formatCount } from '@/domain/numberFormat';
 import type { Watchlist } from '@/domain/watchlists';
 import { deleteWatchlist } from '@/stores/watchlists';
 
-import { WatchlistNameSheet } from './WatchlistNameSheet';
+import { WatchlistNameForm } from './WatchlistNameForm';
 
 interface WatchlistMenuProps {
   watchlist: Watchlist;
   onClose: () => void;
 }
 
+/** Every step shares one sheet: iOS cannot present a modal while another is being dismissed. */
 export function WatchlistMenu({ watchlist, onClose }: WatchlistMenuProps) {
   const navigation = useNavigation();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
-  const rowCount = watchlist.instruments.length;
+  const { id, name, instruments } = watchlist;
+  const titles = { menu: name, rename: `Rename ${name}`, delete: `Delete ${name}?` };
 
-  if (step === 'rename') return <WatchlistNameSheet watchlist={watchlist} onClose={onClose} />;
-  if (step === 'delete') {
-    return (
-      <ConfirmDialog
-        visible
-        destructive
-        title={`Delete ${watchlist.name}?`}
-        message={`It has ${formatCount(rowCount, 'instrument')}. Your holdings and orders stay as they are.`}
-        confirmLabel="Delete list"
-        onCancel={onClose}
-        onConfirm={() => {
-          onClose();
-          void deleteWatchlist(watchlist.id);
-        }}
-      />
-    );
+  function openEditor() {
+    onClose();
+    navigation.navigate('EditWatchlist');
   }
+
+  function confirmDeletion() {
+    onClose();
+    void deleteWatchlist(id);
+  }
+
   return (
     <Sheet
       visible
-      title={watchlist.name}
-      subtitle={formatCount(rowCount, 'instrument')}
+      title={titles[step]}
+      subtitle={formatCount(instruments.length, 'instrument')}
       onClose={onClose}
     >
-      <RowGroup>
-        {rowCount > 0 && (
-          <ListRow
-            icon="drag-handle"
-            title="Reorder or remove"
-            onPress={() => {
-              onClose();
-              navigation.navigate('EditWatchlist');
-            }}
-          />
-        )}
-        <ListRow icon="edit" title="Rename list" onPress={() => setStep('rename')} />
-        <ListRow icon="delete" color="loss" title="Delete list" onPress={() => setStep('delete')} />
-      </RowGroup>
+      {step === 'menu' && (
+        <RowGroup>
+          {instruments.length > 0 && (
+            <ListRow icon="drag-handle" title="Reorder or remove" onPress={openEditor} />
+          )}
+          <ListRow icon="edit" title="Rename list" onPress={() => setStep('rename')} />
+          <ListRow icon="delete" color="loss" title="Delete list" onPress={() => setStep('delete')} />
+        </RowGroup>
+      )}
+      {step === 'rename' && <WatchlistNameForm watchlist={watchlist} onDone={onClose} />}
+      {step === 'delete' && (
+        <>
+          <Text color="foregroundMuted">
+            This cannot be undone. Your holdings and orders stay as they are.
+          </Text>
+          <Button variant="danger" label="Delete" onPress={confirmDeletion} />
+          <Button variant="secondary" label="Keep list" onPress={onClose} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { GroupedList } from '@/components/common/GroupedList';
 import { IconButton } from '@/components/common/IconButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Sheet } from '@/components/common/Sheet';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { Row } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -18,6 +20,7 @@ import {
   type Watchlist,
   WATCHLIST_LIMIT_MESSAGE,
 } from '@/domain/watchlists';
+import { useConnectionStore } from '@/stores/connection';
 import { pushToast } from '@/stores/toasts';
 import {
   selectWatchlist,
@@ -29,8 +32,9 @@ import {
 import { IndexStrip } from './IndexStrip';
 import { SearchEntry } from './SearchEntry';
 import { SortSheet } from './SortSheet';
+import { useOwnershipLabels } from './useOwnershipLabels';
 import { WatchlistMenu } from './WatchlistMenu';
-import { WatchlistNameSheet } from './WatchlistNameSheet';
+import { WatchlistNameForm } from './WatchlistNameForm';
 import { WatchlistRow } from './WatchlistRow';
 
 // A drawn row is subscribed, so the list draws only one row beyond each edge of the screen.
@@ -45,6 +49,11 @@ export function WatchlistScreen() {
   const closeSheet = () => setOpenSheet(undefined);
   const openSearch = () => navigation.navigate('Search');
   const rowCount = watchlist.instruments.length;
+  // A list with commodities is still live in the evening, after NSE has closed.
+  const statusSegment = useConnectionStore(({ marketStates }) => {
+    const segments = watchlist.instruments.map(({ segment }) => segment);
+    return segments.find((segment) => marketStates[segment] === 'open') ?? segments[0];
+  });
 
   function startNewWatchlist() {
     if (watchlists.length < MAX_WATCHLIST_COUNT) setOpenSheet('create');
@@ -55,7 +64,7 @@ export function WatchlistScreen() {
     <Screen
       kind="tab"
       title="Watchlist"
-      titleAccessory={<MarketStatusPill />}
+      titleAccessory={<MarketStatusPill segment={statusSegment} />}
       subtitle={
         <Row>
           <SimulatedPricesMark />
@@ -83,24 +92,25 @@ export function WatchlistScreen() {
       />
       {!isLoaded && <SkeletonRows />}
       {isLoaded && rowCount === 0 && (
-        <StateMessage
+<ScrollView contentContainerStyle={{ flexGrow: 1 }}><StateMessage
           icon="bookmark-add"
           title="Add instruments from Search"
           message={`Follow live prices of up to ${MAX_INSTRUMENT_COUNT} shares and contracts in each list.`}
           action={{ label: 'Search instruments', onPress: openSearch }}
-        />
+        /></ScrollView>
       )}
       {rowCount > 0 && <WatchlistRows key={watchlist.id} watchlist={watchlist} />}
 
       {openSheet === 'sort' && <SortSheet watchlist={watchlist} onClose={closeSheet} />}
       {openSheet === 'menu' && <WatchlistMenu watchlist={watchlist} onClose={closeSheet} />}
-      {openSheet === 'create' && <WatchlistNameSheet onClose={closeSheet} />}
+      <Sheet visible={openSheet === 'create'} title="New list" onClose={closeSheet}><WatchlistNameForm onDone={closeSheet} /></Sheet>
     </Screen>
   );
 }
 
 function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
   const queryClient = useQueryClient();
+  const ownershipLabels = useOwnershipLabels();
   return (
     <GroupedList
       data={watchlist.instruments}
@@ -111,7 +121,7 @@ function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
         <WatchlistRow
           watchlistId={watchlist.id}
           instrument={instrument}
-          ownershipLabel={undefined}
+          ownershipLabel={ownershipLabels.get(instrument.token)}
         />
       )}
     />

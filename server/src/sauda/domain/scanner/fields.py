@@ -117,7 +117,7 @@ SCAN_FIELDS = (
         lambda s: _divide(s.traded_value, _RUPEES_PER_CRORE),
         supports_crossing=False,
     ),
-    ScanField("rsi", "RSI 14", "Daily RSI, from 0 to 100", FieldUnit.POINTS, _compute_live_rsi),
+    ScanField("rsi", "RSI(14)", "Daily RSI, from 0 to 100", FieldUnit.POINTS, _compute_live_rsi),
     ScanField(
         "yearHighPct",
         "From 52-week high",

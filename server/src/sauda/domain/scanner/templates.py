@@ -57,14 +57,14 @@ _MOVES_TEMPLATES = (
         "gap-up",
         PriceDirection.UP,
         "Gap up",
-        "Opened more than 1% above the previous close",
+        "Opened over 1% above the last close",
         ("gapPct", "gt", "1"),
     ),
     _create_template(
         "gap-down",
         PriceDirection.DOWN,
         "Gap down",
-        "Opened more than 1% below the previous close",
+        "Opened over 1% below the last close",
         ("gapPct", "lt", "-1"),
     ),
     _create_template(

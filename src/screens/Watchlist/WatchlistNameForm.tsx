@@ -1,18 +1,17 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
 import { checkWatchlistName, MAX_NAME_LENGTH, type Watchlist } from '@/domain/watchlists';
 import { createWatchlist, renameWatchlist, useWatchlists } from '@/stores/watchlists';
 
-interface WatchlistNameSheetProps {
-  /** The list to rename. Without one, the sheet creates a list. */
+interface WatchlistNameFormProps {
+  /** The list to rename. Without one, the form creates a list. */
   watchlist?: Watchlist;
-  onClose: () => void;
+  onDone: () => void;
 }
 
-export function WatchlistNameSheet({ watchlist, onClose }: WatchlistNameSheetProps) {
+export function WatchlistNameForm({ watchlist, onDone }: WatchlistNameFormProps) {
   const otherWatchlists = useWatchlists().filter(({ id }) => id !== watchlist?.id);
   const [name, setName] = useState(watchlist?.name ?? '');
   const [error, setError] = useState<string>();
@@ -20,17 +19,12 @@ export function WatchlistNameSheet({ watchlist, onClose }: WatchlistNameSheetPro
   function saveName() {
     const nameError = checkWatchlistName(name, otherWatchlists);
     if (nameError) return setError(nameError);
-    onClose();
+    onDone();
     void (watchlist ? renameWatchlist(watchlist.id, name) : createWatchlist(name));
   }
 
   return (
-    <Sheet
-      visible
-      title={watchlist ? 'Rename list' : 'New list'}
-      onClose={onClose}
-      footer={<Button label={watchlist ? 'Save name' : 'Create list'} onPress={saveName} />}
-    >
+    <>
       <TextField
         autoFocus
         label="List name"
@@ -46,6 +40,6 @@ export function WatchlistNameSheet({ watchlist, onClose }: WatchlistNameSheetPro
         }}
         onSubmitEditing={saveName}
       />
-    </Sheet>
+    <Button label={watchlist ? 'Save name' : 'Create list'} onPress={saveName} /></>
   );
 }
