@@ -68,7 +68,8 @@ test('search works offline from the cached master', async ({ app, page, server }
   await server.createInstrument({ symbol: 'RELIANCE', name: 'Reliance Industries', ltp: '1400' });
   await app.signIn(await server.createClient());
   const masterReply = page.waitForResponse(
-    (response) => response.url().endsWith('/instruments/master') && response.request().method() === 'GET',
+    (response) =>
+      response.url().endsWith('/instruments/master') && response.request().method() === 'GET',
   );
   await app.pressButton('Search instruments');
   await (await masterReply).finished();

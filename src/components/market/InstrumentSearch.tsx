@@ -41,9 +41,11 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
     if (!isActive) return <RecentInstruments segment={segment} renderRow={renderRow} />;
     if (results.length === 0) {
       return (
-<MessageScroll><QueryState query={serverQuery}>
-          {() => <NoMatch segment={segment} onWiden={() => setSegment(undefined)} />}
-</QueryState></MessageScroll>
+        <MessageScroll>
+          <QueryState query={serverQuery}>
+            {() => <NoMatch segment={segment} onWiden={() => setSegment(undefined)} />}
+          </QueryState>
+        </MessageScroll>
       );
     }
     return (
@@ -132,11 +134,13 @@ function RecentInstruments({ segment, renderRow }: { segment?: Segment; renderRo
   );
   if (recents.length === 0) {
     return (
-<MessageScroll><StateMessage
-        icon="search"
-        title="Type at least 2 characters"
-        message="Try “reliance”, “nifty 25000 ce”, “banknifty fut” or “gold dec”."
-      /></MessageScroll>
+      <MessageScroll>
+        <StateMessage
+          icon="search"
+          title="Type at least 2 characters"
+          message="Try “reliance”, “nifty 25000 ce”, “banknifty fut” or “gold dec”."
+        />
+      </MessageScroll>
     );
   }
   return (

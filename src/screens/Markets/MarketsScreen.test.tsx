@@ -33,7 +33,9 @@ function getMoversPolling() {
 test('a mover shows its price, change and traded value', async () => {
   await renderMarkets();
 
-  expect(screen.getByTestId('mover-row')).toHaveTextContent(/₹125\.00 Cr1,030\.00\+30\.00 \(\+3\.00%\)/);
+  expect(screen.getByTestId('mover-row')).toHaveTextContent(
+    /₹125\.00 Cr1,030\.00\+30\.00 \(\+3\.00%\)/,
+  );
 });
 
 test('choosing MCX asks for commodity futures', async () => {

@@ -82,7 +82,15 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
               <InstrumentRow
                 testID="mover-row"
                 instrument={instrument}
-                marks={<Text numeric variant="caption" color={kind === 'value' ? 'highlight' : 'foregroundMuted'}>{formatCompactRupees(tradedValue)}</Text>}
+                marks={
+                  <Text
+                    numeric
+                    variant="caption"
+                    color={kind === 'value' ? 'highlight' : 'foregroundMuted'}
+                  >
+                    {formatCompactRupees(tradedValue)}
+                  </Text>
+                }
                 trailing={<PriceColumn instrument={instrument} price={{ ltp, close, isStale }} />}
               />
             )}

@@ -46,10 +46,12 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
         <SectionLabel>Market depth</SectionLabel>
         {emptyMessage && <Text color="foregroundMuted">{emptyMessage}</Text>}
       </Column>
-      {!emptyMessage && <Row wrap gap="sm" align="flex-start">
-        <DepthSide {...sideProps} side="Bid" levels={bids} />
-        <DepthSide {...sideProps} side="Offer" levels={asks} />
-      </Row>}
+      {!emptyMessage && (
+        <Row wrap gap="sm" align="flex-start">
+          <DepthSide {...sideProps} side="Bid" levels={bids} />
+          <DepthSide {...sideProps} side="Offer" levels={asks} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -17,7 +17,8 @@ async function renderEditor(scan?: ScanDefinition, replies = {}) {
   return result;
 }
 
-const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('button', { name }));
 
 async function chooseOption(buttonName: RegExp, optionName: RegExp) {
   await pressButton(buttonName);

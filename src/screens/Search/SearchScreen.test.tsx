@@ -22,7 +22,8 @@ function typeQuery(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search instruments'), text);
 }
 
-const findAddButton = (symbol: string) => screen.findByRole('button', { name: `Add ${symbol}, NSE` });
+const findAddButton = (symbol: string) =>
+  screen.findByRole('button', { name: `Add ${symbol}, NSE` });
 
 test('one character shows the prompt and no results', async () => {
   await renderSearch({ items: [RELIANCE] });

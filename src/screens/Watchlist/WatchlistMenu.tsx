@@ -47,7 +47,12 @@ export function WatchlistMenu({ watchlist, onClose }: WatchlistMenuProps) {
             <ListRow icon="drag-handle" title="Reorder or remove" onPress={openEditor} />
           )}
           <ListRow icon="edit" title="Rename list" onPress={() => setStep('rename')} />
-          <ListRow icon="delete" color="loss" title="Delete list" onPress={() => setStep('delete')} />
+          <ListRow
+            icon="delete"
+            color="loss"
+            title="Delete list"
+            onPress={() => setStep('delete')}
+          />
         </RowGroup>
       )}
       {step === 'rename' && <WatchlistNameForm watchlist={watchlist} onDone={onClose} />}

@@ -40,6 +40,7 @@ export function WatchlistNameForm({ watchlist, onDone }: WatchlistNameFormProps)
         }}
         onSubmitEditing={saveName}
       />
-    <Button label={watchlist ? 'Save name' : 'Create list'} onPress={saveName} /></>
+      <Button label={watchlist ? 'Save name' : 'Create list'} onPress={saveName} />
+    </>
   );
 }

@@ -23,7 +23,8 @@ async function renderWatchlist(instruments = [RELIANCE, INFY], replies = {}) {
   return result;
 }
 
-const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('button', { name }));
 
 async function switchClient(clientId: string) {
   act(() => {
@@ -113,7 +114,9 @@ test('a sixth list is refused with the reason', async () => {
 
   await pressButton('New list');
 
-  expect(screen.getByText('You can keep up to 5 lists. Delete one to add another.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('You can keep up to 5 lists. Delete one to add another.'),
+  ).toBeOnTheScreen();
   expect(screen.getAllByRole('radio')).toHaveLength(5);
 });
 

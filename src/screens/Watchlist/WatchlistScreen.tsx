@@ -92,18 +92,22 @@ export function WatchlistScreen() {
       />
       {!isLoaded && <SkeletonRows />}
       {isLoaded && rowCount === 0 && (
-<ScrollView contentContainerStyle={{ flexGrow: 1 }}><StateMessage
-          icon="bookmark-add"
-          title="Add instruments from Search"
-          message={`Follow live prices of up to ${MAX_INSTRUMENT_COUNT} shares and contracts in each list.`}
-          action={{ label: 'Search instruments', onPress: openSearch }}
-        /></ScrollView>
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <StateMessage
+            icon="bookmark-add"
+            title="Add instruments from Search"
+            message={`Follow live prices of up to ${MAX_INSTRUMENT_COUNT} shares and contracts in each list.`}
+            action={{ label: 'Search instruments', onPress: openSearch }}
+          />
+        </ScrollView>
       )}
       {rowCount > 0 && <WatchlistRows key={watchlist.id} watchlist={watchlist} />}
 
       {openSheet === 'sort' && <SortSheet watchlist={watchlist} onClose={closeSheet} />}
       {openSheet === 'menu' && <WatchlistMenu watchlist={watchlist} onClose={closeSheet} />}
-      <Sheet visible={openSheet === 'create'} title="New list" onClose={closeSheet}><WatchlistNameForm onDone={closeSheet} /></Sheet>
+      <Sheet visible={openSheet === 'create'} title="New list" onClose={closeSheet}>
+        <WatchlistNameForm onDone={closeSheet} />
+      </Sheet>
     </Screen>
   );
 }
