@@ -7,6 +7,7 @@ import { Background } from '@/components/layout/Screen';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { SquareOffBanner } from '@/components/portfolio/SquareOffBanner';
 import { useClient } from '@/hooks/queries/client';
+import { useNotificationSync } from '@/hooks/queries/notifications';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useOrderSync } from '@/hooks/useOrderSync';
 
@@ -18,6 +19,8 @@ import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen
 import { FundsScreen } from '@/screens/Funds/FundsScreen';
 import { LedgerScreen } from '@/screens/Ledger/LedgerScreen';
 import { OptionChainScreen } from '@/screens/OptionChain/OptionChainScreen';
+import { InboxScreen } from '@/screens/Inbox/InboxScreen';
+import { InstructionEditorScreen } from '@/screens/InstructionEditor/InstructionEditorScreen';
 import { OrderDetailScreen } from '@/screens/OrderDetail/OrderDetailScreen';
 import { OrderHistoryScreen } from '@/screens/OrderHistory/OrderHistoryScreen';
 import { OrderTicketScreen } from '@/screens/OrderTicket/OrderTicketScreen';
@@ -32,6 +35,7 @@ import { DevicesScreen } from '@/screens/Settings/DevicesScreen';
 import { PlanScreen } from '@/screens/Settings/PlanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SupportScreen } from '@/screens/Settings/SupportScreen';
+import { StandingInstructionsScreen } from '@/screens/StandingInstructions/StandingInstructionsScreen';
 import { TradesScreen } from '@/screens/Trades/TradesScreen';
 import { WithdrawScreen } from '@/screens/Withdraw/WithdrawScreen';
 
@@ -53,6 +57,7 @@ export function SignedInNavigator() {
   // Keeps the settings in step with the server while any screen is open.
   useClient();
   useOrderSync();
+  useNotificationSync();
   useAccountSync();
 
   return (
@@ -84,6 +89,13 @@ export function SignedInNavigator() {
           <Stack.Screen name="Basket" component={BasketScreen} />
           <Stack.Screen name="BasketOutcome" component={BasketOutcomeScreen} />
           <Stack.Screen name="RiskLimits" component={RiskLimitsScreen} />
+          <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />
+          <Stack.Screen
+            name="InstructionEditor"
+            component={InstructionEditorScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
 
           <Stack.Screen
             name="Chart"

@@ -2,8 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import styled from 'styled-components/native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
+import { Dot } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useUnreadCount } from '@/hooks/queries/notifications';
 import { spacing, tintColor } from '@/theme/themes';
 
 import type { TabRoutes } from './routes';
@@ -17,6 +19,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const hasUnreadMessages = useUnreadCount() > 0;
   return (
     <Bar role="tablist" style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}>
       {state.routes.map(({ key, name }, index) => {
@@ -36,6 +39,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           >
             <Capsule $isSelected={isSelected}>
               <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={22} color={color} />
+              {name === 'Account' && hasUnreadMessages && (
+                <Dot $color="highlight" style={{ position: 'absolute', top: 3, right: 10 }} />
+              )}
             </Capsule>
             <Text
               variant="caption"

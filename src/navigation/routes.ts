@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { BasketOutcomeParams } from '@/screens/BasketOutcome/BasketOutcomeScreen';
+import type { InstructionEditorParams } from '@/screens/InstructionEditor/InstructionEditorScreen';
 import type { OrdersParams } from '@/screens/Orders/OrdersScreen';
 import type { OrderTicketParams } from '@/screens/OrderTicket/ticketParams';
 import type { QuoteParams } from '@/screens/Quote/QuoteScreen';
 import type { ScanEditorParams } from '@/screens/ScanEditor/ScanEditorScreen';
 import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen';
+import type { StandingInstructionsParams } from '@/screens/StandingInstructions/StandingInstructionsScreen';
 
 export type TabRoutes = {
   Watchlist: undefined;
@@ -35,6 +37,9 @@ export type SignedInRoutes = {
   Basket: { basketId: string };
   BasketOutcome: BasketOutcomeParams;
   RiskLimits: undefined;
+  StandingInstructions: StandingInstructionsParams;
+  InstructionEditor: InstructionEditorParams;
+  Inbox: undefined;
 
   Funds: undefined;
   AddFunds: { amount?: string } | undefined;

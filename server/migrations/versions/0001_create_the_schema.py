@@ -858,7 +858,12 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "bracketTarget", "protection", name="triggerkind", native_enum=False, length=32
+                "bracketTarget",
+                "protection",
+                "standingInstruction",
+                name="triggerkind",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
@@ -997,6 +1002,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_basket_legs_basket_id"), "basket_legs", ["basket_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "alert",
+                "gtt",
+                "protection",
+                "rejection",
+                "squareOff",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.BigInteger(), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_notifications_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_notifications_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_notifications_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_client_id_id"), "notifications", ["client_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_table(
         "order_events",
         sa.Column("order_id", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -1071,6 +1117,68 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_outbox_commands_sent_at"), "outbox_commands", ["sent_at"], unique=False
+    )
+    op.create_table(
+        "standing_instructions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("client_instruction_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("alert", "single", "oco", name="instructionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("lower_trigger", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("upper_trigger", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column(
+            "side", sa.Enum("BUY", "SELL", name="side", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column("qty", sa.Integer(), nullable=True),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "triggered",
+                "failed",
+                "cancelled",
+                "expired",
+                name="instructionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("outcome", sa.Text(), nullable=True),
+        sa.Column("order_id", sa.BigInteger(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "COALESCE(lower_trigger, upper_trigger) > 0",
+            name=op.f("ck_standing_instructions_has_trigger"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_standing_instructions_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_standing_instructions_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_standing_instructions_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_standing_instructions")),
+        sa.UniqueConstraint(
+            "client_id",
+            "client_instruction_id",
+            name=op.f("uq_standing_instructions_client_id_client_instruction_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_standing_instructions_status_expires_on"),
+        "standing_instructions",
+        ["status", "expires_on"],
+        unique=False,
     )
     op.create_table(
         "trades",
@@ -1196,9 +1304,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trades_trading_date"), table_name="trades", postgresql_using="brin")
     op.drop_index(op.f("ix_trades_client_id_trading_date_id"), table_name="trades")
     op.drop_table("trades")
+    op.drop_index(
+        op.f("ix_standing_instructions_status_expires_on"), table_name="standing_instructions"
+    )
+    op.drop_table("standing_instructions")
     op.drop_index(op.f("ix_outbox_commands_sent_at"), table_name="outbox_commands")
     op.drop_table("outbox_commands")
     op.drop_table("order_events")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_client_id_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_basket_legs_basket_id"), table_name="basket_legs")
     op.drop_table("basket_legs")
     op.drop_table("sign_in_codes")

@@ -21,6 +21,7 @@ OPERATIONS = {
 CLIENT_ROUTES = [route for route, operation in OPERATIONS.items() if "security" not in operation]
 PRE_PIN_PATHS = {"/auth/pin", "/auth/pin/verify", "/auth/pin/reset", "/auth/sign-out"}
 MARKET_DATA_PATH = re.compile(r"/(instruments|movers|candles|option-chain)")
+ALERT = {"kind": "alert", "upperTrigger": "105"}
 SCAN = {
     "name": "Mine",
     "universe": {"exchange": "NSE", "segment": "EQ"},
@@ -45,6 +46,7 @@ def create_records(client, instrument):
         return expect_success(client.post(path, body))["id"]
 
     place_order(client, instrument, "BUY", 10)
+    place_order(client, instrument, "BUY", 10**6)  # Its rejection fills the inbox.
     pay_in_id = create("/funds/pay-ins", {"clientTransferId": str(uuid.uuid4()), "amount": "10"})
     return {
         "/orders": place_order(client, instrument, "BUY", 10, price=90)["id"],
@@ -52,6 +54,10 @@ def create_records(client, instrument):
         "/funds/pay-ins": pay_in_id,
         "/funds/transfers": pay_in_id,
         "/scans": create("/scans", SCAN),
+        "/standing-instructions": create(
+            "/standing-instructions",
+            ALERT | {"token": instrument["token"], "clientInstructionId": str(uuid.uuid4())},
+        ),
         "/baskets": create("/baskets", {"name": "Mine"}),
     }
 
@@ -64,6 +70,7 @@ def build_valid_bodies(instrument):
         ("POST", "/orders/{id}/exit"): {"clientOrderId": str(uuid.uuid4())},
         ("POST", "/funds/pay-ins/{id}/result"): {"outcome": "failure"},
         ("PUT", "/scans/{id}"): SCAN,
+        ("PUT", "/standing-instructions/{id}"): ALERT,
         ("PATCH", "/baskets/{id}"): {"name": "Taken"},
         ("POST", "/baskets/{id}/legs"): leg,
         ("PUT", "/baskets/{id}/legs/{leg_id}"): leg,

@@ -86,6 +86,7 @@ class TradingMachine(RuleBasedStateMachine):
             self.cancel_order: 4,
             self.square_off: 4,
             self.protect_position: 4,
+            self.create_gtt: 4,
             self.exit_bracket: 1,
             self.exit_all: 1,
             self.cancel_all: 1,
@@ -201,6 +202,24 @@ class TradingMachine(RuleBasedStateMachine):
                 "trailStep": random.choice([None, "0.5"]),
             }
             self.send("PUT", "/positions/protection", body)
+
+    def create_gtt(self, random):
+        token = self.instrument["token"]
+        triggers = {
+            "lowerTrigger": str(self.prices[token] - random.randint(1, 3)),
+            "upperTrigger": str(self.prices[token] + random.randint(1, 3)),
+        }
+        kind = random.choice(["single", "oco", "oco"])
+        if kind == "single":
+            del triggers[random.choice(sorted(triggers))]
+        body = {
+            "clientInstructionId": str(uuid4()),
+            "token": token,
+            "kind": kind,
+            "side": random.choice(["BUY", "SELL"]),
+            "qty": random.randint(1, 2) * self.instrument["lotSize"],
+        }
+        self.send("POST", "/standing-instructions", body | triggers)
 
     def release_amos(self, _random):
         for segment in (Segment.EQ, Segment.FO, Segment.COM):

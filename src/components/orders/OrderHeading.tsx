@@ -12,7 +12,8 @@ import type { Side } from '@/domain/orders/terms';
 import { SidePill } from './OrderPills';
 
 interface OrderHeadingProps {
-  side: Side;
+  /** A price alert has none. */
+  side?: Side;
   instrument: InstrumentIdentity;
   /** Follows the exchange and expiry on the second line. */
   details: string[];
@@ -24,7 +25,7 @@ export function OrderHeading({ side, instrument, details, trailing }: OrderHeadi
   return (
     <Column gap="xs">
       <Row gap="sm">
-        <SidePill side={side} />
+        {side && <SidePill side={side} />}
         <Text variant="body" weight="semibold" style={{ flex: 1 }}>
           {getInstrumentTitle(instrument)}
         </Text>

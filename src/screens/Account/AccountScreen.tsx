@@ -1,24 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/common/ListRow';
+import { Pill } from '@/components/common/Pill';
 import { QueryState } from '@/components/common/QueryState';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { useClient } from '@/hooks/queries/client';
+import { useUnreadCount } from '@/hooks/queries/notifications';
 
 import { ProfileCard } from './ProfileCard';
 
 export function AccountScreen() {
   const navigation = useNavigation();
   const clientQuery = useClient();
+  const unreadCount = useUnreadCount();
 
   return (
     <Screen kind="tab" title="Account" onRefresh={clientQuery.refetch}>
       <QueryState query={clientQuery} skeleton={<SkeletonRows rowCount={2} />}>
         {(client) => <ProfileCard client={client} />}
       </QueryState>
+
+      <RowGroup>
+        <ListRow
+          icon="notifications"
+          title="Inbox"
+          subtitle="Alerts, rejections and square-offs"
+          trailing={unreadCount > 0 ? <Pill dot label={`${unreadCount} NEW`} /> : undefined}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+      </RowGroup>
 
       <SectionLabel>Money</SectionLabel>
       <RowGroup>

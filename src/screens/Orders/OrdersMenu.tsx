@@ -8,6 +8,12 @@ import { Sheet } from '@/components/common/Sheet';
 
 const ENTRIES = [
   {
+    route: 'StandingInstructions',
+    icon: 'bolt',
+    title: 'GTT and alerts',
+    subtitle: 'Orders and reminders that wait for your price',
+  },
+  {
     route: 'Baskets',
     icon: 'layers',
     title: 'Baskets',

@@ -48,12 +48,21 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
       subtitle={`${getInstrumentSubtitle(instrument)} · ${getInstrumentDescription(instrument)}`}
       onRefresh={query.refetch}
       actions={
-        <IconButton
-          icon={isListed ? 'bookmark' : 'bookmark-border'}
-          color={isListed ? 'brand' : 'foreground'}
-          label="Add to list"
-          onPress={() => setIsChoosingList(true)}
-        />
+        <>
+          <IconButton
+            icon="add-alert"
+            label={isTradable ? 'Set an alert or GTT' : 'Set an alert'}
+            onPress={() =>
+              navigation.navigate('InstructionEditor', { instrument, terms: { kind: 'alert' } })
+            }
+          />
+          <IconButton
+            icon={isListed ? 'bookmark' : 'bookmark-border'}
+            color={isListed ? 'brand' : 'foreground'}
+            label="Add to list"
+            onPress={() => setIsChoosingList(true)}
+          />
+        </>
       }
       footer={isTradable && <TradeButtons instrument={instrument} />}
     >

@@ -3,6 +3,7 @@ import type { Schema } from '@/services/api/types';
 /** The payload of each event that the server publishes for the signed-in client. */
 export interface ClientEventPayloads {
   order: Schema<'Order'>;
+  notification: Schema<'Notification'>;
   transfer: { ref: string };
   /** A conversion or a day job has changed positions, holdings or cash. */
   portfolio: Record<string, never>;

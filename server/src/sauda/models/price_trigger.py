@@ -10,6 +10,7 @@ from sauda.models.base import Base, BigInt
 class TriggerKind(StrEnum):
     BRACKET_TARGET = "bracketTarget"
     PROTECTION = "protection"
+    STANDING_INSTRUCTION = "standingInstruction"
 
 
 class PriceTrigger(Base):

@@ -17,6 +17,7 @@ from sauda.routes import (
     holdings,
     instruments,
     movers,
+    notifications,
     option_chain,
     orders,
     pin,
@@ -24,6 +25,7 @@ from sauda.routes import (
     reports,
     scans,
     sign_in,
+    standing_instructions,
     transfers,
 )
 from sauda.routes.error_handlers import register_error_handlers
@@ -43,6 +45,7 @@ BLUEPRINTS = (
     holdings.blueprint,
     instruments.blueprint,
     movers.blueprint,
+    notifications.blueprint,
     option_chain.blueprint,
     orders.blueprint,
     pin.blueprint,
@@ -50,6 +53,7 @@ BLUEPRINTS = (
     reports.blueprint,
     scans.blueprint,
     sign_in.blueprint,
+    standing_instructions.blueprint,
     transfers.blueprint,
 )
 

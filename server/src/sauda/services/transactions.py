@@ -37,6 +37,17 @@ def transaction() -> Iterator[None]:
             logger.exception("After-commit callback %r failed", callback)
 
 
+@contextmanager
+def dry_run() -> Iterator[None]:
+    """Inside a transaction, undo the block's writes and drop its after-commit callbacks."""
+    session = db.session()
+    earlier_callbacks = list(session.info[CALLBACKS_KEY])
+    with session.begin_nested() as savepoint:
+        yield
+        savepoint.rollback()
+    session.info[CALLBACKS_KEY] = earlier_callbacks
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Run `callback` after the enclosing transaction commits, or now if there is none."""
     callbacks = db.session().info.get(CALLBACKS_KEY)

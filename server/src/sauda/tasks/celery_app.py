@@ -5,7 +5,13 @@ from flask import Flask
 
 from sauda.config import Config
 
-TASK_MODULES = ("sauda.tasks.auth", "sauda.tasks.imports", "sauda.tasks.jobs", "sauda.tasks.scans")
+TASK_MODULES = (
+    "sauda.tasks.auth",
+    "sauda.tasks.imports",
+    "sauda.tasks.notifications",
+    "sauda.tasks.jobs",
+    "sauda.tasks.scans",
+)
 JOB_POLL_SECONDS = 2
 
 

@@ -19,6 +19,7 @@ from sauda.services.orders.idempotency import find_request_orders
 from sauda.services.orders.placement import store_order
 from sauda.services.orders.refusals import Refusal, find_refusal
 from sauda.services.orders.valuation import get_funds_summary
+from sauda.services.transactions import dry_run
 
 Leg = tuple[int, OrderTerms]
 
@@ -49,10 +50,9 @@ def preview_basket(client_id: str, legs: list[Leg]) -> BasketPreview:
     """Place the legs and roll back, so that each sees the funds and exits left by the others."""
     with lock_account(client_id) as account:
         available = get_funds_summary(account).available
-        with db.session.begin_nested() as savepoint:
+        with dry_run():
             # The orders of a second Account are not announced when the lock's block ends.
             outcomes = _add_legs(Account(account.funds), uuid.uuid4(), legs)
-            savepoint.rollback()
     return BasketPreview(
         required_margin=sum((outcome.required_margin for outcome in outcomes), ZERO),
         available=available,

@@ -26,6 +26,7 @@ from sauda.services.jobs.client_batch import run_for_clients
 from sauda.services.orders.account import lock_account
 from sauda.services.orders.day_end import lapse_orders
 from sauda.services.quotes.store import get_last_quotes, save_quotes
+from sauda.services.standing_instructions.ending import cancel_instructions_on
 from sauda.services.transactions import transaction
 
 
@@ -47,7 +48,7 @@ def apply_corporate_actions(trading_date: date) -> None:
 
 
 def _cancel_waiting_orders(action: CorporateAction) -> None:
-    """Cancel the AMOs, whose price and quantity describe the shares as they were."""
+    """Cancel the AMOs, GTTs and alerts, whose price and quantity predate the action."""
     is_waiting = (IS_WORKING, Order.token == action.token, Order.is_held.is_(True))
     reason = f"Cancelled because of a {action.kind} in this share. Place it again at the new price."
 
@@ -56,6 +57,7 @@ def _cancel_waiting_orders(action: CorporateAction) -> None:
             lapse_orders(account, account.list_orders(*is_waiting), reason)
 
     run_for_clients(select(Order.client_id).where(*is_waiting), cancel_client_orders)
+    cancel_instructions_on(action.token, reason)
 
 
 def _adjust_quantities(action: CorporateAction) -> None:

@@ -6,11 +6,13 @@ from sauda.domain.calendar import Session
 from sauda.domain.enums import Segment
 from sauda.domain.orders.terms import INTRADAY_PRODUCTS, OrderRole
 from sauda.models.instrument import Instrument
+from sauda.models.notification import NotificationKind
 from sauda.models.order import IS_WORKING, Order
 from sauda.models.position import Position
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
 from sauda.services.jobs.client_batch import run_for_clients
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.exits import find_market_limit
 from sauda.services.orders.lifecycle import request_cancel
@@ -88,5 +90,16 @@ def _close_position(account: Account, position: Position) -> None:
         for order in exits
         if order.limit_price == market_limit and not order.is_cancel_requested
     )
-    if covered_qty < abs(position.net_qty):
-        square_off(account, position, SQUARE_OFF_NOTE)
+    if covered_qty >= abs(position.net_qty):
+        return
+    orders = square_off(account, position, SQUARE_OFF_NOTE)
+    is_repricing = any(order.placement_note == SQUARE_OFF_NOTE for order in exits)
+    if not is_repricing:
+        notify_client(
+            account.client_id,
+            NotificationKind.SQUARE_OFF,
+            position.token,
+            f"Square-off: {position.instrument.display_name}",
+            f"We are closing your {position.product} position at market.",
+            next(iter(orders), None),
+        )

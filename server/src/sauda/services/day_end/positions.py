@@ -15,9 +15,11 @@ from sauda.models.base import db
 from sauda.models.funds import LedgerKind
 from sauda.models.holding import Holding
 from sauda.models.instrument import Instrument
+from sauda.models.notification import NotificationKind
 from sauda.models.pnl_adjustment import AdjustmentKind
 from sauda.models.position import Position
 from sauda.services.charges import get_statutory_rates
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.day_end import close_position
 from sauda.services.orders.ledger import post_ledger_entry
@@ -81,6 +83,10 @@ def _mark_to_close(account: Account, position: Position, close: SessionClose) ->
 def _flag_overdue(position: Position) -> None:
     position.is_square_off_overdue = True
     position.warning = OVERDUE_WARNING
+    title = f"Position carried: {position.instrument.display_name}"
+    notify_client(
+        position.client_id, NotificationKind.SQUARE_OFF, position.token, title, OVERDUE_WARNING
+    )
     logger.warning(
         "Intraday position carried: client_id=%s token=%s product=%s net_qty=%s",
         *(position.client_id, position.token, position.product, position.net_qty),

@@ -17,7 +17,9 @@ from sauda.services.day_end.intraday import close_overdue_positions, square_off_
 from sauda.services.day_end.lapse import lapse_session_orders
 from sauda.services.day_end.prices import refresh_reference_prices
 from sauda.services.day_end.settlement import settle_session
+from sauda.services.notifications import delete_old_notifications
 from sauda.services.orders.placement import release_amo_orders
+from sauda.services.standing_instructions.ending import expire_instructions
 from sauda.services.transfers.pay_ins import fail_unconfirmed_pay_ins
 
 ONE_DAY = timedelta(days=1)
@@ -58,6 +60,8 @@ def _generate_daily_runs(day: date) -> Iterator[JobRun]:
     due_at = combine_ist(day, DAILY_EXPIRY_TIME)
     yield JobRun("sweep_sessions", due_at, sweep_expired_sessions, due_at + ONE_DAY)
     yield JobRun("fail_unconfirmed_pay_ins", due_at, fail_unconfirmed_pay_ins, due_at + ONE_DAY)
+    yield JobRun("delete_old_notifications", due_at, delete_old_notifications, due_at + ONE_DAY)
+    yield JobRun("expire_instructions", due_at, partial(expire_instructions, day), due_at + ONE_DAY)
     yield JobRun("apply_corporate_actions", due_at, partial(apply_corporate_actions, day))
 
 

@@ -14,8 +14,10 @@ from sauda.domain.orders.states import check_transition
 from sauda.domain.orders.terms import OrderRole, OrderTerms, get_position_product
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
+from sauda.models.notification import NotificationKind
 from sauda.models.order import Order, OrderEvent, OutboxCommand
 from sauda.models.price_trigger import TriggerKind
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.triggers.store import disarm_triggers
 
@@ -160,6 +162,11 @@ def end_order(account: Account, order: Order, status: OrderStatus, reason: str |
         disarm_triggers(TriggerKind.BRACKET_TARGET, order.parent_id)
     order.reject_reason = reason
     record_change(account, order, reason or "Cancelled by you", status)
+    if status is OrderStatus.REJECTED and reason:
+        title = f"Order rejected: {order.side.lower()} {order.qty} {order.instrument.display_name}"
+        notify_client(
+            order.client_id, NotificationKind.REJECTION, order.token, title, reason, order
+        )
 
 
 def describe_terms(terms: OrderTerms) -> str:

@@ -11,8 +11,10 @@ from sauda.domain.money import format_decimal
 from sauda.domain.orders.fields import check_beyond, check_ticks
 from sauda.errors import ApiError, InvalidFieldsError, NotFoundError
 from sauda.models.base import db
+from sauda.models.notification import NotificationKind
 from sauda.models.position import Position
 from sauda.models.price_trigger import PriceTrigger, TriggerKind
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.prices import get_last_price
 from sauda.services.orders.square_off import square_off
@@ -60,7 +62,15 @@ def handle_protection_trigger(account: Account, trigger: PriceTrigger, price: De
         _trail_stop(position, price)
         return
     clear_protection(position)
-    square_off(account, position, note)
+    orders = square_off(account, position, note)
+    notify_client(
+        account.client_id,
+        NotificationKind.PROTECTION,
+        position.token,
+        f"{note}: {position.instrument.display_name}",
+        f"We are closing your {position.product} position at market.",
+        next(iter(orders), None),
+    )
 
 
 def arm_protection(position: Position) -> None:

@@ -105,10 +105,12 @@ class ExitRequest:
         return order
 
 
-def square_off(account: Account, position: Position, note: str) -> list[Order]:
-    """Close all of `position` on the server's initiative. Calling it again reprices the exit."""
+def square_off(
+    account: Account, position: Position, note: str, qty: int | None = None
+) -> list[Order]:
+    """Close `qty` of `position`, or all, on the server's initiative. A repeat reprices the exit."""
     request = ExitRequest(account, uuid.uuid4(), note)
-    request.exit_position(position)
+    request.exit_position(position, qty)
     return request.orders
 
 

@@ -20,12 +20,14 @@ from sauda.services.context import get_now
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.brackets import handle_target_trigger
 from sauda.services.orders.protection import handle_protection_trigger
+from sauda.services.standing_instructions.firing import handle_instruction_trigger
 
 logger = logging.getLogger(__name__)
 
 HANDLERS: dict[TriggerKind, Callable[[Account, PriceTrigger, Decimal], None]] = {
     TriggerKind.BRACKET_TARGET: handle_target_trigger,
     TriggerKind.PROTECTION: handle_protection_trigger,
+    TriggerKind.STANDING_INSTRUCTION: handle_instruction_trigger,
 }
 
 # Each subquery reads one end of an index range, however many triggers the instrument has.

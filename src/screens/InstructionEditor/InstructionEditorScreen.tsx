@@ -1,0 +1,150 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Note } from '@/components/common/Note';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
+import { QuoteLine } from '@/components/market/QuoteLine';
+import { ConfirmBar } from '@/components/orders/ConfirmBar';
+import { SIDE_COLORS } from '@/components/orders/OrderPills';
+import { getInstrumentTitle } from '@/domain/instrument';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import { getCarryProduct, SIDE_LABELS, SIDES } from '@/domain/orders/terms';
+import {
+  createInstructionDraft,
+  findInstructionErrors,
+  type InstructionDraft,
+  type InstructionTerms,
+  serializeInstruction,
+} from '@/domain/standingInstructions';
+import { useSaveInstruction } from '@/hooks/queries/standingInstructions';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+import { useQuote } from '@/hooks/useQuote';
+import { getErrorMessage } from '@/services/api/errors';
+import { pushToast } from '@/stores/toasts';
+
+import { InstructionFields } from './InstructionFields';
+
+export type InstructionEditorParams = {
+  instrument: InstrumentSummary;
+  terms: InstructionTerms;
+  /** The instruction to modify; without it, the screen creates one. */
+  id?: string;
+};
+
+const KIND_OPTIONS = [
+  { value: 'alert', label: 'Alert' },
+  { value: 'single', label: 'GTT' },
+  { value: 'oco', label: 'GTT OCO' },
+] as const;
+const SIDE_OPTIONS = SIDES.map((side) => ({
+  value: side,
+  label: SIDE_LABELS[side],
+  color: SIDE_COLORS[side],
+}));
+const ORDER_TYPE_OPTIONS = [
+  { value: 'MARKET', label: 'Market' },
+  { value: 'LIMIT', label: 'Limit' },
+] as const;
+
+function explainKind({ kind }: InstructionDraft, instrument: InstrumentSummary): string {
+  const product = getCarryProduct(instrument);
+  const validity = instrument.expiry ? 'until the contract expires' : 'for a year';
+  return {
+    alert: `We watch ${validity} and tell you once, in your inbox and by e-mail.`,
+    single: `We watch ${validity} and place one ${product} order when the trigger trades. No funds are blocked, so keep enough for that day.`,
+    oco: `We watch ${validity} and exit your ${product} quantity at market at whichever price trades first. It never opens a position.`,
+  }[kind];
+}
+
+export function InstructionEditorScreen({ route }: StaticScreenProps<InstructionEditorParams>) {
+  const { instrument, terms, id } = route.params;
+  const navigation = useNavigation();
+  const guard = useOrderActionGuard();
+  const mutation = useSaveInstruction(instrument.token, id);
+  const ltp = useQuote(instrument.token)?.ltp;
+  const [draft, setDraft] = useState(() => createInstructionDraft(terms, instrument));
+
+  const errors = ltp === undefined ? {} : findInstructionErrors(draft, instrument, ltp);
+  const blockerMessage =
+    ltp === undefined ? 'Waiting for a price' : Object.values(errors).find(Boolean);
+  const noun = draft.kind === 'alert' ? 'alert' : 'GTT';
+
+  function changeDraft(changes: Partial<InstructionDraft>) {
+    mutation.reset();
+    setDraft({ ...draft, ...changes });
+  }
+
+  function saveInstruction() {
+    if (ltp === undefined) return;
+    mutation.mutate(serializeInstruction(draft, ltp), {
+      onSuccess: ({ outcome }) => {
+        pushToast({ message: outcome ?? `Your ${noun} is set`, tone: 'success' });
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      kind="modal"
+      title={getInstrumentTitle(instrument)}
+      subtitle={<QuoteLine instrument={instrument} />}
+      footer={
+        <>
+          {mutation.error && (
+            <Note icon="error-outline" color="loss">
+              {getErrorMessage(mutation.error)}
+            </Note>
+          )}
+          <ConfirmBar
+            isReady
+            label={`${id ? 'Save' : 'Set'} ${noun}`}
+            variant={draft.kind !== 'alert' && draft.side === 'SELL' ? 'danger' : 'primary'}
+            blocker={blockerMessage ? { message: blockerMessage } : undefined}
+            isSubmitting={mutation.isPending}
+            onConfirm={() => guard(saveInstruction)}
+          />
+        </>
+      }
+    >
+      {instrument.instType !== 'INDEX' && (
+        <SegmentedControl
+          label="Kind"
+          options={KIND_OPTIONS}
+          value={draft.kind}
+          // Most OCOs protect a long position.
+          onChange={(kind) => changeDraft(kind === 'oco' ? { kind, side: 'SELL' } : { kind })}
+        />
+      )}
+      <Note>{explainKind(draft, instrument)}</Note>
+      {draft.kind !== 'alert' && (
+        <SegmentedControl
+          label="Side"
+          layout="equal"
+          options={SIDE_OPTIONS}
+          value={draft.side}
+          onChange={(side) => changeDraft({ side })}
+        />
+      )}
+      {draft.kind === 'single' && (
+        <SegmentedControl
+          label="Order type"
+          layout="equal"
+          options={ORDER_TYPE_OPTIONS}
+          value={draft.isLimit ? 'LIMIT' : 'MARKET'}
+          onChange={(type) =>
+            changeDraft({ isLimit: type === 'LIMIT', price: draft.price || draft.trigger })
+          }
+        />
+      )}
+      <InstructionFields
+        instrument={instrument}
+        draft={draft}
+        errors={errors}
+        ltp={ltp}
+        onChange={changeDraft}
+      />
+    </Screen>
+  );
+}
