@@ -8,14 +8,22 @@ from decimal import Decimal
 from itertools import islice
 
 import pytest
+from sqlalchemy import text
 
 from dev.deployment.waiting import wait_until
 from dev.fix_counterparty import tags
+from sauda.models.base import db
+from tests.support.quote_decoder import QuoteDecoder
 from tests.support.remote_client import RemoteClient
 
 SYMBOL = "INFY"
 # A heartbeat arrives every 2 s, so this bounds a wait for an event that never comes.
 MAX_EVENT_COUNT = 60
+TERMINATE_OTHER_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+    " AND backend_type = 'client backend'"
+)
 
 
 @pytest.fixture
@@ -23,17 +31,14 @@ def token(deployment):
     return deployment.create_instrument(SYMBOL, ltp=100)
 
 
-def read_events(socket, name):
-    events = islice(socket.read_events(), MAX_EVENT_COUNT)
-    return (arguments for event_name, *arguments in events if event_name == name)
-
-
 def read_order_ids_until_filled(socket):
     order_ids = set()
-    for _, order in read_events(socket, "event"):
-        order_ids.add(order["id"])
-        if order["status"] == "filled":
-            return order_ids
+    for name, *arguments in islice(socket.read_events(), MAX_EVENT_COUNT):
+        if name == "event":
+            _, order = arguments
+            order_ids.add(order["id"])
+            if order["status"] == "filled":
+                return order_ids
     pytest.fail(f"No filled event among the events of orders {order_ids}")
 
 
@@ -69,13 +74,14 @@ def test_orders_and_prices_make_the_round_trip(deployment, counterparty, token):
     client.wait_for_order(resting["id"], status="cancelled")
     assert counterparty.book.orders[1].open_qty == 0
 
-    def read_last_price():
-        with closing(client.open_socket(api, [token])) as socket:
-            (snapshots,) = next(read_events(socket, "snapshot"))
-            return snapshots["EQ"][0][1]
-
-    counterparty.publish_trade(SYMBOL, "102.5")
-    wait_until(lambda: read_last_price() == 102.5)
+    decoder = QuoteDecoder()
+    with closing(client.open_socket(api, [token])) as socket:
+        counterparty.publish_trade(SYMBOL, "102.5")
+        for event in islice(socket.read_events(), MAX_EVENT_COUNT):
+            decoder.apply_event(*event)
+            if decoder.get_ltp(token) == 102.5:
+                break
+    assert decoder.get_ltp(token) == 102.5
 
 
 def test_gateway_killed_before_the_report_neither_loses_nor_repeats(
@@ -119,6 +125,19 @@ def test_clients_get_their_own_events_across_processes_and_a_takeover(
     assert received_ids == [{order_id} for order_id in order_ids]
     clients[0].wait_for_order(clients[0].buy(token, price=96), status="filled")
     assert count_new_orders(counterparty) == len(clients) + 1
+
+
+def test_processes_recover_when_their_database_connections_end(deployment, counterparty, token):
+    api, _ = deployment.start_processes("api", "gateway")
+    client = RemoteClient(deployment, api)
+    order_id = client.buy(token, price=95)
+    client.wait_for_order(order_id, status="open")
+
+    with deployment.seeding_app.app_context():
+        db.session.execute(TERMINATE_OTHER_CONNECTIONS)
+    counterparty.publish_trade(SYMBOL, 95)
+
+    client.wait_for_order(order_id, status="filled")
 
 
 def test_stopped_gateway_logs_out_and_exits_cleanly(deployment, counterparty):
