@@ -61,7 +61,7 @@ def _compare_with_exchange(book: OrderBook, orders: Sequence[Order]) -> Iterator
         is_live = order.is_working and not order.is_held
         open_qty = order.qty - order.filled_qty if is_live else 0
         actual = (open_qty, order.filled_qty, *fills.get(order.id, (0, 0)))
-        expected = (0, 0, 0, Decimal(0))
+        expected: tuple[int | Decimal, ...] = (0, 0, 0, 0)
         if copies:
             copy = copies[0]
             expected = (copy.open_qty, copy.filled_qty, copy.filled_qty, copy.filled_value)

@@ -174,6 +174,19 @@ def test_message_is_delivered_again_after_its_handler_raises(session, peer, text
     assert texts == ["fill"]
 
 
+def test_slow_handler_gives_the_rest_of_a_burst_to_the_next_poll(session, peer, clock, texts):
+    def handle_slowly(message):
+        texts.append(message.get_text(Tag.TEXT))
+        clock.advance(seconds=1)
+
+    peer.poll = lambda: session.poll_messages(handle_slowly)
+    peer.socket.sendall(b"".join(build_frame(NEWS, {Tag.TEXT: number}, number) for number in (2, 3)))
+    peer.poll_until(lambda: texts)
+
+    assert texts == ["2"]
+    assert session.has_backlog
+
+
 def test_message_with_a_malformed_field_is_rejected_and_skipped(session, peer, texts):
     peer.socket.sendall(wrap_body(b"35=B\x0149=EXCHANGE\x0156=SAUDA\x0134=2\x01x=1\x01"))
     assert peer.read_message().get_integer(Tag.REF_SEQ_NUM) == 2

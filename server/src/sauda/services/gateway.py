@@ -29,6 +29,8 @@ class GatewayState:
     needs_recovery: bool = True
     """True after a start or a lost link, until the exchange has been asked about every order."""
     next_sweep_at: datetime | None = None
+    has_report_backlog: bool = False
+    """While true, an overdue answer is probably in the backlog, and asking would only add to it."""
     is_quote_store_down: bool = False
 
 
@@ -39,6 +41,7 @@ def run_gateway_cycle() -> int:
         _handle_ticks(dependencies.market_feed.read_ticks())
         command_count = _send_commands()
         report_count = dependencies.exchange_gateway.deliver_reports(apply_or_store_report)
+        get_app_state(GatewayState).has_report_backlog = report_count > 0
         return command_count + report_count
     finally:
         # The loop is long-lived: hold no transaction while idle, and no row into the next pass.
@@ -74,7 +77,8 @@ def _send_commands() -> int:
 
 def _recover_orders(state: GatewayState) -> int:
     now = get_now()
-    if not state.needs_recovery and state.next_sweep_at and now < state.next_sweep_at:
+    is_sweep_due = state.next_sweep_at is None or now >= state.next_sweep_at
+    if not state.needs_recovery and (state.has_report_backlog or not is_sweep_due):
         return 0
     retry_failed_reports()
     request_count = request_all_statuses() if state.needs_recovery else request_overdue_statuses()

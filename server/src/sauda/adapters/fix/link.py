@@ -17,8 +17,9 @@ logger = logging.getLogger(__name__)
 MessageHandler = Callable[[Message], None]
 
 LOGON_TIMEOUT = timedelta(seconds=10)
-# Bounds one call, so that a burst on one session does not starve the other.
-MAX_MESSAGES_PER_POLL = 500
+# Bound one call, so that a burst on one session starves neither the other nor the outbox.
+MAX_MESSAGES_PER_POLL = 2000
+MAX_POLL_DURATION = timedelta(seconds=0.2)
 # The specification's allowance for transmission time, as a multiple of HeartBtInt.
 _SILENCE_FACTOR = 1.2
 
@@ -71,6 +72,7 @@ class Link:
             self.writer.send_message(MessageType.HEARTBEAT)
 
         self.has_backlog = False
+        deadline = self._clock.get_now() + MAX_POLL_DURATION
         for _ in range(MAX_MESSAGES_PER_POLL):
             self._unprocessed = self._unprocessed or self._read_message()
             if self._unprocessed is None:
@@ -78,6 +80,8 @@ class Link:
                 return
             self._process_message(self._unprocessed, handler)
             self._unprocessed = None
+            if self._clock.get_now() > deadline:
+                break
         self.has_backlog = True
 
     def _read_message(self) -> Message | None:
