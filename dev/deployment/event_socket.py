@@ -40,4 +40,4 @@ class EventSocket:
                 yield json.loads(event["arguments"])
 
     def close(self) -> None:
-        self._socket.shutdown()
+        self._socket.close(timeout=0)
