@@ -261,6 +261,9 @@ test.describe('with a clock that moves', () => {
     await expect(screens.getChoice('AMO')).toBeDisabled();
 
     await server.setClock(`${TRADING_DAY}T18:00:00+05:30`);
+    // The jump passes through the close, so the open ticket's last heartbeat may be hours old.
+    await app.relaunch();
+    await screens.openTicket(symbol);
     await screens.selectChoices('AMO');
     await screens.confirmButton.click();
 

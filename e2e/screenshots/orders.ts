@@ -238,12 +238,13 @@ test('refused stop', async ({ app, page, server, capture }) => {
   const client = await server.createClient();
   const { token } = await server.createInstrument({ symbol: 'RELIANCE', ltp: '1412.60' });
   await placeOrder(client, token, { product: 'CO', qty: 50, price: '1410', stopLoss: '1400' });
-  // The simulated exchange accepts this stop, so the server's warning is put into the reply.
   await server.printTrade(token, '1410');
+  // The simulated exchange accepts this stop, so the server's warning is put into the reply.
   await page.route(/\/positions$/, async (route) => {
     const response = await route.fetch();
     const { items } = await response.json();
-    const warning = 'The exchange refused your stop-loss. This position is not protected.';
+    const warning =
+      'The exchange refused your stop-loss (Outside the price band). This position may be unprotected: check it, or square off.';
     await route.fulfill({ response, json: { items: [{ ...items[0], warning }] } });
   });
   await app.signIn(client);
