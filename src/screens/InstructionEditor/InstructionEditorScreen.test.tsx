@@ -1,0 +1,66 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { NO_REPLY } from '../../../test/apiStub';
+import { goLive, goOffline, publishQuote } from '../../../test/market';
+import { renderScreen } from '../../../test/render';
+import { InstructionEditorScreen } from './InstructionEditorScreen';
+
+const ROUTE = 'POST /standing-instructions';
+const SHARE = {
+  token: '7',
+  symbol: 'ACME',
+  name: 'Acme Limited',
+  exchange: 'NSE',
+  segment: 'EQ',
+  instType: 'EQ',
+  expiry: null,
+  strike: null,
+  optType: null,
+  lotSize: 1,
+  tickSize: '0.05',
+  priceMultiplier: '1.00',
+} as const;
+
+async function renderAlertAt(trigger: string) {
+  const params = { instrument: SHARE, terms: { kind: 'alert' as const } };
+  const { api } = await renderScreen(<InstructionEditorScreen route={{ params }} />, {
+    [ROUTE]: NO_REPLY,
+  });
+  goLive();
+  publishQuote(SHARE.token, 100);
+  fireEvent.changeText(screen.getByLabelText('Trigger'), trigger);
+  return api;
+}
+
+function getSaveButton() {
+  return screen.getByRole('button', { name: 'Set alert' });
+}
+
+test('a trigger off the tick cannot be saved', async () => {
+  await renderAlertAt('105.01');
+
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('saving again after a lost reply repeats the same request', async () => {
+  const api = await renderAlertAt('105');
+  await userEvent.press(getSaveButton());
+  await waitFor(() => expect(api.getRequests(ROUTE)).toHaveLength(1));
+  await waitFor(() => expect(getSaveButton()).not.toBeBusy());
+
+  await userEvent.press(getSaveButton());
+
+  await waitFor(() => expect(api.getRequests(ROUTE)).toHaveLength(2));
+  const [first, second] = api.getRequests(ROUTE);
+  expect(second?.body).toEqual(first?.body);
+});
+
+test('nothing is sent while offline', async () => {
+  const api = await renderAlertAt('105');
+  goOffline();
+
+  await userEvent.press(getSaveButton());
+
+  expect(await screen.findByText(/offline/i)).toBeOnTheScreen();
+  expect(api.getRequests(ROUTE)).toEqual([]);
+});
