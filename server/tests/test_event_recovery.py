@@ -13,6 +13,7 @@ def test_repeated_fill_announces_the_order_and_its_legs_again(server, client, mo
             lambda _id, _name, order: versions.update({order["id"]: order["version"]}),
         )
         apply_report(report)
+        monkeypatch.undo()
         return versions
 
     share = server.create_instrument(ltp="100")
