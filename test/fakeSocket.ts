@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 
 import { act } from '@testing-library/react-native';
 
+type AuthFunction = (sendAuth: (auth: object) => void) => void;
+
 export const sockets: FakeSocket[] = [];
 
 export class FakeSocket {
@@ -12,7 +14,14 @@ export class FakeSocket {
   readonly io = { engine: new EventEmitter() };
   private readonly handlers = new EventEmitter();
 
-  constructor(readonly auth: Record<string, unknown>) {}
+  constructor(private readonly getAuth: AuthFunction) {}
+
+  /** Opens the WebSocket, and returns what the app then sends to authenticate. */
+  open(): unknown {
+    const sendAuth = jest.fn();
+    this.getAuth(sendAuth);
+    return sendAuth.mock.lastCall?.[0];
+  }
 
   on(event: string, handler: (...args: unknown[]) => void): void {
     this.handlers.on(event, handler);
@@ -37,7 +46,7 @@ export class FakeSocket {
   }
 }
 
-export function io(_url: string, { auth }: { auth: Record<string, unknown> }): FakeSocket {
+export function io(_url: string, { auth }: { auth: AuthFunction }): FakeSocket {
   const socket = new FakeSocket(auth);
   sockets.push(socket);
   return socket;

@@ -53,6 +53,7 @@ function sendHeartbeat(stateCodes = 'oooo', serverTime = SERVER_TIME): jest.Mock
 
 /** Answers the latest socket as the server does, with a snapshot of token 7. */
 function acceptConnection(): void {
+  getLatestSocket().open();
   getLatestSocket().receive('connect');
   getLatestSocket().receive('snapshot', { EQ: [buildSnapshot('7')] });
   sendHeartbeat();
@@ -187,7 +188,16 @@ describe('reconnection', () => {
     await advanceTime(2000);
 
     expect(sockets).toHaveLength(2);
-    expect(getLatestSocket().auth).toMatchObject({ sessionToken: SESSION.token, tokens: ['7'] });
+    expect(getLatestSocket().open()).toMatchObject({ sessionToken: SESSION.token, tokens: ['7'] });
+  });
+
+  test('tokens requested during the handshake go with it, and cost no round trip', async () => {
+    setAppState('background');
+    setAppState('active');
+
+    await watchTokens(['8']);
+
+    expect(getLatestSocket().open()).toMatchObject({ tokens: ['7', '8'] });
   });
 
   test('a silent socket is replaced', async () => {

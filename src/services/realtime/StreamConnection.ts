@@ -54,7 +54,11 @@ export class StreamConnection {
       transports: ['websocket'],
       reconnection: false,
       forceNew: true,
-      auth: { sessionToken, ...subscription },
+      // Called once the WebSocket is open, by when the first screen has asked for its tokens.
+      auth: (sendAuth) => {
+        this.sentSubscription = this.subscription;
+        sendAuth({ sessionToken, ...this.subscription });
+      },
     });
     this.socket.on('connect', () => this.sendSubscriptionChanges());
     this.socket.on('disconnect', () => listener.onClose());
