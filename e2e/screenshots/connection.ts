@@ -2,7 +2,11 @@ import { TRADING_DAY } from '../support/devServer';
 import { test } from '../support/screenshots';
 import { storeWatchlist } from '../support/watchlist';
 
-const PRICES = { RELIANCE: ['1412.6', '1394.2'], HDFCBANK: ['968.35', '972.5'], ITC: ['404', '404'] };
+const PRICES = {
+  RELIANCE: ['1412.6', '1394.2'],
+  HDFCBANK: ['968.35', '972.5'],
+  ITC: ['404', '404'],
+};
 
 test.use({ serverOptions: { isolated: true } });
 
@@ -26,6 +30,9 @@ test('connection states', async ({ app, page, server, context, capture }) => {
   await capture('market-closed');
 
   await context.setOffline(true);
-  await page.getByText(/^You are offline/).first().waitFor();
+  await page
+    .getByText(/^You are offline/)
+    .first()
+    .waitFor();
   await capture('offline');
 });
