@@ -21,6 +21,22 @@ async function fillWatchlist(app: PreviewApp, page: Page, server: DevServer, sym
   return instruments;
 }
 
+/** Returns a set that follows the app's subscriptions, as read from its socket frames. */
+function trackSubscriptions(page: Page): Set<string> {
+  const subscribedTokens = new Set<string>();
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => {
+      const frame = String(payload);
+      const tokens: string[] = JSON.parse(/"tokens":(\[.*?\])/.exec(frame)?.[1] ?? '[]');
+      for (const token of tokens) {
+        if (frame.includes('"unsubscribe"')) subscribedTokens.delete(token);
+        else subscribedTokens.add(token);
+      }
+    }),
+  );
+  return subscribedTokens;
+}
+
 test('Acceptance check 2: Watchlist edits', async ({ app, page, server }) => {
   await fillWatchlist(app, page, server, ['SWIPED', 'KEPT']);
 
@@ -62,6 +78,47 @@ test('a trade changes the row and the quote', async ({ app, page, server }) => {
   await expect(getRows(page)).toContainText('+2.50 (+2.50%)');
   await getRows(page).click();
   await expect(page.getByTestId('quote-price')).toHaveText('₹102.50');
+});
+
+test('a price change flashes its row', async ({ app, page, server }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  const [instrument] = await fillWatchlist(app, page, server, ['FLASHING']);
+  await expect(getRows(page)).toContainText('100.00');
+  const flash = page.getByTestId('tick-flash');
+  await flash.evaluate((element: HTMLElement) => {
+    new MutationObserver(() => {
+      if (Number(element.style.opacity) > 0) element.dataset.wasVisible = 'true';
+    }).observe(element, { attributeFilter: ['style'] });
+  });
+
+  await server.printTrade(instrument!.token, '101');
+
+  await expect(flash).toHaveAttribute('data-was-visible', 'true');
+  await expect(flash).toHaveCSS('opacity', '0');
+});
+
+test('only the rows in view of a full list are subscribed', async ({ app, page, server }) => {
+  const instruments = [];
+  for (let number = 1; number <= 50; number++) {
+    instruments.push(await server.createInstrument({ symbol: `ROW${number}`, ltp: '100' }));
+  }
+  const client = await server.createClient();
+  await app.signIn(client);
+  const data = { activeId: '1', watchlists: [{ id: '1', name: 'Full', instruments }] };
+  await page.evaluate(([key, record]) => localStorage.setItem(key, record), [
+    `sauda/${client.clientId}/watchlists`,
+    JSON.stringify({ version: 1, data }),
+  ] as const);
+  const subscribedTokens = trackSubscriptions(page);
+  await app.relaunch();
+  await expect(getRows(page).first()).toContainText('100.00');
+
+  await getRows(page).first().hover();
+  await page.mouse.wheel(0, 5000);
+
+  await expect(getRows(page).filter({ hasText: 'ROW50' })).toContainText('100.00');
+  await expect.poll(() => subscribedTokens.has(instruments[0]!.token)).toBe(false);
+  await expect.poll(() => subscribedTokens.size).toBeLessThanOrEqual(16);
 });
 
 test('search works offline from the cached master', async ({ app, page, server }) => {

@@ -1,8 +1,12 @@
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import select
 
+from sauda.models.base import db
+from sauda.models.scan import DailyValues
+from sauda.services.daily_values import refresh_daily_values
 from sauda.services.scans import runs
 from tests.support.markets import (
     NSE_EQUITY,
@@ -12,7 +16,7 @@ from tests.support.markets import (
     save_history,
     save_quote,
 )
-from tests.support.server import expect_success, run_in_parallel
+from tests.support.server import START_TIME, expect_success, run_in_parallel
 
 RISING = {"field": "changePct", "op": "gt", "value": "2"}
 CROSSES_105 = {"field": "ltp", "op": "crossesAbove", "value": "105"}
@@ -202,3 +206,12 @@ def test_scan_of_another_client_is_not_found(server, client):
     assert other_client.put(f"/scans/{scan_id}", build_scan()).status_code == 404
     assert other_client.delete(f"/scans/{scan_id}").status_code == 404
     assert run_scan(other_client, RISING, scanId=scan_id).status_code == 404
+
+
+def test_refresh_drops_the_values_of_expired_contracts(server, app_context):
+    save_history(insert_contract("INFY", "2027-01-11"), [100])
+    server.stand_ins.clock.set_now(START_TIME + timedelta(days=1))
+
+    refresh_daily_values([])
+
+    assert db.session.scalars(select(DailyValues)).all() == []

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
@@ -11,7 +10,7 @@ import { Note } from '@/components/common/Note';
 import { QueryState } from '@/components/common/QueryState';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { TextField } from '@/components/common/TextField';
 import { type Segment, SEGMENT_LABELS } from '@/domain/instrument';
@@ -62,7 +61,7 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1, gap: spacing.md }}>
+    <Column grow gap="md">
       <TextField
         autoFocus
         hideLabel
@@ -102,7 +101,7 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
         onChange={(value) => setSegment(value === 'all' ? undefined : value)}
       />
       {renderContent()}
-    </KeyboardAvoidingView>
+    </Column>
   );
 }
 

@@ -92,7 +92,7 @@ function TickFlash({ ltp }: { ltp: number | undefined }) {
     opacity: opacity.get(),
     backgroundColor: isRise.get() ? gain : loss,
   }));
-  return <Animated.View style={[FLASH_STYLE, animatedStyle]} />;
+  return <Animated.View testID="tick-flash" style={[FLASH_STYLE, animatedStyle]} />;
 }
 
 const FLASH_STYLE = {

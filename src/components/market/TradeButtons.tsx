@@ -4,11 +4,11 @@ import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { Row } from '@/components/common/Stack';
 import { SEGMENT_LABELS } from '@/domain/instrument';
-import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatInstrumentPrice } from '@/domain/numberFormat';
 import { useClient } from '@/hooks/queries/client';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
-import { getServerTime } from '@/services/realtime/serverTime';
 
 interface TradeButtonsProps {
   instrument: InstrumentSummary;
@@ -21,9 +21,10 @@ export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
   const client = useClient().data;
+  const hasExpired = useIsExpired(instrument);
 
   if (instrument.instType === 'INDEX') return null;
-  if (isExpired(instrument, getServerTime())) {
+  if (hasExpired) {
     return (
       <Note icon="event" color="warning">
         This contract has expired. Search for a later expiry to trade.

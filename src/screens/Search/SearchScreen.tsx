@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Stack';
@@ -20,7 +21,9 @@ export function SearchScreen() {
       subtitle={`Adding to ${name} · ${instruments.length} / ${MAX_INSTRUMENT_COUNT}`}
       scroll={false}
     >
-      <InstrumentSearch renderRow={(instrument) => <ResultRow instrument={instrument} />} />
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <InstrumentSearch renderRow={(instrument) => <ResultRow instrument={instrument} />} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Text } from '@/components/common/Text';
 import { InstrumentRow } from '@/components/market/InstrumentRow';
-import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
-import { getServerTime } from '@/services/realtime/serverTime';
+import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import { removeFromWatchlistWithUndo } from '@/stores/watchlists';
 import { spacing } from '@/theme/themes';
 
@@ -29,7 +29,7 @@ export const WatchlistRow = memo(function WatchlistRow({
 }: WatchlistRowProps) {
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  const hasExpired = isExpired(instrument, getServerTime());
+  const hasExpired = useIsExpired(instrument);
 
   function removeRow() {
     void removeFromWatchlistWithUndo(watchlistId, instrument);

@@ -29,13 +29,13 @@ KEPT_SESSION_COUNT = 2
 
 def refresh_daily_values(tokens: Iterable[int] | None = None) -> None:
     """Recompute the values of `tokens`, or of every unexpired instrument. Idempotent."""
-    if tokens is None:
-        unexpired_tokens = select(Instrument.token).where(build_unexpired_filter())
-        with transaction():
-            db.session.execute(
-                delete(DailyValues).where(DailyValues.token.not_in(unexpired_tokens))
-            )
-            tokens = db.session.scalars(unexpired_tokens).all()
+    with transaction():
+        expired_tokens = select(Instrument.token).where(~build_unexpired_filter())
+        db.session.execute(delete(DailyValues).where(DailyValues.token.in_(expired_tokens)))
+        if tokens is None:
+            tokens = db.session.scalars(
+                select(Instrument.token).where(build_unexpired_filter())
+            ).all()
 
     sorted_tokens = sorted(set(tokens))
     for start in range(0, len(sorted_tokens), BATCH_SIZE):
