@@ -1,15 +1,10 @@
 """A link to the simulated exchange that delays, repeats and loses messages on demand."""
 
-from sauda.domain.exchange_messages import CommandKind, ExecutionReport, ReportKind
-from sauda.services.context import get_app_state, get_now
+from sauda.domain.exchange_messages import CommandKind, ReportKind
+from sauda.services.context import get_app_state
 from sauda.services.gateway import GatewayState, run_gateway_cycle
 from sauda.services.orders.reports import apply_report
-
-REFUSAL_BY_COMMAND = {
-    CommandKind.NEW: ReportKind.REJECTED,
-    CommandKind.REPLACE: ReportKind.REPLACE_REJECTED,
-    CommandKind.CANCEL: ReportKind.CANCEL_REJECTED,
-}
+from tests.support.orders import build_refusal
 
 
 class UnreliableLink:
@@ -30,8 +25,7 @@ class UnreliableLink:
         if command.kind is not CommandKind.STATUS and not is_known:
             fault, self.next_fault = self.next_fault, None
         if fault == "refuse":
-            kind = REFUSAL_BY_COMMAND[command.kind]
-            self.delayed_reports.append(ExecutionReport(kind, command.request_id, "", get_now()))
+            self.delayed_reports.append(build_refusal(command))
         elif fault == "lose":
             self.has_lost_command = True
         else:

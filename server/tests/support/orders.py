@@ -2,10 +2,20 @@
 
 from contextlib import contextmanager
 from decimal import Decimal
+from unittest.mock import patch
 from uuid import uuid4
 
 from dev.server.gateway import drain_gateway
+from sauda.domain.exchange_messages import CommandKind, ExecutionReport, ReportKind
+from sauda.services.context import get_now
+from sauda.services.orders.reports import apply_report
 from tests.support.server import expect_success
+
+REFUSAL_BY_COMMAND = {
+    CommandKind.NEW: ReportKind.REJECTED,
+    CommandKind.REPLACE: ReportKind.REPLACE_REJECTED,
+    CommandKind.CANCEL: ReportKind.CANCEL_REJECTED,
+}
 
 
 def build_order(instrument, side, qty, price=None, product="MIS", **fields):
@@ -72,6 +82,33 @@ def get_funds(client):
 
 def sum_charges(client, **query):
     return sum(Decimal(trade["charges"]) for trade in list_trades(client, **query))
+
+
+def fill_unreported(server, instrument, price, qty=None):
+    """Trade at the exchange. The server hears of it only when the gateway next runs."""
+    with server.app.app_context():
+        server.stand_ins.exchange.publish_trade(int(instrument["token"]), Decimal(price), qty)
+
+
+def build_refusal(command):
+    kind = REFUSAL_BY_COMMAND[command.kind]
+    return ExecutionReport(kind, command.request_id, "", get_now(), reason="Halted")
+
+
+@contextmanager
+def refuse_commands(server, should_refuse):
+    """Make the exchange refuse the commands for which `should_refuse` is true."""
+    exchange = server.stand_ins.exchange
+    send_command = exchange.send_command
+
+    def send_or_refuse(command):
+        if command.kind in REFUSAL_BY_COMMAND and should_refuse(command):
+            apply_report(build_refusal(command))
+        else:
+            send_command(command)
+
+    with patch.object(exchange, "send_command", send_or_refuse):
+        yield
 
 
 @contextmanager

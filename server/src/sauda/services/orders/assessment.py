@@ -1,6 +1,6 @@
 """What an order would cost an account. Preview, placement, modify and AMO release all use it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
 
@@ -71,7 +71,10 @@ def assess_order(
     contract = instrument.contract
     terms = drop_unused_prices(terms)
     ltp = get_last_price(instrument.token)
-    if errors := find_field_errors(terms, contract, ltp):
+    # The orders that close a bracket carry its product, but none of an entry's conditions.
+    is_child = existing_order is not None and existing_order.parent_id is not None
+    checked_terms = replace(terms, product=Product.MIS) if is_child else terms
+    if errors := find_field_errors(checked_terms, contract, ltp):
         raise InvalidFieldsError(errors)
     slice_qtys = _slice_order(instrument, terms.qty, can_slice=existing_order is None)
 
@@ -181,10 +184,11 @@ def _get_underlying_price(
 def _find_exit_qty(
     account: Account, instrument: Instrument, terms: OrderTerms, existing_order: Order | None
 ) -> tuple[int, list[Order]]:
+    if existing_order is not None and existing_order.is_reduce_only:
+        return terms.qty, []
     product = get_position_product(terms, instrument.contract)
     closable_qty = get_closable_qty(account, instrument.token, product, terms.side)
-    is_leg_or_exit = existing_order is not None and existing_order.is_reduce_only
-    if closable_qty == 0 or (product in BRACKET_PRODUCTS and not is_leg_or_exit):
+    if closable_qty == 0 or product in BRACKET_PRODUCTS:
         return 0, []
     orders = account.list_working_orders(instrument.token, product, Order.side == terms.side)
     others = [order for order in orders if order is not existing_order]

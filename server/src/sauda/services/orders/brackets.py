@@ -37,9 +37,11 @@ def update_bracket(account: Account, entry: Order, *, is_stop_refused: bool = Fa
 
     With `is_stop_refused` the stop is left alone, as asking again would only be refused again.
     """
+    children = list(account.list_orders(IS_WORKING, Order.parent_id == entry.id))
     if is_stop_refused:
         entry.is_target_reached = False
-    children = list(account.list_orders(IS_WORKING, Order.parent_id == entry.id))
+        if entry.custom_stop_price and (stop := _find_leg(children, is_held=False)):
+            entry.custom_stop_price = stop.trigger
     # An exit that is sent for less than it asked hands the rest back to the legs.
     previous_qty = None
     while (covered_qty := _get_covered_qty(entry, children)) != previous_qty:

@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from sqlalchemy import ColumnElement
+
 from sauda.domain.enums import OrderStatus, Side
 from sauda.domain.exchange_messages import CommandKind
 from sauda.domain.orders.pricing import calculate_protection_limit
 from sauda.domain.orders.terms import OrderRole
 from sauda.models.instrument import Instrument
-from sauda.models.order import Order
+from sauda.models.order import IS_WORKING, Order
 from sauda.services.orders.account import Account
 from sauda.services.orders.lifecycle import end_order, record_change, submit_order
 from sauda.services.orders.prices import get_last_price
@@ -21,7 +23,7 @@ NO_PRICE_REASON = "There is no price for this instrument. Close it with a limit 
 def release_held_exits(account: Account, orders: Sequence[Order], closable_qty: int) -> None:
     """Send the held exits among `orders`, all of which close the same `closable_qty` units."""
     working_orders = [order for order in orders if order.is_working]
-    held_exits = [order for order in working_orders if is_held_exit(order)]
+    held_exits = [row for row in working_orders if row.is_held and row.role is OrderRole.EXIT]
     # A held leg is a target, which shares its quantity with the stop.
     live_orders = [
         order for order in working_orders if not (order.is_held and order.is_reduce_only)
@@ -31,6 +33,8 @@ def release_held_exits(account: Account, orders: Sequence[Order], closable_qty: 
 
     free_qty = closable_qty - sum(order.open_qty for order in live_orders)
     for order in held_exits:
+        if free_qty > 0 and _is_needed_as_hedge(account, order):
+            continue
         qty = min(order.qty, free_qty)
         limit_price = find_market_limit(order.instrument, order.side)
         if qty <= 0:
@@ -45,13 +49,25 @@ def release_held_exits(account: Account, orders: Sequence[Order], closable_qty: 
             record_change(account, order, f"Sent for {qty}")
 
 
-def is_held_exit(order: Order) -> bool:
-    return order.is_held and order.role is OrderRole.EXIT
+def list_held_exits(account: Account, *conditions: ColumnElement[bool]) -> Sequence[Order]:
+    return account.list_orders(
+        IS_WORKING, Order.is_held.is_(True), Order.role == OrderRole.EXIT, *conditions
+    )
 
 
 def find_market_limit(instrument: Instrument, side: Side) -> Decimal | None:
     ltp = get_last_price(instrument.token)
     return None if ltp is None else calculate_protection_limit(side, ltp, instrument.contract)
+
+
+def _is_needed_as_hedge(account: Account, order: Order) -> bool:
+    """Return whether `order` sells an option while its request has yet to buy one back."""
+    if order.side is Side.BUY or not order.instrument.is_option:
+        return False
+    held_buys = list_held_exits(
+        account, Order.request_key == order.request_key, Order.side == Side.BUY
+    )
+    return any(held_buy.instrument.is_option for held_buy in held_buys)
 
 
 def _is_changing(order: Order) -> bool:

@@ -38,8 +38,6 @@ def modify_order(
         order = account.get_order(order_id)
         _check_modifiable(order, version)
         terms = merge_changes(order, qty, price, trigger)
-        if order.is_reduce_only and terms.qty != order.qty:
-            raise InvalidFieldsError({"qty": "The quantity of an exit follows its position"})
         assessment = assess_order(account, order.instrument, terms, order)
         if refusal := find_refusal(account, assessment):
             raise ApiError(422, refusal.code, refusal.reason)
@@ -52,8 +50,9 @@ def modify_order(
             order.role, assessment.terms, assessment.limit_price, assessment.margin_price
         )
         request_replace(account, order, replacement)
-        order.exit_qty = max(order.exit_qty, assessment.exit_qty)
-        update_reservation(account, order)
+        if not order.is_reduce_only:
+            order.exit_qty = max(order.exit_qty, assessment.exit_qty)
+            update_reservation(account, order)
         return order
 
 
@@ -61,6 +60,8 @@ def merge_changes(
     order: Order, qty: int | None, price: Decimal | None, trigger: Decimal | None
 ) -> OrderTerms:
     """Return the order's terms with the given values replaced."""
+    if order.is_reduce_only and qty not in (None, order.qty):
+        raise InvalidFieldsError({"qty": "The quantity of an exit follows its position"})
     terms = replace(
         order.terms,
         qty=order.qty if qty is None else qty,

@@ -109,7 +109,9 @@ def _check_bracket_side(account: Account, assessment: Assessment) -> Refusal | N
     side = assessment.terms.side
     if product in BRACKET_PRODUCTS and (
         account.get_exposure(token, product).get_closable_qty(side)
-        or account.list_working_orders(token, product, Order.side != side)
+        or account.list_working_orders(
+            token, product, Order.side != side, Order.parent_id.is_(None)
+        )
     ):
         return Refusal(
             "OPPOSITE_BRACKET",
