@@ -17,7 +17,15 @@ import { blockSession, endSession } from './session';
 
 const SAVE_INTERVAL_MS = 30 * SECOND_MS;
 /** The reads that client events keep current, and that a gap therefore leaves wrong. */
-const EVENT_DRIVEN_QUERY_KEYS: unknown[] = ['orders', 'trades', 'positions', 'holdings', 'funds'];
+const EVENT_DRIVEN_QUERY_KEYS: unknown[] = [
+  'orders',
+  'trades',
+  'positions',
+  'holdings',
+  'funds',
+  'transfers',
+  'ledger',
+];
 
 export function setConnectionStatus(status: ConnectionStatus): void {
   const wasLive = useConnectionStore.getState().status === 'live';

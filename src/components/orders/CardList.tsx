@@ -1,8 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { getPagingProps, type PagedQuery } from '@/components/common/getPagingProps';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { spacing } from '@/theme/themes';
 
@@ -33,38 +32,10 @@ export function CardList<Item extends { id: string }>({
   );
 }
 
-interface PagedQuery {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
-  refetch: () => Promise<unknown>;
-}
-
 /** A CardList that loads the next page as its end comes into view. */
 export function PagedCardList<Item extends { id: string }>({
   query,
   ...props
-}: FlashListProps<Item> & { query: PagedQuery }) {
-  const { colors } = useTheme();
-  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
-  const footer = isFetching ? (
-    <ActivityIndicator aria-label="Loading more" color={colors.brand} />
-  ) : (
-    <Button
-      size="small"
-      variant="text"
-      label={isFetchNextPageError ? 'Could not load more. Retry' : 'Show more'}
-      onPress={() => fetchNextPage()}
-    />
-  );
-  return (
-    <CardList
-      {...props}
-      onRefresh={refetch}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
-      ListFooterComponent={hasNextPage ? footer : null}
-      ListFooterComponentStyle={{ paddingTop: spacing.md }}
-    />
-  );
+}: FlashListProps<Item> & { query: PagedQuery & { refetch: () => Promise<unknown> } }) {
+  return <CardList {...props} {...getPagingProps(query)} onRefresh={query.refetch} />;
 }

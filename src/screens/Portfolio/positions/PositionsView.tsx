@@ -8,6 +8,7 @@ import { GroupedItem } from '@/components/common/RowGroup';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Column } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
+import { PendingRequestCards } from '@/components/orders/PendingRequestCards';
 import { SummarySkeleton } from '@/components/portfolio/SummarySkeleton';
 import { isPositionOpen } from '@/domain/portfolio/positions';
 import { type Position, usePositions } from '@/hooks/queries/positions';
@@ -52,6 +53,7 @@ export function PositionsView() {
 
   return (
     <>
+      <PendingRequestCards />
       <QueryState
         query={query}
         skeleton={<SummarySkeleton />}
