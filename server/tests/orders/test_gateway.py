@@ -11,7 +11,7 @@ from sauda.ports import ExchangeUnavailableError
 from sauda.services import gateway
 from sauda.services.context import get_app_state
 from sauda.services.ledger_check import find_ledger_discrepancies
-from sauda.services.orders import failed_reports
+from sauda.services.orders import failed_reports, outbox
 from sauda.services.orders.outbox import OUTBOX_CHANNEL
 from sauda.services.orders.reports import apply_report
 from tests.support.orders import (
@@ -163,6 +163,23 @@ def test_a_restart_after_sending_recovers_the_fill_once(server, client, share):
     run_gateway(server, after_restart=True)
 
     assert [trade["qty"] for trade in list_trades(client)] == [10]
+
+
+def test_recovery_is_spread_over_cycles_and_reaches_every_client(server, share, monkeypatch):
+    monkeypatch.setattr(outbox, "SWEEP_CLIENT_COUNT", 1)
+    clients = [server.create_client(cash="1000") for _ in range(3)]
+    with hold_gateway(server):
+        for client in clients:
+            place_order(client, share, "BUY", 10)
+        intercept_reports(server)
+
+    with server.app.app_context():
+        get_app_state(gateway.GatewayState).needs_recovery = True
+        gateway.run_gateway_cycle()
+    assert sorted(len(list_trades(client)) for client in clients) == [0, 0, 1]
+
+    run_gateway(server)
+    assert [len(list_trades(client)) for client in clients] == [1, 1, 1]
 
 
 def test_a_restart_before_sending_sends_the_order_once(

@@ -14,9 +14,10 @@ from sauda.services.context import get_app_state, get_dependencies, get_now
 from sauda.services.orders.failed_reports import apply_or_store_report, retry_failed_reports
 from sauda.services.orders.outbox import (
     ANSWER_TIMEOUT,
-    request_all_statuses,
-    request_overdue_statuses,
+    StatusSweep,
     send_queued_commands,
+    start_overdue_sweep,
+    start_recovery_sweep,
 )
 from sauda.services.quotes.ingestion import ingest_ticks
 from sauda.services.triggers.firing import fire_price_triggers
@@ -27,7 +28,8 @@ logger = logging.getLogger(__name__)
 @dataclass
 class GatewayState:
     needs_recovery: bool = True
-    """True after a start or a lost link, until the exchange has been asked about every order."""
+    """True after a start or a lost link, until a sweep of every order has begun."""
+    sweep: StatusSweep | None = None
     next_sweep_at: datetime | None = None
     has_report_backlog: bool = False
     """While true, an overdue answer is probably in the backlog, and asking would only add to it."""
@@ -35,7 +37,7 @@ class GatewayState:
 
 
 def run_gateway_cycle() -> int:
-    """Handle what is waiting, and return the number of commands sent and reports applied."""
+    """Handle what is waiting, and return how much was sent and applied: 0 when idle."""
     dependencies = get_dependencies()
     try:
         _handle_ticks(dependencies.market_feed.read_ticks())
@@ -78,10 +80,10 @@ def _send_commands() -> int:
 def _recover_orders(state: GatewayState) -> int:
     now = get_now()
     is_sweep_due = state.next_sweep_at is None or now >= state.next_sweep_at
-    if not state.needs_recovery and (state.has_report_backlog or not is_sweep_due):
-        return 0
-    retry_failed_reports()
-    request_count = request_all_statuses() if state.needs_recovery else request_overdue_statuses()
-    state.needs_recovery = False
-    state.next_sweep_at = now + ANSWER_TIMEOUT
-    return request_count
+    is_idle = not state.has_report_backlog and not (state.sweep and state.sweep.client_ids)
+    if state.needs_recovery or (is_sweep_due and is_idle):
+        retry_failed_reports()
+        state.sweep = start_recovery_sweep() if state.needs_recovery else start_overdue_sweep()
+        state.needs_recovery = False
+        state.next_sweep_at = now + ANSWER_TIMEOUT
+    return state.sweep.request_next_statuses() if state.sweep else 0

@@ -1,6 +1,7 @@
 """Sends queued commands to the exchange, and asks it about orders whose fate is unknown."""
 
 import logging
+from collections import deque
 from collections.abc import Sequence
 from datetime import timedelta
 
@@ -20,6 +21,7 @@ logger = logging.getLogger(__name__)
 OUTBOX_CHANNEL = "outbox"
 """A database trigger notifies this channel of every new command."""
 BATCH_SIZE = 200
+SWEEP_CLIENT_COUNT = 20
 ANSWER_TIMEOUT = timedelta(seconds=10)
 
 CLAIM_UNSENT_COMMANDS = (
@@ -65,31 +67,39 @@ def send_queued_commands() -> int:
     return len(batch)
 
 
-def request_all_statuses() -> int:
-    """Ask about every order that may be at the exchange. Return the number of requests."""
+class StatusSweep:
+    """Asks the exchange about working orders that meet `conditions`, a few clients a cycle."""
+
+    def __init__(self, *conditions: ColumnElement[bool]) -> None:
+        self._conditions = (IS_WORKING, *conditions)
+        query = select(Order.client_id).where(*self._conditions).distinct()
+        self.client_ids = deque(db.session.scalars(query))
+
+    def request_next_statuses(self) -> int:
+        """Return the number of clients asked about, which is 0 once the sweep has finished."""
+        client_count = min(len(self.client_ids), SWEEP_CLIENT_COUNT)
+        for _ in range(client_count):
+            with lock_account(self.client_ids[0]) as account:
+                orders = account.list_orders(*self._conditions)
+                for order in orders:
+                    order.is_status_requested = True
+            for order in orders:
+                get_dependencies().exchange_gateway.send_command(_build_command(order, None))
+            self.client_ids.popleft()
+        return client_count
+
+
+def start_recovery_sweep() -> StatusSweep:
+    """Cover every order that may be at the exchange."""
     is_unsent = Order.command.has(
         (OutboxCommand.kind == CommandKind.NEW) & OutboxCommand.sent_at.is_(None)
     )
-    return _request_statuses(Order.is_held.is_(False), ~is_unsent)
+    return StatusSweep(Order.is_held.is_(False), ~is_unsent)
 
 
-def request_overdue_statuses() -> int:
-    """Ask about the orders whose command is unanswered. A timeout is never a rejection."""
-    return _request_statuses(Order.command.has(OutboxCommand.sent_at < get_now() - ANSWER_TIMEOUT))
-
-
-def _request_statuses(*conditions: ColumnElement[bool]) -> int:
-    request_count = 0
-    client_query = select(Order.client_id).where(IS_WORKING, *conditions).distinct()
-    for client_id in db.session.scalars(client_query).all():
-        with lock_account(client_id) as account:
-            orders = account.list_orders(IS_WORKING, *conditions)
-            for order in orders:
-                order.is_status_requested = True
-        for order in orders:
-            get_dependencies().exchange_gateway.send_command(_build_command(order, None))
-        request_count += len(orders)
-    return request_count
+def start_overdue_sweep() -> StatusSweep:
+    """Cover the orders whose command is unanswered. A timeout is never a rejection."""
+    return StatusSweep(Order.command.has(OutboxCommand.sent_at < get_now() - ANSWER_TIMEOUT))
 
 
 def _mark_unsent(command_ids: Sequence[int]) -> None:
