@@ -40,7 +40,7 @@ class RandomMarket:
             """A positive offset is a higher price for a buy, and a lower one for a sell."""
             return str(self._counterparty.book.last_prices[symbol] + Decimal(sign * offset))
 
-        limit = {"orderType": "LIMIT", "price": offset_price(generator.randint(-3, 3))}
+        limit = {"orderType": "LIMIT", "price": offset_price(generator.randint(-2, 5))}
         terms_with_weights: list[tuple[dict[str, str], int]] = [
             (limit | {"product": "MIS"}, 50),
             (limit | {"product": "CNC"}, 15 if side == "BUY" else 2),

@@ -75,32 +75,27 @@ class FaultRun:
         return sum(len(trader.acknowledged_ids) for trader in self._traders)
 
     def _inject_faults(self) -> None:
-        """Spread the faults evenly over the orders, every kind once before any comes again."""
+        """Spread the faults evenly over the run, every kind once before any comes again."""
+        all_names = list(self._testbed.faults)
         names: list[str] = []
         for index in range(1, self._size.fault_count + 1):
-            if not self._wait_for_orders(
-                self._size.order_count * index // (self._size.fault_count + 1)
-            ):
-                return
-            all_names = list(self._testbed.faults)
+            self._wait_for_progress(index / (self._size.fault_count + 1))
             names = names or self._generator.sample(all_names, len(all_names))
             name = names.pop()
             self._print_progress(name)
             self._testbed.faults[name]()
             self._fault_counts[name] += 1
-        self._wait_for_orders(self._size.order_count)
+        self._wait_for_progress(1)
 
-    def _wait_for_orders(self, order_count: int) -> bool:
-        """Return False if the run's timeout comes first."""
-        while self._count_orders() < order_count:
-            now = time.monotonic()
-            if now - self._started_at > self._size.timeout.total_seconds():
-                return False
+    def _wait_for_progress(self, fraction: float) -> None:
+        """Wait for `fraction` of the orders, or on a slow machine for that much of the timeout."""
+        deadline = self._started_at + fraction * self._size.timeout.total_seconds()
+        order_count = fraction * self._size.order_count
+        while self._count_orders() < order_count and (now := time.monotonic()) < deadline:
             if now - self._progress_at > PROGRESS_INTERVAL_SECONDS:
                 self._progress_at = now
                 self._print_progress(self._describe_memory())
             time.sleep(0.1)
-        return True
 
     def _describe_memory(self) -> str:
         return "resident MB: " + ", ".join(

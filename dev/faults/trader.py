@@ -19,7 +19,7 @@ Order = dict[str, Any]
 
 REQUEST_TIMEOUT_SECONDS = 8
 ORDER_VALIDITY = timedelta(seconds=30)
-MAX_RESTING_ORDER_COUNT = 2
+MAX_RESTING_ORDER_COUNT = 1
 WORKING_STATUSES = ("pending", "open", "triggerPending", "partiallyFilled")
 
 
@@ -41,7 +41,7 @@ class Trader:
     def trade(self, market: RandomMarket, stop_event: Event) -> None:
         while not stop_event.wait(self._generator.uniform(0, 2)):
             if order := self._place_order(market.build_order_terms(self._generator)):
-                self._wait_for_exchange(order["id"])
+                self._wait_for_exchange(order["id"], stop_event)
             self._change_resting_order()
 
     def follow_events(self, realtime_url: str, tokens: list[str], stop_event: Event) -> None:
@@ -84,10 +84,11 @@ class Trader:
                 return list(response.json()["items"])
             time.sleep(2)
 
-    def _wait_for_exchange(self, order_id: str) -> None:
+    def _wait_for_exchange(self, order_id: str, stop_event: Event) -> None:
         """Paces the load, so that the outbox does not grow faster than the gateway empties it."""
         with self._view_changed:
-            self._view_changed.wait_for(lambda: self.view[order_id]["status"] != "pending", 30)
+            while self.view[order_id]["status"] == "pending" and not stop_event.is_set():
+                self._view_changed.wait(timeout=2)
 
     def _change_resting_order(self) -> None:
         with self._view_changed:

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
@@ -10,6 +11,24 @@ from sqlalchemy.dialects.postgresql import insert
 from sauda.models.fix_session import FixSentMessage, FixSessionState
 
 _RESEND_PAGE_SIZE = 1000
+
+# Built once: these run for every message, and building one costs more than executing it.
+_UPDATE_STATE = sa.update(FixSessionState).where(FixSessionState.id == sa.bindparam("key"))
+_SET_INBOUND = _UPDATE_STATE.values(next_inbound=sa.bindparam("next_number"))
+_SET_OUTBOUND = _UPDATE_STATE.values(next_outbound=sa.bindparam("next_number"))
+_SET_OUTBOUND_AND_STORE = _SET_OUTBOUND.add_cte(
+    insert(FixSentMessage)
+    .values(
+        session_id=sa.bindparam("key"),
+        sequence_number=sa.bindparam("sequence_number"),
+        request_id=sa.bindparam("request_id"),
+        frame=sa.bindparam("frame"),
+    )
+    .cte()
+)
+_FIND_REQUEST = sa.select(FixSentMessage.sequence_number).filter_by(
+    session_id=sa.bindparam("key"), request_id=sa.bindparam("request_id")
+)
 
 
 @dataclass(frozen=True)
@@ -54,7 +73,6 @@ class DatabaseSessionStore(SessionStore):
     def __init__(self, connection: sa.Connection, session_id: str) -> None:
         self._connection = connection
         self._session_id = session_id
-        self._update_state = sa.update(FixSessionState).filter_by(id=session_id)
 
         connection.execute(insert(FixSessionState).values(id=session_id).on_conflict_do_nothing())
         self.next_outbound, self.next_inbound, self.started_at = connection.execute(
@@ -67,27 +85,24 @@ class DatabaseSessionStore(SessionStore):
 
     def reset_sequences(self, now: datetime) -> None:
         deletion = sa.delete(FixSentMessage).filter_by(session_id=self._session_id)
-        update = self._update_state.values(next_outbound=1, next_inbound=1, started_at=now)
-        self._connection.execute(update.add_cte(deletion.cte()))
+        update = _UPDATE_STATE.values(next_outbound=1, next_inbound=1, started_at=now)
+        self._execute(update.add_cte(deletion.cte()))
         super().reset_sequences(now)
 
     def record_outbound(self, message: SentMessage | None) -> None:
-        update = self._update_state.values(next_outbound=self.next_outbound + 1)
-        if message is not None:
-            insertion = insert(FixSentMessage).values(session_id=self._session_id, **vars(message))
-            update = update.add_cte(insertion.cte())
-        self._connection.execute(update)
+        next_number = self.next_outbound + 1
+        if message is None:
+            self._execute(_SET_OUTBOUND, next_number=next_number)
+        else:
+            self._execute(_SET_OUTBOUND_AND_STORE, next_number=next_number, **vars(message))
         super().record_outbound(message)
 
     def record_inbound(self, next_inbound: int) -> None:
-        self._connection.execute(self._update_state.values(next_inbound=next_inbound))
+        self._execute(_SET_INBOUND, next_number=next_inbound)
         super().record_inbound(next_inbound)
 
     def has_sent(self, request_id: str) -> bool:
-        query = sa.select(FixSentMessage.sequence_number).filter_by(
-            session_id=self._session_id, request_id=request_id
-        )
-        return self._connection.scalar(query) is not None
+        return self._execute(_FIND_REQUEST, request_id=request_id).first() is not None
 
     def iterate_sent_messages(self, first: int, last: int) -> Iterator[SentMessage]:
         for start in range(first, last + 1, _RESEND_PAGE_SIZE):
@@ -103,3 +118,6 @@ class DatabaseSessionStore(SessionStore):
                 .order_by(FixSentMessage.sequence_number)
             ).all()
             yield from (SentMessage(*row) for row in rows)
+
+    def _execute(self, statement: sa.Executable, **parameters: object) -> sa.CursorResult[Any]:
+        return self._connection.execute(statement, {"key": self._session_id, **parameters})
