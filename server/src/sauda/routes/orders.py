@@ -27,7 +27,7 @@ blueprint = create_client_blueprint("orders")
 
 
 @blueprint.post("/orders")
-@blueprint.arguments(OrderRequestSchema, as_kwargs=True)
+@blueprint.arguments(OrderRequestSchema(), as_kwargs=True)
 @blueprint.response(201, OrderSchema)
 @blueprint.alt_response(200, schema=OrderSchema, description="The original order", success=True)
 def place_order(

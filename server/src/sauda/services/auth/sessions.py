@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 
 import jwt
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, literal, select
 
 from sauda.domain.enums import ClientStatus
 from sauda.domain.session_expiry import compute_session_expiry
@@ -17,6 +17,8 @@ from sauda.services.context import get_config, get_now
 from sauda.services.transactions import transaction
 
 TOKEN_ALGORITHM = "HS256"
+# Built once, since every request runs it.
+SELECT_SESSION = select(ClientSession).where(ClientSession.id == bindparam("id"))
 
 
 class SessionEndedError(ApiError):
@@ -60,7 +62,7 @@ def decode_session_id(token: str) -> uuid.UUID:
 
 def authenticate_token(token: str, *, requires_pin: bool = True) -> ClientSession:
     """Return the live session of `token`, or raise a 401 or 403 ApiError."""
-    session = db.session.get(ClientSession, decode_session_id(token))
+    session = db.session.scalar(SELECT_SESSION, {"id": decode_session_id(token)})
     if session is None:
         raise SessionEndedError
     if session.client.status is ClientStatus.BLOCKED:
