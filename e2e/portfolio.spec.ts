@@ -97,7 +97,7 @@ test('500 holdings scroll to their end with exact totals', async ({ app, page, s
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
-    await expect(page.getByText('1 · avg 100.00', { exact: true })).toBeInViewport({
+    await expect(page.getByText('1 share · avg 100.00', { exact: true })).toBeInViewport({
       timeout: 500,
     });
   }).toPass();

@@ -87,7 +87,7 @@ export function buildTransfer(
     amount: '5000.00',
     method: 'UPI',
     status: 'processing',
-    ref: 'SD0000000000000007',
+    ref: 'SD000000000007',
     bankReference: null,
     failureReason: null,
     ts: '2027-01-12T11:00:00.000+05:30',

@@ -1,4 +1,5 @@
 import csv
+import gzip
 from decimal import Decimal
 
 import pytest
@@ -69,6 +70,15 @@ def test_trade_book_is_an_attachment_with_a_row_for_each_trade(traded_client):
         ("BUY", "100.00", "0.00"),
         ("SELL", "105.00", "500.00"),
     ]
+
+
+def test_file_is_compressed_for_a_client_that_accepts_gzip(traded_client):
+    path = f"/reports/trades.csv?{TODAY}"
+
+    response = traded_client.send_request("GET", path, headers={"Accept-Encoding": "gzip"})
+
+    assert response.headers["Content-Encoding"] == "gzip"
+    assert gzip.decompress(response.data) == traded_client.get(path).data
 
 
 def test_ledger_file_adds_up_to_its_last_balance(traded_client):

@@ -20,12 +20,13 @@ class FakeSchedule:
         self.runs = []
         self.executed_names = []
 
-    def add_run(self, name, due_in_hours, action=lambda: None):
+    def add_run(self, name, due_in_hours, action=lambda: None, superseded_at=None):
         def execute():
             self.executed_names.append(name)
             action()
 
-        self.runs.append(JobRun(name, START_TIME + timedelta(hours=due_in_hours), execute))
+        due_at = START_TIME + timedelta(hours=due_in_hours)
+        self.runs.append(JobRun(name, due_at, execute, superseded_at))
 
     def list_runs(self, start, end):
         return [run for run in self.runs if start <= run.due_at <= end]
@@ -71,6 +72,15 @@ def test_missed_runs_execute_in_order_after_downtime(schedule):
     schedule.run_after(hours=72)
 
     assert schedule.executed_names == ["first", "second", "third"]
+
+
+def test_catch_up_skips_a_run_that_a_later_one_replaces(schedule):
+    schedule.add_run("replaced", 1, superseded_at=START_TIME + timedelta(hours=2))
+    schedule.add_run("latest", 2, superseded_at=START_TIME + timedelta(hours=4))
+
+    schedule.run_after(hours=3)
+
+    assert schedule.executed_names == ["latest"]
 
 
 def test_failed_run_does_not_hold_up_later_runs(schedule):

@@ -1,10 +1,14 @@
+from datetime import date, datetime
 from decimal import Decimal
 
 import pytest
 from sqlalchemy import update
 
+from sauda.domain.enums import Segment
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
+from sauda.services.calendar import get_calendar
+from sauda.services.day_end.settlement import settle_session
 from tests.support.orders import get_funds, get_position, place_order, sum_charges
 from tests.support.portfolio import (
     advance_clock,
@@ -118,6 +122,20 @@ def test_option_expires_at_its_intrinsic_value(server, client, index):
     assert list_ledger_amounts(client, "settlement") == [5200]
     assert get_position(client, option)["realised"] == "-1300.00"
     assert list_ledger_amounts(client, "charges")[-1] == -8
+
+
+def test_expiry_that_a_later_session_settles_uses_the_expiry_days_price(server, client, index):
+    place_order(client, create_expiring_option(server, index), "BUY", 65, product="NRML")
+    server.publish_trade(index["token"], "25080")
+    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T15:00+05:30"))
+    server.publish_trade(index["token"], "26000")
+
+    with server.app.app_context():
+        for day in (12, 11):
+            settle_session(get_calendar().get_session(Segment.FO, date(2027, 1, day)))
+
+    client.sign_in()
+    assert list_ledger_amounts(client, "settlement") == [5200]
 
 
 @pytest.mark.parametrize(

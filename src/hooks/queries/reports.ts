@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import type { DateRange } from '@/domain/time';
+import { type DateRange, MINUTE_MS } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Schema } from '@/services/api/types';
@@ -15,6 +15,8 @@ export type InstrumentPnl = Schema<'InstrumentPnl'>;
 export const MAX_REPORT_DAY_COUNT = 366;
 
 const REPORTS_KEY = ['reports'];
+// The timeout covers the whole reply, and a year of trades takes a while on a weak signal.
+const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
 
 export function usePnlReport(range: DateRange) {
   return useQuery({
@@ -34,7 +36,10 @@ export function useInstrumentPnls(range: DateRange) {
 export function useShareStatement(name: 'trades' | 'ledger') {
   return useMutation({
     mutationFn: async (range: DateRange) => {
-      const content = await api.get(`/reports/${name}.csv`, { query: range });
+      const content = await api.get(`/reports/${name}.csv`, {
+        query: range,
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+      });
       await getDeviceServices().fileSharer.shareFile({
         name: `sauda-${name}-${range.from}-to-${range.to}.csv`,
         mimeType: 'text/csv',

@@ -1,8 +1,8 @@
 import { HeroCard } from '@/components/common/Card';
-import { Stat } from '@/components/common/LabelledValue';
-import { Column, Row } from '@/components/common/Stack';
+import { Column } from '@/components/common/Stack';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
+import { StatRow } from '@/components/portfolio/StatRow';
 import { parseDecimal } from '@/domain/decimal';
 import { formatSignedRupees } from '@/domain/numberFormat';
 import { listPnlBars } from '@/domain/portfolio/pnlBars';
@@ -22,11 +22,13 @@ export function PnlSummary({ report, range }: { report: PnlReport; range: DateRa
           value={formatSignedRupees(netPnl)}
           color={getPnlColor(netPnl)}
         />
-        <Row wrap gap="sm">
-          <Stat label="Realised" value={formatSignedRupees(realisedPnl)} />
-          <Stat label="Charges" value={formatSignedRupees(-parseDecimal(charges))} align="center" />
-          <Stat label="Days in profit" value={`${gainDayCount} of ${days.length}`} align="right" />
-        </Row>
+        <StatRow
+          stats={[
+            { label: 'Realised', value: formatSignedRupees(realisedPnl) },
+            { label: 'Charges', value: formatSignedRupees(-parseDecimal(charges)) },
+            { label: 'Days in profit', value: `${gainDayCount} of ${days.length}` },
+          ]}
+        />
       </HeroCard>
       {range.from !== range.to && <PnlBarChart bars={listPnlBars(days, range)} />}
     </Column>

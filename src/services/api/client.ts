@@ -25,6 +25,7 @@ interface UntypedOptions {
   query?: object;
   body?: unknown;
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
 const http = create({
@@ -74,6 +75,7 @@ async function sendOnce(method: HttpMethod, template: string, options: UntypedOp
       url,
       data: options.body,
       signal: options.signal,
+      timeout: options.timeoutMs,
       headers: {
         Authorization: credentials?.token ? `Bearer ${credentials.token}` : undefined,
         'If-None-Match': cached?.etag,

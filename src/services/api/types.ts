@@ -24,7 +24,8 @@ type BodyOptions<Op> = Op extends { requestBody: { content: { 'application/json'
       ? { body?: Body }
       : never;
 
-type RequestOptions<Op> = ParameterOptions<Op> & BodyOptions<Op> & { signal?: AbortSignal };
+type RequestOptions<Op> = ParameterOptions<Op> &
+  BodyOptions<Op> & { signal?: AbortSignal; timeoutMs?: number };
 
 /** The options argument is optional only when the operation has no required input. */
 export type RequestArguments<Method extends HttpMethod, Path extends keyof paths> =

@@ -1,7 +1,10 @@
+import gzip
+import shutil
 from datetime import date
+from tempfile import TemporaryFile
 from typing import IO, Any
 
-from flask import Response, send_file
+from flask import Response, request, send_file
 
 from sauda.routes.authentication import create_client_blueprint, get_current_client
 from sauda.schemas.history import HistoryQuerySchema
@@ -63,6 +66,20 @@ def download_ledger(from_date: date, to_date: date) -> Response:
 
 
 def send_csv(file: IO[bytes], file_name: str) -> Response:
-    response = send_file(file, CSV_TYPE, as_attachment=True, download_name=file_name)
+    # Flask-Compress cannot gzip a file response, and Android accepts no other encoding.
+    is_gzipped = request.accept_encodings["gzip"] > 0
+    body = _compress_file(file) if is_gzipped else file
+    response = send_file(body, CSV_TYPE, as_attachment=True, download_name=file_name)
     response.cache_control.no_store = True
+    if is_gzipped:
+        response.content_encoding = "gzip"
     return response
+
+
+def _compress_file(file: IO[bytes]) -> IO[bytes]:
+    """Close `file`, and return a gzipped temporary copy of it at its start."""
+    compressed_file = TemporaryFile()  # noqa: SIM115
+    with file, gzip.GzipFile(filename="", fileobj=compressed_file, mode="wb") as writer:
+        shutil.copyfileobj(file, writer)
+    compressed_file.seek(0)
+    return compressed_file

@@ -9,7 +9,7 @@ import { type HoldingPrices, listAllocation } from '@/domain/portfolio/holdings'
 import type { Holding } from '@/hooks/queries/holdings';
 import { spacing } from '@/theme/themes';
 
-const SHARE_COLORS = ['brand', 'highlight', 'gain', 'foregroundStale'] as const;
+const SHARE_COLORS = ['brand', 'highlight', 'foreground', 'foregroundStale'] as const;
 
 interface AllocationCardProps {
   holdings: Holding[];

@@ -3,6 +3,7 @@ import { AmountRow } from '@/components/portfolio/AmountRow';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import {
   formatCompactRupees,
+  formatCount,
   formatInstrumentPrice,
   formatQuantity,
   formatSignedDecimal,
@@ -42,7 +43,7 @@ export function HoldingRow({ holding, snapshotPrice, showsToday, onPress }: Hold
       amountColor={getPnlColor(pnl, quote?.isStale)}
       details={[
         [
-          `${formatQuantity(qty)} · avg ${formatInstrumentPrice(avgCost, instrument)}`,
+          `${formatCount(qty, 'share')} · avg ${formatInstrumentPrice(avgCost, instrument)}`,
           showsToday ? `Today ${percent}` : percent,
         ],
         [

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Column, Row } from '@/components/common/Stack';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
-import type { DecimalValue } from '@/domain/decimal';
+import { type DecimalValue, parseDecimal } from '@/domain/decimal';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import {
   formatInstrumentPrice,
@@ -114,7 +114,7 @@ function PositionFigures({ position }: { position: Position }) {
         color={getPnlColor(pnl.overall, isStale)}
       />
       {position.carryForward && (
-        <ValueRow label="Today alone" value={formatSignedRupees(pnl.today)} />
+        <ValueRow label="Today's P&L" value={formatSignedRupees(pnl.today)} />
       )}
       <ValueRow label="Realised" value={formatSignedRupees(pnl.realised)} />
       <ValueRow label="Charges today" value={formatSignedRupees(-pnl.charges)} />
@@ -145,7 +145,9 @@ function PositionFigures({ position }: { position: Position }) {
         />
       )}
       {protection?.target && <ValueRow label="Target" value={showPrice(protection.target)} />}
-      {isOpen && <ValueRow label="Margin used" value={formatRupees(position.margin)} />}
+      {parseDecimal(position.margin) > 0 && (
+        <ValueRow label="Margin used" value={formatRupees(position.margin)} />
+      )}
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import { Divider, HeroCard } from '@/components/common/Card';
-import { Stat, ValueRow } from '@/components/common/LabelledValue';
-import { Row } from '@/components/common/Stack';
+import { ValueRow } from '@/components/common/LabelledValue';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
+import { StatRow } from '@/components/portfolio/StatRow';
 import { formatSignedRupees } from '@/domain/numberFormat';
 import {
   calculatePositionPnl,
@@ -35,16 +35,18 @@ export function PositionsSummary({ positions }: { positions: Position[] }) {
         value={formatSignedRupees(netPnl)}
         color={getPnlColor(netPnl, isOffline)}
       />
-      <Row wrap gap="sm">
-        <Stat label="Realised" value={formatSignedRupees(totals.realised)} />
-        <Stat label="Unrealised" value={formatSignedRupees(totals.unrealised)} align="center" />
-        <Stat label="Charges" value={formatSignedRupees(-totals.charges)} align="right" />
-      </Row>
+      <StatRow
+        stats={[
+          { label: 'Realised', value: formatSignedRupees(totals.realised) },
+          { label: 'Unrealised', value: formatSignedRupees(totals.unrealised) },
+          { label: 'Charges', value: formatSignedRupees(-totals.charges) },
+        ]}
+      />
       {positions.some(({ carryForward }) => carryForward) && (
         <>
           <Divider />
           <ValueRow
-            label="Today alone"
+            label="Today's P&L"
             value={formatSignedRupees(todayNetPnl)}
             color={getPnlColor(todayNetPnl, isOffline)}
           />

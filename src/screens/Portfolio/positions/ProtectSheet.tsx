@@ -115,7 +115,7 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
       <TextField
         label="Trailing step"
         hint="Optional"
-        placeholder="The stop follows the price in these steps"
+        placeholder="Moves the stop as you gain"
         {...getFieldProps('trailStep')}
       />
       {renderOutcome('stopLoss', 'P&L at the stop-loss')}

@@ -19,6 +19,7 @@ from sauda.models.notification import NotificationKind
 from sauda.models.pnl_adjustment import AdjustmentKind
 from sauda.models.position import Position
 from sauda.services.charges import get_statutory_rates
+from sauda.services.day_end.prices import get_settlement_prices
 from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.day_end import close_position
@@ -95,7 +96,7 @@ def _flag_overdue(position: Position) -> None:
 
 def _expire_position(account: Account, position: Position, close: SessionClose) -> None:
     instrument = position.instrument
-    price = _get_expiry_price(instrument, close.price_by_token)
+    price = _get_expiry_price(instrument, close)
     is_exercised = instrument.is_option and position.net_qty > 0
     effect = close_position(account, position, price)
     description = f"{instrument.display_name} expired at {format_decimal(price)}"
@@ -117,11 +118,17 @@ def _expire_position(account: Account, position: Position, close: SessionClose) 
     )
 
 
-def _get_expiry_price(instrument: Instrument, price_by_token: Mapping[int, Decimal]) -> Decimal:
+def _get_expiry_price(instrument: Instrument, close: SessionClose) -> Decimal:
     """Return an option's intrinsic value, or the settlement price of any other contract."""
-    if instrument.strike is None or instrument.underlying_token is None:
-        return price_by_token[instrument.token]
-    call_value = price_by_token[instrument.underlying_token] - instrument.strike
+    strike = instrument.strike
+    token = instrument.token if strike is None else instrument.underlying_token or instrument.token
+    price_by_token = close.price_by_token
+    if instrument.expiry is not None and instrument.expiry < close.trading_date:
+        # The expiry day's settlement failed for this client, and the market has moved since.
+        price_by_token = get_settlement_prices([token], instrument.expiry)
+    if strike is None or token == instrument.token:
+        return price_by_token[token]
+    call_value = price_by_token[token] - strike
     return max(call_value if instrument.opt_type is OptionType.CE else -call_value, ZERO)
 
 

@@ -45,7 +45,7 @@ def create_transfer(
         direction=direction,
         method=TransferMethod.UPI if is_pay_in else TransferMethod.BANK,
         amount=amount,
-        ref=f"SD{secrets.token_hex(8).upper()}",
+        ref=f"SD{secrets.token_hex(6).upper()}",
         created_at=account.now,
     )
     db.session.add(transfer)
