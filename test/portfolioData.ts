@@ -1,20 +1,9 @@
 /** Replies of the portfolio and funds routes, for tests of screens. */
 import type { Schema } from '@/services/api/types';
 
-export const SHARE: Schema<'InstrumentSummary'> = {
-  token: '1',
-  symbol: 'INFY',
-  name: 'Infosys',
-  exchange: 'NSE',
-  segment: 'EQ',
-  instType: 'EQ',
-  expiry: null,
-  strike: null,
-  optType: null,
-  lotSize: 1,
-  tickSize: '0.05',
-  priceMultiplier: '1.00',
-};
+import { buildInstrument } from './instruments';
+
+export const SHARE = buildInstrument(1, 'INFY');
 
 /** 40 long at 100, in MIS, with Rs 10 of charges. */
 export function buildPosition(fields: Partial<Schema<'Position'>> = {}): Schema<'Position'> {

@@ -96,19 +96,29 @@ def test_action_is_applied_once(server, share):
     assert list_holdings(client)[0]["qty"] == 108
 
 
-def test_late_action_leaves_shares_bought_on_the_ex_date_alone(server, share):
-    client = create_holder(server, share)
+def trade_before_a_late_action(server, client, share, side, qty):
+    """Trade on the ex-date while the scheduler is down, and let it catch up after the close."""
     server.advance_clock("2027-01-11 18:00")
     server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T10:00+05:30"))
     client.sign_in()
     server.publish_trade(share["token"], "306")
-    place_order(client, share, "BUY", 10, product="CNC")
+    place_order(client, share, side, qty, product="CNC")
     server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T16:00+05:30"))
-
     with server.app.app_context():
         run_due_jobs()
 
-    assert list_holdings(client)[0]["qty"] == 118
+
+@pytest.mark.parametrize(
+    ("side", "qty", "expected"), [("BUY", 10, 118), ("SELL", 11, 97), ("SELL", 72, 36)]
+)
+def test_late_action_multiplies_the_shares_held_before_the_ex_date(
+    server, share, side, qty, expected
+):
+    client = create_holder(server, share)
+
+    trade_before_a_late_action(server, client, share, side, qty)
+
+    assert list_holdings(client)[0]["qty"] == expected
     assert client.get("/holdings/prices").json["items"][0]["close"] == "306.00"
 
 

@@ -12,15 +12,18 @@ from werkzeug.datastructures import FileStorage
 from sauda.adapters.files.text_lines import MAX_FILE_BYTES
 from sauda.errors import ApiError, NotFoundError
 from sauda.models.fund_transfer import FundTransfer, TransferDirection
+from sauda.models.funds import LedgerEntry
 from sauda.models.import_job import ImportJob
 from sauda.routes.reports import CSV_TYPE, send_csv
 from sauda.schemas.back_office import ImportJobSchema, TradeExportQuerySchema, UploadSchema
+from sauda.schemas.reports import AdjustmentRequestSchema, LedgerEntrySchema
 from sauda.schemas.transfers import (
     FundTransferSchema,
     PendingWithdrawalListSchema,
     TransferOutcomeSchema,
     TransferQuerySchema,
 )
+from sauda.services import ledger_adjustments
 from sauda.services.context import get_config
 from sauda.services.imports import jobs
 from sauda.services.imports.importers import IMPORTERS
@@ -85,3 +88,12 @@ def list_pending_withdrawals(**page: Any) -> dict[str, Any]:
 def record_withdrawal_outcome(**outcome: Any) -> FundTransfer:
     """Record that a withdrawal was paid or has failed. Repeating it changes nothing."""
     return outcomes.record_transfer_outcome(**outcome, direction=TransferDirection.OUT)
+
+
+@blueprint.post("/adjustments")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(AdjustmentRequestSchema, as_kwargs=True)
+@blueprint.response(200, LedgerEntrySchema)
+def post_adjustment(**adjustment: Any) -> LedgerEntry:
+    """Credit or debit a client's cash. Repeating a reference changes nothing."""
+    return ledger_adjustments.post_adjustment(**adjustment)

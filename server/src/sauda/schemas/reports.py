@@ -6,6 +6,7 @@ from sauda.models.funds import LedgerKind
 from sauda.schemas.base import BaseSchema, DecimalString, IdString, Timestamp
 from sauda.schemas.history import MAX_PAGE_SIZE
 from sauda.schemas.instrument import InstrumentSummarySchema
+from sauda.schemas.transfers import validate_whole_paise
 
 MAX_REPORT_DAY_COUNT = 366
 MAX_ROW_OFFSET = 1_000_000
@@ -61,3 +62,14 @@ class LedgerEntrySchema(BaseSchema):
 class LedgerEntryListSchema(BaseSchema):
     items = fields.List(fields.Nested(LedgerEntrySchema), required=True)
     next_cursor = fields.String()
+
+
+class AdjustmentRequestSchema(BaseSchema):
+    client_id = fields.String(required=True)
+    reference = fields.String(required=True, validate=validate.Length(1, 64))
+    amount = DecimalString(
+        required=True,
+        validate=[validate.NoneOf([0], error="Must not be 0."), validate_whole_paise],
+        metadata={"description": "Positive for a credit."},
+    )
+    description = fields.String(required=True, validate=validate.Length(1, 200))

@@ -8,7 +8,7 @@ from functools import partial
 from sqlalchemy import ColumnElement, func, select, union, update
 from sqlalchemy.orm import InstrumentedAttribute
 
-from sauda.domain.money import round_to_tick
+from sauda.domain.money import ZERO, round_to_tick
 from sauda.domain.quotes import Quote
 from sauda.domain.time import combine_ist, get_ist_date
 from sauda.models.base import db
@@ -69,6 +69,31 @@ def _adjust_quantities(action: CorporateAction) -> None:
     owners = select(Funds.client_id).where(Funds.client_id.in_(owner_ids))
     db.session.execute(owners.order_by(Funds.client_id).with_for_update())
 
+    # When the action is applied late, shares sold on the ex-date still earn their new shares.
+    sales = db.session.execute(
+        select(Position.client_id, Position.holding_sold_qty)
+        .filter_by(token=action.token)
+        .where(Position.trading_date >= action.ex_date, Position.holding_sold_qty > 0)
+    ).all()
+    for client_id, sold_qty in sales:
+        _add_to_holding(client_id, action.token, sold_qty)
+    _scale_quantities(action)
+    for client_id, sold_qty in sales:
+        _add_to_holding(client_id, action.token, -sold_qty)
+
+
+def _add_to_holding(client_id: str, token: int, qty: int) -> None:
+    holding = db.session.get(Holding, (client_id, token), populate_existing=True)
+    if holding is None:
+        db.session.add(Holding(client_id=client_id, token=token, qty=qty, cost=ZERO))
+    elif holding.qty + qty == 0:
+        db.session.delete(holding)
+    else:
+        holding.qty += qty
+        holding.t1_qty = min(holding.t1_qty, holding.qty - holding.collateral_qty)
+
+
+def _scale_quantities(action: CorporateAction) -> None:
     scale_qty = partial(_scale_qty, action)
     db.session.execute(
         update(Holding)
