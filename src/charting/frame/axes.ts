@@ -13,7 +13,7 @@ import {
 import { getBarX } from '../viewport';
 import { TIME_AXIS_HEIGHT } from './panes';
 import { createHorizontalSegment } from './priceSeries';
-import type { FrameContext, Pane, Shape } from './types';
+import type { FrameContext, Pane, Rectangle, Shape } from './types';
 
 export const TAG_HEIGHT = 18;
 const AXIS_TEXT_INSET = 8;
@@ -93,7 +93,8 @@ export function buildValueAxis(context: FrameContext, pane: Pane, tagYs: number[
   return shapes;
 }
 
-export function buildTimeAxis(context: FrameContext): Shape[] {
+/** Omits the labels that the left edge or the crosshair's `tag` would cut. */
+export function buildTimeAxis(context: FrameContext, tag: Rectangle | undefined): Shape[] {
   const { data, viewport, range } = context;
   const y = context.height - TIME_AXIS_HEIGHT / 2;
   const indices = selectTimeMarks(data.timeWeight, range, MIN_TIME_LABEL_GAP / viewport.barWidth);
@@ -103,8 +104,10 @@ export function buildTimeAxis(context: FrameContext): Shape[] {
       data.timeWeight[index]!,
       data.isIntraday,
     );
-    const x = getBarX(viewport, index) - context.measureText(text, isMajor) / 2;
+    const width = context.measureText(text, isMajor);
+    const x = getBarX(viewport, index) - width / 2;
+    const isCut = x < 0 || (tag && x + width > tag.x && x < tag.x + tag.width);
     const color = isMajor ? 'foreground' : 'foregroundMuted';
-    return x < 0 ? [] : [{ kind: 'text', text, x, y, isBold: isMajor, color }];
+    return isCut ? [] : [{ kind: 'text', text, x, y, isBold: isMajor, color }];
   });
 }

@@ -66,7 +66,7 @@ export function buildFrame(
   const axisShapes = panes.flatMap((pane) => buildValueAxis(context, pane, tagYs));
   return {
     layers: [
-      { clip, shapes: [...axisShapes, ...buildTimeAxis(context)] },
+      { clip, shapes: [...axisShapes, ...buildTimeAxis(context, crosshair?.timeTagBounds)] },
       ...panes.map((pane) => buildPaneLayer(context, pane)),
       {
         clip,

@@ -25,13 +25,13 @@ function listLegendWords(
   indicator: IndicatorPlots,
   barIndex: number,
 ): Word[] {
-  const valueWords = indicator.plots.flatMap(({ values, shift, color }) => {
+  const valueWords = indicator.plots.flatMap(({ values, shift, color, label }) => {
     const value = values[barIndex - shift] ?? NaN;
     if (Number.isNaN(value)) return [];
     const text = indicator.isOverlay
       ? formatFloat(value, context.pricePlaces)
       : formatCompactFloat(value);
-    return [{ text, color }];
+    return [{ text: label ? `${label} ${text}` : text, color }];
   });
   const isValueMissing = valueWords.length === 0 && indicator.plots.length > 0;
   const title = { text: indicator.title, color: indicator.color };

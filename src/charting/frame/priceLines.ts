@@ -1,12 +1,16 @@
 'worklet';
 
+import type { ColorName } from '@/theme/themes';
+
 import { formatFloat, getValueY } from '../valueScale';
 import { clampNumber } from '../viewport';
 import { buildAxisTag, buildGuide, TAG_HEIGHT } from './axes';
+import { LEGEND_ROW_HEIGHT } from './panes';
 import type { Drawing, FrameContext, Pane, PriceLine, Shape } from './types';
 
 const TAG_SPACING = TAG_HEIGHT + 2;
 const LABEL_PADDING = 9;
+const LABEL_MARGIN = 10;
 const TOUCH_HEIGHT = 44;
 
 /**
@@ -30,9 +34,17 @@ export function positionTags(lineYs: number[], top: number, bottom: number): (nu
   });
 }
 
-function buildLabel(context: FrameContext, text: string, y: number, { color }: PriceLine): Shape[] {
+/** A label goes on the left, clear of the latest candles, unless the legend is there. */
+function buildLabel(
+  context: FrameContext,
+  pane: Pane,
+  text: string,
+  y: number,
+  color: ColorName,
+): Shape[] {
   const width = context.measureText(text, true) + 2 * LABEL_PADDING;
-  const x = context.viewport.plotWidth - width - 4;
+  const isBesideLegend = y < (pane.indicators.length + 0.5) * LEGEND_ROW_HEIGHT;
+  const x = isBesideLegend ? context.viewport.plotWidth - width - 4 : LABEL_MARGIN;
   const bounds = { x, y: y - TAG_HEIGHT / 2, width, height: TAG_HEIGHT };
   const radius = TAG_HEIGHT / 2;
   return [
@@ -42,7 +54,7 @@ function buildLabel(context: FrameContext, text: string, y: number, { color }: P
   ];
 }
 
-/** Draws the last price, orders and average prices. Those off the scale wait at its nearer edge. */
+/** Draws the last price, orders and average prices. One off the scale is tagged at its edge. */
 export function buildPriceLines(context: FrameContext, pane: Pane): Drawing & { tagYs: number[] } {
   const lastPriceLine: PriceLine = {
     price: context.data.lastPrice,
@@ -66,13 +78,14 @@ export function buildPriceLines(context: FrameContext, pane: Pane): Drawing & { 
     if (y === null || y === undefined) return;
 
     const arrow = isOnScale ? '' : lineY < pane.top ? '↑ ' : '↓ ';
-    if (line.label) drawing.shapes.push(...buildLabel(context, arrow + line.label, y, line));
+    if (line.label) {
+      drawing.shapes.push(...buildLabel(context, pane, arrow + line.label, y, line.color));
+    }
     const priceText = formatFloat(line.price, context.pricePlaces);
     drawing.shapes.push(...buildAxisTag(context, y, priceText, line.color));
     if (line.orderId === undefined) return;
-    const x = isOnScale ? 0 : context.width / 2;
     drawing.targets.push({
-      bounds: { x, y: y - TOUCH_HEIGHT / 2, width: context.width - x, height: TOUCH_HEIGHT },
+      bounds: { x: 0, y: y - TOUCH_HEIGHT / 2, width: context.width, height: TOUCH_HEIGHT },
       action: { kind: 'order', orderId: line.orderId },
     });
   });

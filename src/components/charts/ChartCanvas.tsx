@@ -1,4 +1,4 @@
-import { Canvas, createPicture, Picture, useFont } from '@shopify/react-native-skia';
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,11 +9,9 @@ import { useTheme } from 'styled-components/native';
 import { buildFrame, EMPTY_FRAME } from '@/charting/frame/buildFrame';
 import type { FrameOptions, TapAction } from '@/charting/frame/types';
 import { getVisibleRange, type IndexRange } from '@/charting/viewport';
-import { fontAssets } from '@/theme/fontAssets';
-import { fontFamilies } from '@/theme/typography';
 
 import { createChartGesture } from './createChartGesture';
-import { CHART_FONT_SIZE, createChartFonts, createTextMeasurer, paintFrame } from './paintFrame';
+import { createTextMeasurer, paintFrame, type ChartFonts } from './paintFrame';
 import { getViewport, type ChartState } from './useChartState';
 
 /** The bars on screen while the chart is at rest. */
@@ -24,6 +22,7 @@ export interface RestingView extends IndexRange {
 
 interface ChartCanvasProps {
   state: ChartState;
+  fonts: ChartFonts | null;
   options: Omit<FrameOptions, 'profiles'>;
   /** Describes the chart to a screen reader. */
   label: string;
@@ -35,6 +34,7 @@ interface ChartCanvasProps {
 
 export const ChartCanvas = memo(function ChartCanvas({
   state,
+  fonts,
   options,
   label,
   onTap,
@@ -42,12 +42,6 @@ export const ChartCanvas = memo(function ChartCanvas({
   onCrosshairPriceChange,
 }: ChartCanvasProps) {
   const { colors } = useTheme();
-  const regular = useFont(fontAssets[fontFamilies.regular], CHART_FONT_SIZE);
-  const semibold = useFont(fontAssets[fontFamilies.semibold], CHART_FONT_SIZE);
-  const fonts = useMemo(
-    () => regular && semibold && createChartFonts(regular, semibold),
-    [regular, semibold],
-  );
   const { width, height } = options;
   const plotWidth = width - options.axisWidth;
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio, View, type LayoutChangeEvent } from 'react-native';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import styled from 'styled-components/native';
@@ -15,6 +15,7 @@ import { getPricePlaces, toFloat } from '@/domain/decimal';
 import { sizes, spacing } from '@/theme/themes';
 
 import { ChartCanvas, type RestingView } from './ChartCanvas';
+import type { ChartFonts } from './paintFrame';
 import { applyChartUpdate, useChartState, type ChartState } from './useChartState';
 
 const AXIS_CHARACTER_WIDTH = 6;
@@ -25,6 +26,7 @@ const PREFETCH_BAR_COUNT = 40;
 interface InteractiveChartProps {
   candles: readonly Candle[];
   layout: ChartLayout;
+  fonts: ChartFonts | null;
   tickSize: string;
   isStale: boolean;
   priceLines: PriceLine[];
@@ -46,6 +48,7 @@ function scrollToLatest({ scrollOffset, crosshair, motionCount }: ChartState): v
 export function InteractiveChart({
   candles,
   layout,
+  fonts,
   tickSize,
   isStale,
   priceLines,
@@ -78,7 +81,8 @@ export function InteractiveChart({
 
   const plotWidth = size.width - axisWidth;
   useEffect(() => {
-    scheduleOnUI(applyChartUpdate, state, model.update(candles), plotWidth);
+    // Waits for the canvas, whose first render would copy existing data back from the UI thread.
+    if (plotWidth > 0) scheduleOnUI(applyChartUpdate, state, model.update(candles), plotWidth);
   }, [state, model, candles, plotWidth]);
   useEffect(() => {
     if (view) state.profiles.set(model.computeProfiles(view));
@@ -90,22 +94,18 @@ export function InteractiveChart({
   }, [view]);
   useEffect(() => () => onCrosshairPriceChange(null), [onCrosshairPriceChange]);
 
+  function updateSize({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    // A covered screen can be laid out at size zero.
+    if (width > 0) setSize({ width, height });
+  }
+
   return (
-    <View
-      testID="chart-area"
-      style={{ flex: 1, overflow: 'hidden' }}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) =>
-        // A covered screen can be laid out at size zero.
-        width > 0 && setSize({ width, height })
-      }
-    >
+    <View testID="chart-area" style={{ flex: 1, overflow: 'hidden' }} onLayout={updateSize}>
       {size.width > 0 && (
         <ChartCanvas
           state={state}
+          fonts={fonts}
           options={options}
           label={model.description}
           onTap={onTap}

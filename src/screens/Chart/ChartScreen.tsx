@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 
 import { CANDLE_INTERVALS } from '@/charting/candle';
 import type { ChartLayout } from '@/charting/layout';
+import { useChartFonts } from '@/components/charts/useChartFonts';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryState } from '@/components/common/QueryState';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -29,6 +30,8 @@ import { IndicatorEditor } from './IndicatorEditor';
 import { IndicatorSheet } from './IndicatorSheet';
 import { LiveChart } from './LiveChart';
 
+// Below this width the six intervals fit on one row only without the screen's padding.
+const NARROW_WIDTH = 350;
 const INTERVAL_OPTIONS = CANDLE_INTERVALS.map((value) => ({ value, label: value }));
 
 function lockOrientation(orientation: 'portrait' | 'landscape'): void {
@@ -65,6 +68,7 @@ function InstrumentChart({
   const { token } = instrument;
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const fonts = useChartFonts();
   const marketState = useMarketState(instrument);
   const [openSheet, setOpenSheet] = useState<'chartType' | 'indicators'>();
   const [editedIndex, setEditedIndex] = useState<number>();
@@ -104,12 +108,6 @@ function InstrumentChart({
           label="Indicators"
           onPress={() => setOpenSheet('indicators')}
         />
-        <IconButton
-          icon={isLandscape ? 'fullscreen-exit' : 'screen-rotation'}
-          label={isLandscape ? 'Portrait view' : 'Landscape view'}
-          size={isLandscape ? 24 : 20}
-          onPress={() => lockOrientation(isLandscape ? 'portrait' : 'landscape')}
-        />
       </>
     ),
   };
@@ -117,16 +115,26 @@ function InstrumentChart({
   return (
     <Background>
       <ScreenHeader {...header} />
-      {!isLandscape && <IntervalBar>{intervalControl}</IntervalBar>}
+      {!isLandscape && (
+        <IntervalBar $isNarrow={width < NARROW_WIDTH}>{intervalControl}</IntervalBar>
+      )}
       <ChartFrame>
         <LiveChart
           key={layout.interval}
           instrument={instrument}
           layout={layout}
+          fonts={fonts}
           onEditIndicator={setEditedIndex}
           onCrosshairPriceChange={setCrosshairPrice}
         />
         {isLandscape && limitPrice && <FloatingBar>{tradeButtons}</FloatingBar>}
+        <OrientationButton
+          icon={isLandscape ? 'fullscreen-exit' : 'fullscreen'}
+          label={isLandscape ? 'Portrait view' : 'Landscape view'}
+          color="foregroundMuted"
+          size={22}
+          onPress={() => lockOrientation(isLandscape ? 'portrait' : 'landscape')}
+        />
       </ChartFrame>
       {!isLandscape && tradeButtons && <TradeBar>{tradeButtons}</TradeBar>}
       <BottomInset style={{ height: insets.bottom }} />
@@ -149,7 +157,18 @@ function InstrumentChart({
   );
 }
 
-const IntervalBar = styled.View({ paddingHorizontal: spacing.md, paddingBottom: spacing.md });
+const IntervalBar = styled.View<{ $isNarrow: boolean }>(({ $isNarrow }) => ({
+  paddingHorizontal: $isNarrow ? spacing.xs : spacing.lg,
+  paddingBottom: spacing.md,
+}));
+
+// The icon sits in the corner between the two axes.
+const OrientationButton = styled(IconButton)({
+  position: 'absolute',
+  right: spacing.xs,
+  bottom: 1,
+  justifyContent: 'flex-end',
+});
 
 const ChartFrame = styled.View(({ theme }) => ({
   flex: 1,

@@ -55,7 +55,7 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
   }
 
   const activeRows = !isSearching && indicators.length > 0 && (
-    <Column style={{ paddingBottom: spacing.sm }}>
+    <Column gap="xs" style={{ paddingTop: spacing.xs }}>
       <SectionLabel>On this chart</SectionLabel>
       {indicators.map((setting, index) => (
         <ActiveRow

@@ -7,6 +7,7 @@ import { isIntraday } from '@/charting/candle';
 import type { TapAction } from '@/charting/frame/types';
 import type { ChartLayout } from '@/charting/layout';
 import { InteractiveChart } from '@/components/charts/InteractiveChart';
+import type { ChartFonts } from '@/components/charts/paintFrame';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { CachedDataNote, QueryState } from '@/components/common/QueryState';
@@ -28,6 +29,7 @@ import { usePriceLines } from './usePriceLines';
 interface LiveChartProps {
   instrument: InstrumentSummary;
   layout: ChartLayout;
+  fonts: ChartFonts | null;
   onEditIndicator: (settingIndex: number) => void;
   onCrosshairPriceChange: (price: number | null) => void;
 }
@@ -36,6 +38,7 @@ interface LiveChartProps {
 export function LiveChart({
   instrument,
   layout,
+  fonts,
   onEditIndicator,
   onCrosshairPriceChange,
 }: LiveChartProps) {
@@ -104,6 +107,7 @@ export function LiveChart({
         key={String(layout.chartType === 'aagi')}
         candles={candles}
         layout={layout}
+        fonts={fonts}
         tickSize={instrument.tickSize}
         isStale={isStale}
         priceLines={priceLines}

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Stat } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
 import { Sheet } from '@/components/common/Sheet';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { QuoteLine } from '@/components/market/QuoteLine';
 import { TradeButtons } from '@/components/market/TradeButtons';
 import { getInstrumentSubtitle, getInstrumentTitle, type OptionType } from '@/domain/instrument';
@@ -55,18 +55,22 @@ export function OptionSheet({ chain, selection, onClose }: OptionSheetProps) {
     >
       <QuoteLine instrument={instrument} variant="subheading" />
       <Row gap="sm" align="flex-start">
-        <Stat label="IV" value={formatVolatility(analysis?.impliedVolatility)} />
-        <Stat label="Delta" value={formatGreek(analysis, 'delta')} align="center" />
-        <Stat label="Theta" value={formatGreek(analysis, 'theta')} align="right" />
-      </Row>
-      <Row gap="sm" align="flex-start">
-        <Stat label="Open interest" value={formatCompactQuantity(quote?.oi ?? option.oi)} />
-        <Stat label="Gamma" value={formatGreek(analysis, 'gamma')} align="center" />
-        <Stat label="Vega" value={formatGreek(analysis, 'vega')} align="right" />
+        <Column grow gap="md">
+          <Stat label="IV" value={formatVolatility(analysis?.impliedVolatility)} />
+          <Stat label="Open interest" value={formatCompactQuantity(quote?.oi ?? option.oi)} />
+        </Column>
+        <Column grow gap="md">
+          <Stat label="Delta" value={formatGreek(analysis, 'delta')} align="center" />
+          <Stat label="Gamma" value={formatGreek(analysis, 'gamma')} align="center" />
+        </Column>
+        <Column grow gap="md">
+          <Stat label="Theta" value={formatGreek(analysis, 'theta')} align="right" />
+          <Stat label="Vega" value={formatGreek(analysis, 'vega')} align="right" />
+        </Column>
       </Row>
       {hintsOn && (
         <Note>
-          {`Delta is what the option gains when ${instrument.symbol} rises ₹1. Theta is what a day's passing costs it.`}
+          {`Delta is how much the price moves when ${instrument.symbol} rises ₹1. Theta is how much it loses in a day.`}
         </Note>
       )}
       <Row gap="md">
@@ -76,7 +80,7 @@ export function OptionSheet({ chain, selection, onClose }: OptionSheetProps) {
           variant="secondary"
           size="small"
           grow
-          onPress={() => navigation.navigate('Quote', { token })}
+          onPress={() => navigation.navigate('Quote', { token, instrument })}
         />
         <Button
           label="Chart"

@@ -96,7 +96,7 @@ function SpotLine({ chain }: { chain: ExpiryChain }) {
   return (
     <SpotFrame accessible role="group" aria-label={`Spot price ${priceText}`}>
       <SpotRule />
-      <SpotTag>
+      <SpotTag $isStale={quote?.isStale ?? true}>
         <Text variant="micro" color="brandContrast" numeric>
           {priceText}
         </Text>
@@ -120,9 +120,9 @@ const SpotRule = styled.View(({ theme }) => ({
   backgroundColor: theme.colors.brand,
 }));
 
-const SpotTag = styled.View(({ theme }) => ({
+const SpotTag = styled.View<{ $isStale: boolean }>(({ theme, $isStale }) => ({
   paddingVertical: 2,
   paddingHorizontal: spacing.sm,
   borderRadius: radii.chip,
-  backgroundColor: theme.colors.brand,
+  backgroundColor: theme.colors[$isStale ? 'foregroundStale' : 'brand'],
 }));

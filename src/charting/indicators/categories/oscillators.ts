@@ -207,6 +207,7 @@ export const OSCILLATORS = [
     description: 'Compares new highs with new lows.',
     placement: 'pane',
     parameters: { period: definePeriod(14) },
+    levels: [0.3, 0.7],
     createCalculator: ({ period }) => feedCandles(new DeMarker({ interval: period })),
   }),
   defineIndicator({
