@@ -11,6 +11,7 @@ declare function print(text: string): void;
 // Expo installs this same structuredClone on a phone.
 Object.assign(globalThis, { structuredClone });
 // The Hermes of React Native has `at`. The newest standalone release predates it.
+// eslint-disable-next-line no-extend-native
 Object.defineProperty(Array.prototype, 'at', {
   value(this: unknown[], index: number) {
     return this[index < 0 ? this.length + index : index];
