@@ -98,7 +98,7 @@ test('a price change flashes its row', async ({ app, page, server }) => {
 });
 
 test('only the rows in view of a full list are subscribed', async ({ app, page, server }) => {
-  const instruments = [];
+  const instruments: { token: string }[] = [];
   for (let number = 1; number <= 50; number++) {
     instruments.push(await server.createInstrument({ symbol: `ROW${number}`, ltp: '100' }));
   }

@@ -1,12 +1,12 @@
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Any
 
 from sqlalchemy import ForeignKey, Identity, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column
 
 from sauda.domain.enums import Exchange, Segment
+from sauda.domain.scanner.baseline import Baseline
 from sauda.domain.scanner.conditions import ScanCondition, ScanOperator
 from sauda.domain.universe import ContractType, Universe
 from sauda.models.base import Base, BigInt
@@ -50,7 +50,7 @@ class DailyValues(Base):
 
     token: Mapped[int] = mapped_column(ForeignKey("instruments.token"), primary_key=True)
     trade_date: Mapped[date] = mapped_column(primary_key=True)
-    baseline: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    """The attributes of `sauda.domain.scanner.baseline.Baseline`."""
+    baseline: Mapped[Baseline] = composite()
+    """One column for each attribute: every scan reads them, and JSON is slow to decode."""
     closing_values: Mapped[dict[str, float]] = mapped_column(JSONB)
     """Each scan field's value at that close, by field ID."""

@@ -66,10 +66,9 @@ def _load_bars(tokens: Sequence[int]) -> Iterator[tuple[int, list[DailyBar]]]:
 def _build_rows(token: int, bars: list[DailyBar]) -> Iterator[dict[str, Any]]:
     for dropped_count in range(min(KEPT_SESSION_COUNT, len(bars))):
         history = bars[: len(bars) - dropped_count]
-        baseline = asdict(compute_baseline(history))
         yield {
             "token": token,
             "trade_date": history[-1].trade_date,
-            "baseline": {name: value for name, value in baseline.items() if value is not None},
+            **asdict(compute_baseline(history)),
             "closing_values": compute_closing_values(history),
         }

@@ -19,6 +19,8 @@ MAX_RESULT_COUNT = 30
 MAX_SYMBOL_COUNT = 100
 MAX_OPTION_SYMBOL_COUNT = 3
 INDEX_LIFETIME_SECONDS = 600
+# PostgreSQL tests IN inside the identity index; for != it would read every option's row.
+IS_NOT_OPTION = Instrument.inst_type.in_(set(InstrumentType) - {InstrumentType.OPT})
 
 
 @dataclass
@@ -82,9 +84,7 @@ def _select_candidates(query: SearchQuery, segment: Segment | None) -> Select[In
 def _order_non_options(
     statement: Select[Instrument], symbols: list[str], exact_symbols: list[str]
 ) -> Select[Instrument]:
-    return statement.where(
-        Instrument.symbol.in_(symbols), Instrument.inst_type != InstrumentType.OPT
-    ).order_by(
+    return statement.where(Instrument.symbol.in_(symbols), IS_NOT_OPTION).order_by(
         Instrument.symbol.not_in(exact_symbols),
         Instrument.expiry.is_not(None),
         func.array_position(literal(symbols, ARRAY(Text)), Instrument.symbol),
@@ -117,7 +117,7 @@ def _get_reference_price(symbol: str) -> Decimal:
     """Return the price of the underlying or its nearest future, to list near strikes first."""
     token = db.session.scalar(
         select(Instrument.token)
-        .where(Instrument.symbol == symbol, Instrument.inst_type != InstrumentType.OPT)
+        .where(Instrument.symbol == symbol, IS_NOT_OPTION)
         .where(build_unexpired_filter())
         .order_by(Instrument.expiry.nulls_first(), Instrument.token)
         .limit(1)

@@ -28,7 +28,7 @@ class Baseline:
     close: float | None = None
     high: float | None = None
     low: float | None = None
-    oi: int | None = None
+    oi: float | None = None
     average_volume: float | None = None
     year_high: float | None = None
     year_low: float | None = None

@@ -29,7 +29,9 @@ class ScanCondition:
 
 
 def match_conditions(
-    conditions: Sequence[ScanCondition], session: Session, closing_values: Mapping[str, float]
+    conditions: Sequence[ScanCondition],
+    session: Session,
+    closing_values: Mapping[str, float | None],
 ) -> dict[str, float] | None:
     """Return the tested values by field ID if every condition holds, else None.
 

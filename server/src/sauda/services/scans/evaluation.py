@@ -1,10 +1,11 @@
 """Evaluates a scan over live quotes and precomputed daily values."""
 
 from collections.abc import Sequence
+from dataclasses import fields
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ARRAY, Double, Integer, Row, any_, cast, literal, null, select, true
+from sqlalchemy import ARRAY, Double, Integer, any_, cast, literal, select, true
 
 from sauda.domain.quotes import Quote
 from sauda.domain.scanner.baseline import Baseline
@@ -20,21 +21,23 @@ from sauda.services.quotes.store import get_trading_date
 from sauda.services.universe import list_traded_quotes
 
 MAX_MATCH_COUNT = 100
+BASELINE_COLUMNS = [DailyValues.__table__.columns[field.name] for field in fields(Baseline)]
 
 
 def evaluate_scan(universe: Universe, conditions: Sequence[ScanCondition]) -> dict[str, Any]:
     """Return the fields of `ScanResultSchema`, with the most traded matches first."""
     trading_date = get_trading_date(universe.segment)
     quotes = {quote.token: quote for quote in list_traded_quotes(universe)}
-    has_crossing = any(condition.op.is_crossing for condition in conditions)
+    crossing_fields = [condition.field for condition in conditions if condition.op.is_crossing]
 
     matches = []
-    for token, circuit_low, circuit_high, baseline, closing_values in _load_history(
-        list(quotes), trading_date, has_crossing
-    ):
+    rows = _load_history(list(quotes), trading_date, crossing_fields)
+    for token, circuit_low, circuit_high, *history in rows:
         quote = quotes[token]
-        session = _build_session(quote, Baseline(**baseline or {}), circuit_low, circuit_high)
-        if values := match_conditions(conditions, session, closing_values or {}):
+        baseline = Baseline(*history[: len(BASELINE_COLUMNS)])
+        closing_values = dict(zip(crossing_fields, history[len(BASELINE_COLUMNS) :], strict=True))
+        session = _build_session(quote, baseline, circuit_low, circuit_high)
+        if values := match_conditions(conditions, session, closing_values):
             matches.append((quote, values))
 
     matches.sort(key=lambda match: (-match[0].traded_value, match[0].token))
@@ -53,10 +56,12 @@ def evaluate_scan(universe: Universe, conditions: Sequence[ScanCondition]) -> di
 
 
 def _load_history(
-    tokens: list[int], trading_date: date, include_closing_values: bool
-) -> Sequence[Row[int, Any, Any, Any, Any]]:
+    tokens: list[int], trading_date: date, crossing_fields: list[str]
+) -> Sequence[Sequence[Any]]:
+    """Return rows of the token, its circuit limits, its baseline and `crossing_fields` at close."""
+    closing_values = (DailyValues.closing_values[name].as_float() for name in crossing_fields)
     previous_session = (
-        select(DailyValues.baseline, DailyValues.closing_values)
+        select(*BASELINE_COLUMNS, *(value.label(None) for value in closing_values))
         .where(DailyValues.token == Instrument.token, DailyValues.trade_date < trading_date)
         .order_by(DailyValues.trade_date.desc())
         .limit(1)
@@ -67,8 +72,7 @@ def _load_history(
             Instrument.token,
             cast(Instrument.circuit_low, Double),
             cast(Instrument.circuit_high, Double),
-            previous_session.c.baseline,
-            previous_session.c.closing_values if include_closing_values else null(),
+            previous_session,
         )
         .outerjoin(previous_session, true())
         .where(Instrument.token == any_(literal(tokens, ARRAY(Integer))))
