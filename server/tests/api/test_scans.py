@@ -54,7 +54,9 @@ def test_crossing_starts_from_the_previous_close(client, app_context):
         save_history(share, [previous_close])
         save_quote(share, 110, close=previous_close)
 
-    assert list_symbols(run_scan(client, CROSSES_105)) == ["CROSSED"]
+    assert list_symbols(run_scan(client, CROSSES_105, CROSSES_105 | {"value": "101"})) == [
+        "CROSSED"
+    ]
 
 
 def test_crossing_still_matches_after_the_candle_of_today_is_stored(client, app_context):
