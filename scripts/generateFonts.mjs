@@ -12,9 +12,13 @@ const OUTPUT_DIRECTORY = 'assets/fonts';
 const printableAscii = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
 const TEXT_CHARACTERS = `${printableAscii.join('')}\u00a0₹−–—·•…‘’“”×÷±≈≤≥←↑→↓▲▼©°é`;
 
-async function writeSubset(sourceModule, characters, fileName, options) {
+async function writeSubset(sourceModule, characters, fileName) {
   const source = await readFile(require.resolve(sourceModule));
-  const subset = await subsetFont(source, characters, { targetFormat: 'sfnt', ...options });
+  const subset = await subsetFont(source, characters, {
+    targetFormat: 'sfnt',
+    // Kerning and tabular figures. Other features would bring in alternates and icon ligatures.
+    keepFeatures: ['kern', 'tnum'],
+  });
   await writeFile(`${OUTPUT_DIRECTORY}/${fileName}`, subset);
 }
 
@@ -45,6 +49,4 @@ await writeSubset(
   `${ICON_PACKAGE}/Fonts/MaterialIcons.ttf`,
   String.fromCodePoint(...Object.values(glyphs)),
   'Icons.ttf',
-  // Icons are addressed by code point, so the ligature glyphs are not needed.
-  { noLayoutClosure: true },
 );

@@ -7,8 +7,10 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { Screen } from '@/components/layout/Screen';
+import { formatRupees } from '@/domain/numberFormat';
 import { useClient } from '@/hooks/queries/client';
 import { useUnreadCount } from '@/hooks/queries/notifications';
+import { useFunds } from '@/hooks/queries/funds';
 
 import { ProfileCard } from './ProfileCard';
 
@@ -16,9 +18,15 @@ export function AccountScreen() {
   const navigation = useNavigation();
   const clientQuery = useClient();
   const unreadCount = useUnreadCount();
+  const fundsQuery = useFunds();
+  const funds = fundsQuery.data;
 
   return (
-    <Screen kind="tab" title="Account" onRefresh={clientQuery.refetch}>
+    <Screen
+      kind="tab"
+      title="Account"
+      onRefresh={() => Promise.all([clientQuery.refetch(), fundsQuery.refetch()])}
+    >
       <QueryState query={clientQuery} skeleton={<SkeletonRows rowCount={2} />}>
         {(client) => <ProfileCard client={client} />}
       </QueryState>
@@ -38,7 +46,7 @@ export function AccountScreen() {
         <ListRow
           icon="account-balance-wallet"
           title="Funds"
-          subtitle="Balance, add funds and withdraw"
+          subtitle={funds ? `${formatRupees(funds.available)} available` : 'Add funds and withdraw'}
           onPress={() => navigation.navigate('Funds')}
         />
         <ListRow
@@ -54,7 +62,7 @@ export function AccountScreen() {
         <ListRow
           icon="settings"
           title="Settings"
-          subtitle="Theme, data saver, PIN and plan"
+          subtitle="Theme, data, PIN and plan"
           onPress={() => navigation.navigate('Settings')}
         />
         <ListRow

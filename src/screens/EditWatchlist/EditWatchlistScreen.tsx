@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { useMemo } from 'react';
 import styled from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
@@ -11,7 +10,6 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
 import { InstrumentLabel } from '@/components/market/InstrumentRow';
 import { getInstrumentTitle } from '@/domain/instrument';
-import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import {
   removeFromWatchlistWithUndo,
   reorderWatchlist,
@@ -19,27 +17,28 @@ import {
 } from '@/stores/watchlists';
 import { sizes, spacing } from '@/theme/themes';
 
+import { moveKey, ReorderableList, type WithHandle } from './ReorderableList';
+
 export function EditWatchlistScreen() {
   const navigation = useNavigation();
   const { id, name, instruments } = useActiveWatchlist();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const tokens = instruments.map(({ token }) => token);
+  const tokens = useMemo(() => instruments.map(({ token }) => token), [instruments]);
 
   function moveRow(token: string, toIndex: number) {
-    const nextTokens = tokens.filter((other) => other !== token);
-    nextTokens.splice(toIndex, 0, token);
-    void reorderWatchlist(id, nextTokens);
+    void reorderWatchlist(id, moveKey(tokens, token, toIndex));
   }
 
-  function renderRow({ item, index }: { item: InstrumentSummary; index: number }) {
+  function renderRow(index: number, withHandle: WithHandle) {
+    const item = instruments[index];
+    if (!item) return null;
     const title = getInstrumentTitle(item);
     return (
       <RowCard testID="edit-row">
-        <Sortable.Handle>
-          <HandleArea testID="drag-handle">
+        {withHandle(
+          <HandleArea testID="drag-handle" collapsable={false}>
             <Icon name="drag-indicator" color="foregroundMuted" />
-          </HandleArea>
-        </Sortable.Handle>
+          </HandleArea>,
+        )}
         <InstrumentLabel instrument={item} />
         <IconButton
           icon="keyboard-arrow-up"
@@ -76,20 +75,11 @@ export function EditWatchlistScreen() {
       {instruments.length === 0 ? (
         <StateMessage icon="bookmark-add" title="This list is empty" />
       ) : (
-        <Animated.ScrollView ref={scrollRef} contentContainerStyle={{ paddingBottom: spacing.lg }}>
-          <Sortable.Grid
-            customHandle
-            data={instruments}
-            keyExtractor={({ token }) => token}
-            renderItem={renderRow}
-            rowGap={spacing.sm}
-            overDrag="vertical"
-            activeItemScale={1}
-            dragActivationDelay={0}
-            scrollableRef={scrollRef}
-            onDragEnd={({ indexToKey }) => void reorderWatchlist(id, indexToKey)}
-          />
-        </Animated.ScrollView>
+        <ReorderableList
+          keys={tokens}
+          renderRow={renderRow}
+          onReorder={(nextTokens) => void reorderWatchlist(id, nextTokens)}
+        />
       )}
     </Screen>
   );
