@@ -6,7 +6,7 @@ import pytest
 from redis import ConnectionError as RedisConnectionError
 
 from dev.server.gateway import drain_gateway
-from sauda.domain.exchange_messages import ReportKind
+from sauda.domain.exchange_messages import ExecutionReport, ReportKind
 from sauda.ports import ExchangeUnavailableError
 from sauda.services import gateway
 from sauda.services.context import get_app_state
@@ -223,6 +223,15 @@ def test_a_report_that_fails_blocks_no_other_and_is_retried(server, client, shar
     run_gateway(server)
 
     assert get_order(client, first)["status"] == "filled"
+
+
+def test_a_report_that_cannot_even_be_stored_is_logged_and_skipped(server, caplog):
+    report = ExecutionReport(ReportKind.FILL, "1-1", "a", START_TIME, fill_qty=10**30)
+
+    with server.app.app_context():
+        failed_reports.apply_or_store_report(report)
+
+    assert "Dropped" in caplog.text
 
 
 def test_fills_are_booked_while_the_quote_store_is_down(server, client, share, monkeypatch):

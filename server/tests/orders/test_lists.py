@@ -1,8 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.database import record_statements
-from tests.support.orders import list_orders, list_trades, place_order
-from tests.support.server import expect_success
+from tests.support.orders import get_position, list_orders, list_trades, place_order
+from tests.support.server import START_TIME, expect_success
 
 
 @pytest.mark.parametrize("path", ["/orders", "/trades"])
@@ -27,6 +29,28 @@ def test_earlier_days_show_only_in_a_date_range(server, client, share, list_rows
     assert [row["qty"] for row in list_rows(client)] == [2]
     date_range = {"from": "2027-01-01", "to": "2027-01-11"}
     assert [row["qty"] for row in list_rows(client, **date_range)] == [1]
+
+
+def test_an_order_still_working_from_an_earlier_day_stays_listed(server, client, share):
+    place_order(client, share, "BUY", 1, product="CNC")
+    place_order(client, share, "BUY", 2, 90, "CNC")
+
+    # Setting the clock directly runs no job, so the order does not lapse.
+    server.stand_ins.clock.set_now(START_TIME + timedelta(days=1))
+    client.sign_in()
+
+    assert [order["qty"] for order in list_orders(client)] == [2]
+
+
+def test_a_position_reopened_today_is_not_carried(server, client, future):
+    place_order(client, future, "BUY", 65, product="NRML")
+    server.advance_clock("2027-01-12 10:00")
+    client.sign_in()
+    assert get_position(client, future)["carryForward"]
+
+    place_order(client, future, "SELL", 130, product="NRML")
+
+    assert not get_position(client, future)["carryForward"]
 
 
 @pytest.mark.parametrize(

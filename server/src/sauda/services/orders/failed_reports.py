@@ -4,7 +4,7 @@ import logging
 from dataclasses import asdict, fields
 
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DataError, OperationalError
 
 from sauda.domain.exchange_messages import ExecutionReport
 from sauda.models.base import db
@@ -25,12 +25,9 @@ def apply_or_store_report(report: ExecutionReport) -> None:
         # The database is at fault, not the report: the exchange link delivers it again.
         raise
     except Exception as error:
-        logger.exception("Stored %r, which could not be applied", report)
+        logger.exception("Could not apply %r", report)
         db.session.rollback()
-        with transaction():
-            db.session.add(
-                FailedReport(**asdict(report), error=repr(error), attempted_at=get_now())
-            )
+        _store_report(report, error)
 
 
 def retry_failed_reports() -> None:
@@ -44,3 +41,12 @@ def retry_failed_reports() -> None:
         except Exception as error:
             with transaction():
                 row.error, row.attempted_at = repr(error), get_now()
+
+
+def _store_report(report: ExecutionReport, error: Exception) -> None:
+    row = FailedReport(**asdict(report), error=repr(error), attempted_at=get_now())
+    try:
+        with transaction():
+            db.session.add(row)
+    except DataError:
+        logger.critical("Dropped %r, whose values PostgreSQL cannot store", report)

@@ -71,8 +71,8 @@ class StatusSweep:
     """Asks the exchange about working orders that meet `conditions`, a few clients a cycle."""
 
     def __init__(self, *conditions: ColumnElement[bool]) -> None:
-        self._conditions = (IS_WORKING, *conditions)
-        query = select(Order.client_id).where(*self._conditions).distinct()
+        self._conditions = conditions
+        query = select(Order.client_id).where(IS_WORKING, *conditions).distinct()
         self.client_ids = deque(db.session.scalars(query))
 
     def request_next_statuses(self) -> int:
@@ -80,7 +80,7 @@ class StatusSweep:
         client_count = min(len(self.client_ids), SWEEP_CLIENT_COUNT)
         for _ in range(client_count):
             with lock_account(self.client_ids[0]) as account:
-                orders = account.list_orders(*self._conditions)
+                orders = account.list_orders(IS_WORKING, *self._conditions)
                 for order in orders:
                     order.is_status_requested = True
             for order in orders:

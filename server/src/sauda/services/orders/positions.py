@@ -78,6 +78,8 @@ def set_exposure(position: Position, exposure: Exposure) -> None:
         clear_protection(position)
         position.warning = None
         position.is_square_off_overdue = False
+        if exposure.net_qty != 0:
+            position.carry_forward = False
     position.exposure = exposure
 
 

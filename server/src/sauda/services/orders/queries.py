@@ -4,7 +4,7 @@ import uuid
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, TextClause, select, tuple_
+from sqlalchemy import ColumnElement, TextClause, or_, select, tuple_
 
 from sauda.domain.enums import OrderStatus
 from sauda.models.base import db
@@ -50,7 +50,15 @@ def find_orders_by_request(client_id: str, client_order_id: uuid.UUID) -> dict[s
 
 
 def list_orders(client_id: str, group: str | None = None, **page: Any) -> dict[str, Any]:
-    return _list_page(Order, client_id, [CONDITION_BY_GROUP[group]] if group else [], **page)
+    conditions = [CONDITION_BY_GROUP[group]] if group else []
+    if "from_date" not in page and "to_date" not in page:
+        # An earlier day's order can still be working: an AMO for a day that became a holiday.
+        today = get_today()
+        working_dates = select(Order.trading_date).where(Order.client_id == client_id, IS_WORKING)
+        page["from_date"] = min([today, *db.session.scalars(working_dates.distinct())])
+        if page["from_date"] < today:
+            conditions.append(or_(IS_WORKING, Order.trading_date >= today))
+    return _list_page(Order, client_id, conditions, **page)
 
 
 def list_trades(client_id: str, **page: Any) -> dict[str, Any]:
@@ -112,7 +120,7 @@ def _list_page(
     to_date: date | None = None,
     cursor: tuple[date, int] | None = None,
 ) -> dict[str, Any]:
-    """Return one page, newest first. Without dates: today's rows, and AMOs for a later day."""
+    """Return one page, newest first. Without dates it starts from today."""
     first_date = from_date or (date.min if to_date else get_today())
     query = (
         select(model)
