@@ -86,7 +86,13 @@ class StreamTasks:
                 pubsub.subscribe(build_redis_key(CLIENT_EVENTS_CHANNEL))
                 while True:
                     message = pubsub.get_message(timeout=LISTEN_TIMEOUT_SECONDS)
-                    if message is not None:
+                    if message is None:
+                        # A link that died silently looks the same as an idle channel.
+                        pubsub.ping()
+                        message = pubsub.get_message(timeout=LISTEN_TIMEOUT_SECONDS)
+                    if message is None:
+                        raise TimeoutError("Redis did not answer PING on the client event channel")
+                    if message["type"] != "pong":
                         self._handle_message(message["type"], message["data"])
         finally:
             self._listening.clear()

@@ -12,7 +12,7 @@ from sauda.domain.quotes import Quote, Tick, apply_tick, roll_over
 from sauda.domain.time import get_ist_date
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
-from sauda.services.context import get_app_state, get_dependencies, get_now
+from sauda.services.context import get_app_state, get_dependencies, get_now, get_today
 from sauda.services.quotes import cache
 from sauda.services.quotes.candle_buffer import CandleBuffer
 from sauda.services.quotes.feed_state import record_live_segments
@@ -60,19 +60,20 @@ def _apply_ticks(state: IngestionState, ticks: Sequence[Tick]) -> None:
     _load_contract_terms(state, tokens)
     quotes = get_last_quotes(tokens)
     changed_quotes: dict[int, Quote] = {}
+    yesterday = get_today() - timedelta(days=1)
 
     for tick in ticks:
         if tick.token not in state.contract_terms:
             continue
         segment, price_multiplier = state.contract_terms[tick.token]
         previous = quotes.get(tick.token)
+        tick_date = get_ist_date(tick.ts)
         if previous is None:
             if tick.price is None:
                 continue
             previous = Quote(tick.token, segment, tick.price, tick.ts)
-        tick_date = get_ist_date(tick.ts)
-        # A feed repeats an untraded contract's last trade, however old, when it reconnects.
-        if tick.price is not None and tick_date < get_ist_date(previous.ts):
+        elif tick.price is not None and tick_date <= min(yesterday, get_ist_date(previous.ts)):
+            # A feed repeats each instrument's last trade, however old, when it reconnects.
             continue
 
         quote = apply_tick(previous, tick, price_multiplier)

@@ -6,15 +6,13 @@ from datetime import date
 
 from sqlalchemy import ARRAY, Integer, any_, literal, select
 
-from sauda.domain.enums import Exchange, Segment
+from sauda.domain.enums import Segment
 from sauda.domain.quotes import Quote, roll_over
 from sauda.models.base import db
-from sauda.models.instrument import Instrument
 from sauda.models.stored_quote import StoredQuote
 from sauda.services.bulk_writes import upsert_rows
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
-from sauda.services.instruments import build_unexpired_filter
 from sauda.services.quotes import cache
 from sauda.services.transactions import run_after_commit, transaction
 
@@ -30,18 +28,6 @@ def get_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
     quotes = get_last_quotes(tokens)
     dates = {segment: get_trading_date(segment) for segment in {q.segment for q in quotes.values()}}
     return {token: roll_over(quote, dates[quote.segment]) for token, quote in quotes.items()}
-
-
-def get_segment_quotes(exchange: Exchange, segment: Segment) -> dict[int, Quote]:
-    """Return the quotes of every unexpired instrument, with one query and one Redis command."""
-    tokens = db.session.scalars(
-        select(Instrument.token).where(
-            Instrument.exchange == exchange,
-            Instrument.segment == segment,
-            build_unexpired_filter(),
-        )
-    )
-    return get_quotes(tokens)
 
 
 def get_last_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
