@@ -14,6 +14,7 @@ import {
 } from '@/domain/numberFormat';
 import type { DepthLevel } from '@/domain/quote';
 import { useConnection } from '@/hooks/useConnection';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import { useMarketState } from '@/hooks/useMarketState';
 import { useDepth, useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing, tintColor } from '@/theme/themes';
@@ -27,6 +28,7 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   const { bids = [], asks = [] } = depth ?? {};
   const { isOffline } = useConnection();
   const isClosed = useMarketState(instrument) === 'closed';
+  const hasExpired = useIsExpired(instrument);
   const isStale = useQuote(instrument.token)?.isStale ?? true;
   const maxQty = Math.max(1, ...[...bids, ...asks].map(({ qty }) => qty));
   const sideProps = { instrument, maxQty, isStale };
@@ -34,6 +36,7 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   /** Returns nothing while depth is on its way, so that the blank table holds its place. */
   function getEmptyMessage(): string | undefined {
     if (bids.length + asks.length > 0) return undefined;
+    if (hasExpired) return 'An expired contract has no bids or offers.';
     if (isOffline) return 'Bids and offers show again when you reconnect.';
     if (isClosed) return 'Bids and offers show when the market opens.';
     return depth && 'No bids or offers right now.';

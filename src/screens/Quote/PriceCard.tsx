@@ -1,4 +1,5 @@
 import { HeroCard } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { MarketStatusPill } from '@/components/market/MarketStatusPill';
@@ -6,6 +7,7 @@ import { getChangeColor } from '@/components/market/PriceColumn';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatChange, formatInstrumentPrice } from '@/domain/numberFormat';
 import { formatTimestamp } from '@/domain/time';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import { useQuote } from '@/hooks/useQuote';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { spacing } from '@/theme/themes';
@@ -14,6 +16,7 @@ import { DayChart } from './DayChart';
 
 export function PriceCard({ instrument }: { instrument: InstrumentSummary }) {
   const quote = useQuote(instrument.token);
+  const hasExpired = useIsExpired(instrument);
   const isIndex = instrument.instType === 'INDEX';
   const changeColor = getChangeColor(quote);
   return (
@@ -28,7 +31,11 @@ export function PriceCard({ instrument }: { instrument: InstrumentSummary }) {
           >
             {`${quote && !isIndex ? '₹' : ''}${formatInstrumentPrice(quote?.ltp, instrument)}`}
           </Text>
-          <MarketStatusPill segment={instrument.segment} />
+          {hasExpired ? (
+            <Pill label="EXPIRED" color="warning" />
+          ) : (
+            <MarketStatusPill segment={instrument.segment} />
+          )}
         </Row>
         <Row wrap align="baseline" style={{ columnGap: spacing.sm, minHeight: 20 }}>
           {quote && (
