@@ -5,7 +5,7 @@ import pytest
 from sauda.domain.enums import Exchange, InstrumentType, OptionType
 from tests.support.database import record_statements
 from tests.support.markets import insert_contract, insert_instrument, list_symbols, save_quote
-from tests.support.server import START_TIME
+from tests.support.server import START_TIME, run_in_parallel
 
 pytestmark = pytest.mark.usefixtures("app_context")
 
@@ -71,3 +71,11 @@ def test_second_list_is_served_from_the_cache(app, client):
 
     assert list_symbols(response) == ["INFY"]
     assert not any("instruments" in statement for statement in statements)
+
+
+def test_concurrent_requests_share_one_ranking(client):
+    save_quote(insert_instrument("INFY"), 101)
+
+    responses = run_in_parallel(lambda _: client.get("/movers"), range(4))
+
+    assert len({response.json["asOf"] for response in responses}) == 1

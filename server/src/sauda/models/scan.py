@@ -50,7 +50,7 @@ class DailyValues(Base):
 
     token: Mapped[int] = mapped_column(ForeignKey("instruments.token"), primary_key=True)
     trade_date: Mapped[date] = mapped_column(primary_key=True)
-    baseline: Mapped[Baseline] = composite()
+    baseline: Mapped[Baseline] = composite(Baseline)
     """One column for each attribute: every scan reads them, and JSON is slow to decode."""
     closing_values: Mapped[dict[str, float]] = mapped_column(JSONB)
     """Each scan field's value at that close, by field ID."""

@@ -8,6 +8,8 @@ from sauda.models.instrument import Instrument
 from sauda.services.instruments import build_unexpired_filter
 from sauda.services.quotes.store import get_quotes
 
+# Other requests run during each batch's Redis call, so 87,000 options do not stall the process.
+BATCH_SIZE = 2500
 INSTRUMENT_TYPES_BY_CONTRACT_TYPE = {
     None: frozenset(InstrumentType) - {InstrumentType.INDEX},
     ContractType.FUTURES: FUTURE_TYPES,
@@ -24,5 +26,6 @@ def list_traded_quotes(universe: Universe) -> list[Quote]:
             Instrument.inst_type.in_(INSTRUMENT_TYPES_BY_CONTRACT_TYPE[universe.contract_type]),
             build_unexpired_filter(),
         )
-    )
-    return [quote for quote in get_quotes(tokens).values() if quote.volume > 0]
+    ).all()
+    batches = (tokens[start : start + BATCH_SIZE] for start in range(0, len(tokens), BATCH_SIZE))
+    return [quote for batch in batches for quote in get_quotes(batch).values() if quote.volume > 0]
