@@ -10,8 +10,8 @@ const LTP = toScaled(100);
 const SINGLE = createInstructionDraft({ kind: 'single' }, CONTRACT);
 
 test.each([
-  ['105', { upperTrigger: '105.00' }],
-  ['95', { lowerTrigger: '95.00' }],
+  ['105', { upperTrigger: '105.0000' }],
+  ['95', { lowerTrigger: '95.0000' }],
 ])('an alert at %s waits on that side of the last price', (trigger, expected) => {
   const terms = serializeInstruction({ ...SINGLE, kind: 'alert', trigger }, LTP);
 
@@ -21,7 +21,7 @@ test.each([
 test('a market GTT leaves out a price that was typed earlier', () => {
   const terms = serializeInstruction({ ...SINGLE, trigger: '95', price: '96' }, LTP);
 
-  expect(terms).toEqual({ kind: 'single', side: 'BUY', qty: 50, lowerTrigger: '95.00' });
+  expect(terms).toEqual({ kind: 'single', side: 'BUY', qty: 50, lowerTrigger: '95.0000' });
 });
 
 test('a trigger at the last price is refused', () => {
