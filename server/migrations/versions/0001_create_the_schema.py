@@ -148,6 +148,7 @@ def upgrade() -> None:
         sa.Column("circuit_low", sa.Numeric(precision=20, scale=4), nullable=True),
         sa.Column("circuit_high", sa.Numeric(precision=20, scale=4), nullable=True),
         sa.Column("band_percent", sa.Numeric(precision=20, scale=4), nullable=True),
+        sa.Column("has_moving_band", sa.Boolean(), nullable=False),
         sa.Column("terms_date", sa.Date(), nullable=True),
         sa.CheckConstraint(
             "lot_size > 0 AND tick_size > 0 AND price_multiplier > 0",

@@ -49,6 +49,8 @@ class Instrument(Base):
     circuit_high: Mapped[Decimal | None]
     band_percent: Mapped[Decimal | None]
     """The circuit limits' distance from the previous close. None where they do not follow it."""
+    has_moving_band: Mapped[bool] = mapped_column(default=False)
+    """Whether the exchange moves a circuit limit out during the day when the price nears it."""
     terms_date: Mapped[date | None]
     """The date of the exchange file that last set the lot size, tick size and freeze limit."""
 

@@ -3,16 +3,21 @@
 from collections.abc import Collection, Mapping
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Integer, any_, func, literal, select, update
 
+from sauda.domain.enums import InstrumentType, Segment
 from sauda.domain.instrument_defaults import compute_circuit_limits
 from sauda.domain.quotes import roll_over
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
+from sauda.models.stored_quote import StoredQuote
 from sauda.services.bulk_writes import update_rows
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
 from sauda.services.quotes.store import get_last_quotes
+
+MOVING_BAND_STEP = Decimal("0.05")
+MOVING_BAND_THRESHOLD = Decimal("0.01")
 
 
 def set_circuit_limits(close_by_token: Mapping[int, Decimal]) -> None:
@@ -44,3 +49,39 @@ def refresh_circuit_limits(tokens: Collection[int]) -> None:
     }
     closes = {quote.token: roll_over(quote, trading_dates[quote.segment]).close for quote in quotes}
     set_circuit_limits({token: close for token, close in closes.items() if close is not None})
+
+
+def widen_moving_bands(tokens: Collection[int]) -> None:
+    """Move out by 5% each moving limit that the stored last price is within 1% of.
+
+    The feed does not report the exchange's own move. Without this one, the server would refuse
+    exits at prices that the exchange accepts.
+    """
+    ltp, tick_size = StoredQuote.ltp, Instrument.tick_size
+    statement = update(Instrument).where(
+        Instrument.token == any_(literal(list(tokens), ARRAY(Integer))),
+        Instrument.token == StoredQuote.token,
+        Instrument.has_moving_band,
+    )
+    connection = db.session.connection()
+    connection.execute(
+        statement.where(Instrument.circuit_high <= ltp * (1 + MOVING_BAND_THRESHOLD)).values(
+            circuit_high=func.ceil(ltp * (1 + MOVING_BAND_STEP) / tick_size) * tick_size
+        )
+    )
+    connection.execute(
+        statement.where(Instrument.circuit_low >= ltp * (1 - MOVING_BAND_THRESHOLD)).values(
+            circuit_low=func.greatest(func.floor(ltp * (1 - MOVING_BAND_STEP) / tick_size), 1)
+            * tick_size
+        )
+    )
+
+
+def clear_option_limits(segment: Segment) -> None:
+    """Drop the limits that a contract master set, which hold for one day only."""
+    db.session.connection().execute(
+        update(Instrument)
+        .where(Instrument.segment == segment, Instrument.inst_type == InstrumentType.OPT)
+        .where(Instrument.band_percent.is_(None), Instrument.circuit_high.is_not(None))
+        .values(circuit_low=None, circuit_high=None)
+    )

@@ -22,13 +22,9 @@ def register_celery(app: Flask, config: Config) -> None:
                 return self.run(*args, **kwargs)
 
     celery = Celery(app.name, task_cls=FlaskTask, include=TASK_MODULES)
-    redis_options = {"global_keyprefix": f"{config.redis_prefix}:celery:"}
     celery.conf.update(
         broker_url=config.redis_url,
-        broker_transport_options=redis_options,
-        result_backend=config.redis_url,
-        result_backend_transport_options=redis_options,
-        result_expires=300,
+        broker_transport_options={"global_keyprefix": f"{config.redis_prefix}:celery:"},
         task_ignore_result=True,
         beat_schedule={"run_due_jobs": {"task": "run_due_jobs", "schedule": JOB_POLL_SECONDS}},
     )

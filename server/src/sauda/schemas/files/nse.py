@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 
-from marshmallow import ValidationError, post_load, validate, validates_schema
+from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
 from sauda.domain.enums import Exchange, InstrumentType, OptionType
 from sauda.schemas.files.cells import (
@@ -138,10 +138,13 @@ class CompanyNameRowSchema(NseRowSchema):
     name = TextCell(data_key="NAME OF COMPANY", required=True)
 
 
-class BandCell(PercentCell):
-    def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> Decimal:
-        is_moving = value.lower().split() == ["no", "band"]
-        return MOVING_BAND_PERCENT if is_moving else super()._deserialize(value)
+class BandCell(fields.Field[Decimal | None]):
+    """A percentage, or None for "No Band"."""
+
+    def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> Decimal | None:
+        if value.lower().split() == ["no", "band"]:
+            return None
+        return PercentCell(validate=POSITIVE).deserialize(value)
 
 
 class PriceBandRowSchema(NseRowSchema):
@@ -149,7 +152,13 @@ class PriceBandRowSchema(NseRowSchema):
 
     symbol = CodeCell(data_key="Symbol", required=True)
     series = CodeCell(data_key="Series", required=True)
-    band_percent = BandCell(data_key="Band", required=True, validate=POSITIVE)
+    band_percent = BandCell(data_key="Band", required=True)
 
     def should_skip(self, cells: Mapping[str, str]) -> bool:
         return "Series" in cells and cells["Series"].upper() not in SHARE_SERIES
+
+    @post_load
+    def add_band_kind(self, row: dict[str, Any], **_: Any) -> dict[str, Any]:
+        is_moving = row["band_percent"] is None
+        band_percent = MOVING_BAND_PERCENT if is_moving else row["band_percent"]
+        return row | {"band_percent": band_percent, "has_moving_band": is_moving}

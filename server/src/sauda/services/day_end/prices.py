@@ -11,7 +11,7 @@ from sauda.domain.time import combine_ist, get_ist_date
 from sauda.models.base import db
 from sauda.models.candle import Candle
 from sauda.models.instrument import Instrument
-from sauda.services.circuit_limits import refresh_circuit_limits
+from sauda.services.circuit_limits import clear_option_limits, refresh_circuit_limits
 from sauda.services.daily_values import refresh_daily_values
 from sauda.services.instruments import build_unexpired_filter
 from sauda.services.quotes.store import get_last_quotes
@@ -50,4 +50,5 @@ def refresh_reference_prices(segment: Segment) -> None:
     ).all()
     with transaction():
         refresh_circuit_limits([token for token, band in instruments if band is not None])
+        clear_option_limits(segment)
     refresh_daily_values(token for token, _ in instruments)

@@ -89,6 +89,7 @@ class InstrumentCreator:
         terms = {
             "name": defaults.INDEX_NAMES.get(symbol, symbol),
             "band_percent": defaults.get_default_band_percent(row["inst_type"]),
+            "has_moving_band": row["segment"] is not Segment.EQ,
         }
         if row["segment"] is Segment.EQ:
             leverage = defaults.get_default_share_leverage(row.get("series"))

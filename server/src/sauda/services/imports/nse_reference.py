@@ -47,7 +47,7 @@ def import_company_names(table: Table) -> None:
 def import_price_bands(table: Table) -> None:
     for batch in table.read_batches():
         rows = _select_listed_shares(table, batch)
-        update_rows(Instrument, rows, ["band_percent"])
+        update_rows(Instrument, rows, ["band_percent", "has_moving_band"])
         refresh_circuit_limits([row["token"] for row in rows])
 
 

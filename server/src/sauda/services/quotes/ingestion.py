@@ -12,6 +12,7 @@ from sauda.domain.quotes import Quote, Tick, apply_tick, roll_over
 from sauda.domain.time import get_ist_date
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
+from sauda.services.circuit_limits import widen_moving_bands
 from sauda.services.context import get_app_state, get_dependencies, get_now, get_today
 from sauda.services.quotes import cache
 from sauda.services.quotes.candle_buffer import CandleBuffer
@@ -50,6 +51,7 @@ def flush_market_data() -> None:
     with transaction():
         state.candles.write_candles()
         write_stored_quotes(get_last_quotes(state.changed_tokens).values())
+        widen_moving_bands(state.changed_tokens)
     state.candles.clear()
     state.changed_tokens.clear()
     state.contract_terms.clear()
