@@ -60,7 +60,7 @@ test("tapping an order's line opens Modify", async ({ app, page, server }) => {
     await expect(priceField).toHaveValue('80.00', { timeout: 3000 });
   }).toPass();
 
-  await expect(page.getByRole('button', { name: /modif/i })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Confirm changes' })).toBeVisible();
 });
 
 test('an option is traded from the chain at its live price', async ({ app, page, server }) => {
@@ -96,18 +96,22 @@ test.describe('with history', () => {
     server,
   }) => {
     await signInToChart(app, page, await server.createClient(), 'RELIANCE');
-    await page.getByRole('radio', { name: '1D' }).click();
-    await expect(getChart(page)).toHaveAccessibleName('Candle chart, 1D');
+    await page.getByRole('radio', { name: '1m', exact: true }).click();
+    await expect(getChart(page)).toHaveAccessibleName('Candle chart, 1m');
     const latestButton = page.getByRole('button', { name: 'Go to the latest candle' });
-    const olderPageRequest = page.waitForRequest(/\/candles\?.*before=/);
+    const olderPageUrls: string[] = [];
+    page.on('request', (request) => {
+      if (/\/candles\?.*before=/.test(request.url())) olderPageUrls.push(request.url());
+    });
 
     const [x, y] = await getChartPoint(page, 0.1, 0.5);
     await page.mouse.move(x, y);
     await page.mouse.down();
-    await page.mouse.move(x + 3000, y, { steps: 20 });
+    await page.mouse.move(x + 6000, y, { steps: 8 });
     await expect(latestButton).toBeHidden();
+    expect(olderPageUrls).toEqual([]);
     await page.mouse.up();
-    await olderPageRequest;
+    await expect.poll(() => olderPageUrls).not.toEqual([]);
     await latestButton.click();
 
     await expect(latestButton).toBeHidden();

@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 
 from sqlalchemy import BigInteger, ColumnElement, case, exists, func, literal, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sauda.domain.candles import (
@@ -111,7 +111,7 @@ def _aggregate_candles(
     bucket: ColumnElement[datetime], filters: list[ColumnElement[bool]]
 ) -> list[AggregatedCandle]:
     def select_first(column: InstrumentedAttribute[Any], order: ColumnElement[Any]) -> Any:
-        return array_agg(aggregate_order_by(column, order))[1]
+        return func.array_agg(aggregate_order_by(column, order))[1]
 
     rows = db.session.execute(
         select(
