@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type DevServer, PIN, TRADING_DAY } from '../support/devServer';
 import { addFromSearch, getSearchField } from '../support/markets';
+import { createBasket, OrderScreens } from '../support/orders';
 import { expect, test } from '../support/screenshots';
 
 const WATCHED_QUERIES = [
@@ -87,6 +88,21 @@ test.describe('seeded market', () => {
     await getRow(page, 'NIFTY').click();
     await expect(page.getByText(/not active on your account/)).toBeVisible();
     await capture('quote-segment-off');
+  });
+
+  test('search as a picker', async ({ app, page, server, capture }) => {
+    const client = await server.createClient();
+    await createBasket(client, 'Hedge', []);
+    await app.signIn(client);
+    await new OrderScreens(page, app).openTool('Baskets');
+    await app.pressButton(/^Hedge/);
+    await app.pressButton('Add an order');
+    await getSearchField(page).fill('nifty');
+    await page
+      .getByText(/^NIFTY \w+ FUT$/)
+      .first()
+      .waitFor();
+    await capture('search-picker');
   });
 
   test('movers and scanner', async ({ app, page, server, capture }) => {
