@@ -58,6 +58,7 @@ test.describe('with its own clock', () => {
   test.use({ serverOptions: { isolated: true, startTime: '2027-01-11T11:00:00+05:30' } });
 
   test('positions and holdings', async ({ app, page, server, capture }) => {
+    test.slow();
     await app.signIn(await createTrader(server));
     await app.openTab('Portfolio');
     await expect(page.getByText('Carried forward')).toBeVisible();
@@ -97,8 +98,13 @@ test.describe('with its own clock', () => {
     await expect(page.getByText('Intraday positions close at 15:20')).toBeVisible();
     await capture('square-off-banner');
     await server.setClock('2027-01-12T16:00:00+05:30');
-    await expect(page.getByText('MARKET CLOSED').last()).toBeVisible();
-    await capture('positions-market-closed');
+    await expect(page.getByText('Closed or moved today')).toBeVisible();
+    await expect(page.getByTestId('toast')).toBeHidden();
+    await capture('positions-after-the-close');
+    await page.getByRole('radio', { name: 'Holdings 6' }).click();
+    await expect(page.getByText('T1 50')).toBeVisible();
+    await capture('holdings-market-closed');
+    await page.getByRole('radio', { name: /^Positions/ }).click();
     await page.context().setOffline(true);
     await expect(page.getByText(/^Last updated/).last()).toBeVisible();
     await capture('positions-offline');

@@ -12,6 +12,9 @@ import { usePositions } from '@/hooks/queries/positions';
 import { HoldingsView } from './holdings/HoldingsView';
 import { PositionsView } from './positions/PositionsView';
 
+// These trade on after equity has closed, so a position in one decides the status. Latest first.
+const LATE_SEGMENTS = ['COM', 'CDS'] as const;
+
 function appendCount(label: string, count: number | undefined): string {
   return count ? `${label} ${count}` : label;
 }
@@ -19,15 +22,18 @@ function appendCount(label: string, count: number | undefined): string {
 export function PortfolioScreen() {
   const navigation = useNavigation();
   const [section, setSection] = useState<'positions' | 'holdings'>('positions');
-  const positionCount = usePositions().data?.filter(isPositionOpen).length;
+  const openPositions = usePositions().data?.filter(isPositionOpen) ?? [];
   const holdingCount = useHoldings().data?.length;
+  const lateSegment = LATE_SEGMENTS.find((segment) =>
+    openPositions.some(({ instrument }) => instrument.segment === segment),
+  );
 
   return (
     <Screen
       kind="tab"
       title="Portfolio"
       scroll={false}
-      titleAccessory={<MarketStatusPill />}
+      titleAccessory={<MarketStatusPill segment={section === 'positions' ? lateSegment : 'EQ'} />}
       actions={
         <IconButton
           icon="description"
@@ -42,7 +48,7 @@ export function PortfolioScreen() {
         value={section}
         onChange={setSection}
         options={[
-          { value: 'positions', label: appendCount('Positions', positionCount) },
+          { value: 'positions', label: appendCount('Positions', openPositions.length) },
           { value: 'holdings', label: appendCount('Holdings', holdingCount) },
         ]}
       />
