@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -45,9 +45,8 @@ type Tab = keyof typeof TABS;
 
 export type StandingInstructionsParams = { tab: Tab } | undefined;
 
-export function StandingInstructionsScreen({
-  route,
-}: StaticScreenProps<StandingInstructionsParams>) {
+export function StandingInstructionsScreen() {
+  const route = useRoute<RouteProp<{ StandingInstructions: StandingInstructionsParams }>>();
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
   const query = useStandingInstructions();
