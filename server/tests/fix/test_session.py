@@ -180,7 +180,9 @@ def test_slow_handler_gives_the_rest_of_a_burst_to_the_next_poll(session, peer, 
         clock.advance(seconds=1)
 
     peer.poll = lambda: session.poll_messages(handle_slowly)
-    peer.socket.sendall(b"".join(build_frame(NEWS, {Tag.TEXT: number}, number) for number in (2, 3)))
+    peer.socket.sendall(
+        b"".join(build_frame(NEWS, {Tag.TEXT: number}, number) for number in (2, 3))
+    )
     peer.poll_until(lambda: texts)
 
     assert texts == ["2"]
