@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { parseDecimal, SCALE } from '@/domain/decimal';
-import { getErrorMessage } from '@/services/api/errors';
+import { ApiError, getErrorMessage } from '@/services/api/errors';
 
 /** Why an order cannot be confirmed, and the step that would resolve it. */
 export interface Blocker {
@@ -14,7 +14,9 @@ export interface Blocker {
 }
 
 export function getPreviewErrorBlocker(error: Error, refetch: () => unknown): Blocker {
-  return { message: getErrorMessage(error), action: { label: 'Retry', onPress: () => refetch() } };
+  const isInvalidInput = error instanceof ApiError && error.status === 422;
+  const action = isInvalidInput ? undefined : { label: 'Retry', onPress: () => refetch() };
+  return { message: getErrorMessage(error), action };
 }
 
 type Amounts = Record<'requiredMargin' | 'totalCharges' | 'available', string>;

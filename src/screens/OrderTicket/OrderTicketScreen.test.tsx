@@ -82,6 +82,17 @@ it.each([
   expect(await screen.findByLabelText(expected)).toBeOnTheScreen();
 });
 
+it('disables Confirm when the price moves past the trigger', async () => {
+  await renderTicket({ orderType: 'SLM' });
+  await typeInto('Trigger', '101');
+  await findEnabledConfirmButton();
+
+  publishQuote(SHARE.token, 102);
+
+  expect(screen.getByRole('alert', { name: /above the last price/ })).toBeOnTheScreen();
+  expect(screen.getByRole(...CONFIRM_BUTTON)).toBeDisabled();
+});
+
 it('does not enable Confirm with a preview of older inputs', async () => {
   const { api } = await renderTicket();
   await findEnabledConfirmButton();

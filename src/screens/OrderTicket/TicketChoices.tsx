@@ -51,11 +51,11 @@ function Choice<Value extends string>({ hint, ...controlProps }: ChoiceProps<Val
 
 /** The side, product and order type. */
 export function TicketChoices({ ticket }: { ticket: Ticket }) {
-  const { instrument, draft, setDraft, quote } = ticket;
+  const { instrument, draft, setDraft, getLastPrice } = ticket;
   const marketState = useMarketState(instrument);
   const session = useUpcomingSession(instrument.segment);
   const squareOffTime = session && formatShortTime(session.squareOffAt);
-  const ltpText = toPriceText(quote?.ltp, instrument);
+  const getLtpText = () => toPriceText(getLastPrice(), instrument);
   const color = SIDE_COLORS[draft.side];
 
   function listProductOptions<Value extends Product>(products: readonly Value[]) {
@@ -83,7 +83,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
         options={listProductOptions(PRODUCTS)}
         value={draft.product}
         hint={getProductHint(draft.product, squareOffTime)}
-        onChange={(product) => setDraft(changeProduct(draft, product, ltpText))}
+        onChange={(product) => setDraft(changeProduct(draft, product, getLtpText()))}
       />
       {draft.product === 'AMO' && (
         <Choice
@@ -104,7 +104,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
         }))}
         value={draft.orderType}
         hint={ORDER_TYPE_HINTS[draft.orderType]}
-        onChange={(orderType) => setDraft(changeOrderType(draft, orderType, ltpText))}
+        onChange={(orderType) => setDraft(changeOrderType(draft, orderType, getLtpText()))}
       />
     </>
   );

@@ -44,8 +44,8 @@ function getPriceHint(field: PriceField, ticket: Ticket): string {
 }
 
 function PriceInput({ field, ticket }: { field: PriceField; ticket: Ticket }) {
-  const { instrument, draft, setDraft, errors, quote } = ticket;
-  const start = isDistanceField(field, ticket) ? 0 : (quote?.ltp ?? 0);
+  const { instrument, draft, setDraft, errors, getLastPrice } = ticket;
+  const getStart = () => (isDistanceField(field, ticket) ? 0 : (getLastPrice() ?? 0));
   const setText = (text: string) => setDraft({ ...draft, [field]: text });
   return (
     <StepperField
@@ -56,7 +56,7 @@ function PriceInput({ field, ticket }: { field: PriceField; ticket: Ticket }) {
       maxLength={MAX_INPUT_LENGTH}
       value={draft[field]}
       onChangeText={setText}
-      onStep={(direction) => setText(stepPrice(draft[field], direction, instrument, start))}
+      onStep={(direction) => setText(stepPrice(draft[field], direction, instrument, getStart()))}
     />
   );
 }

@@ -9,10 +9,12 @@ import {
   formatSignedPercent,
   getChangePercent,
 } from '@/domain/numberFormat';
+import { useQuote } from '@/hooks/useQuote';
 
 import type { Ticket } from './useTicket';
 
-function TicketSubtitle({ instrument, quote }: Ticket) {
+function TicketSubtitle({ instrument }: Pick<Ticket, 'instrument'>) {
+  const quote = useQuote(instrument.token);
   const changePercent = quote && getChangePercent(quote.ltp, quote.close);
   return (
     <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
@@ -41,7 +43,7 @@ export function TicketScreenFrame({ ticket, ...props }: TicketScreenFrameProps) 
     <Screen
       kind="modal"
       title={getInstrumentTitle(ticket.instrument)}
-      subtitle={<TicketSubtitle {...ticket} />}
+      subtitle={<TicketSubtitle instrument={ticket.instrument} />}
       {...props}
     />
   );

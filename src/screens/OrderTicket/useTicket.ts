@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { type OrderDraft, parseDraft, serializeTerms } from '@/domain/orders/draft';
 import { findFieldErrors } from '@/domain/orders/fieldChecks';
-import { useQuote } from '@/hooks/useQuote';
+import { useQuoteSubscription } from '@/hooks/useQuote';
 import type { Schema } from '@/services/api/types';
+import { useQuoteStore } from '@/stores/quotes';
 
 import type { OrderTicketParams } from './ticketParams';
 
@@ -20,26 +22,29 @@ export function useTicketParamsSetter() {
   return useNavigation<{ setParams: (params: Partial<OrderTicketParams>) => void }>().setParams;
 }
 
-/** Holds the draft and checks it against the live price. */
+/** Holds the draft and checks it against the live price. A tick renders only if an error changes. */
 export function useTicket({ instrument, initialDraft }: TicketProps) {
   const setParams = useTicketParamsSetter();
   const [draft, setDraft] = useState(initialDraft);
-  const quote = useQuote(instrument.token);
+  const { token } = instrument;
+  useQuoteSubscription([token]);
   const terms = parseDraft(draft);
-  const errors = findFieldErrors(terms, instrument, quote?.ltp);
+  const errors = useQuoteStore(
+    useShallow(({ quotes }) => findFieldErrors(terms, instrument, quotes[token]?.ltp)),
+  );
   const firstError = Object.values(errors)[0];
 
   useEffect(() => setParams({ draft }), [draft, setParams]);
 
   return {
     instrument,
-    quote,
+    getLastPrice: () => useQuoteStore.getState().quotes[token]?.ltp,
     draft,
     setDraft,
     terms,
     errors,
     firstError,
     /** The order in the API's form, or null while a field has an error. */
-    request: firstError ? null : { token: instrument.token, ...serializeTerms(terms) },
+    request: firstError ? null : { token, ...serializeTerms(terms) },
   };
 }
