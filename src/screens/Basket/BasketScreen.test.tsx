@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import type { BasketLeg } from '@/hooks/queries/baskets';
 
@@ -62,7 +62,7 @@ it('places the legs as AMOs once the client chooses that for a closed market', a
   fireEvent.press(await screen.findByRole('button', { name: 'Place 1 order', disabled: false }));
   fireEvent.press(screen.getByRole('button', { name: 'Place basket' }));
 
-  await waitFor(() => expect(screen.queryByText('Place basket')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Place basket'));
   expect(api.getRequests('POST /baskets/place')).toMatchObject([
     { body: { legs: [{ product: 'AMO', amoProduct: 'NRML' }] } },
   ]);

@@ -107,7 +107,7 @@ it('opens no ticket when the fill wins the race with the cancel', async () => {
   await pressByRole('button', 'Cancel the rest');
 
   await screen.findByText('No open orders');
-  await waitFor(() => expect(screen.queryByText('Keep order')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Keep order').length).toBe(0));
   expect(onNavigate).not.toHaveBeenCalled();
 });
 
