@@ -57,6 +57,12 @@ class ChildProcess:
             log_tail = self.log_path.read_text()[-3000:]
             raise ChildProcessError(f"{self.log_path.stem} has exited:\n{log_tail}")
 
+    def read_resident_bytes(self) -> int:
+        """Return the resident memory of the process and of the workers that it forked."""
+        output = subprocess.check_output(["ps", "-A", "-o", "pgid=,rss="], text=True)
+        rows = (map(int, line.split()) for line in output.splitlines())
+        return 1024 * sum(kibibytes for group_id, kibibytes in rows if group_id == self.pid)
+
     def kill(self) -> None:
         """Send SIGKILL to the process and to the workers that it forked."""
         if self._process.returncode is None:

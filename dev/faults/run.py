@@ -10,7 +10,6 @@ from threading import Event, Thread
 
 from sqlalchemy import delete, func, select
 
-from dev.deployment.roles import MONITORED_ROLES
 from dev.deployment.waiting import wait_until
 from dev.faults.audit import find_problems
 from dev.faults.testbed import Testbed
@@ -99,9 +98,8 @@ class FaultRun:
 
     def _describe_memory(self) -> str:
         return "resident MB: " + ", ".join(
-            f"{process.role} {process.read_metric('process_resident_memory_bytes') / 1e6:.0f}"
+            f"{process.role} {process.read_resident_bytes() / 1e6:.1f}"
             for process in self._deployment.processes
-            if process.role in MONITORED_ROLES
         )
 
     def _audit(self) -> list[str]:
