@@ -37,7 +37,7 @@ const lightColors: Record<ColorName, string> = {
   brand: '#00707F',
   brandContrast: '#FFFFFF',
   highlight: '#7A5C12',
-  gain: '#047857',
+  gain: '#036F50',
   loss: '#C02626',
   warning: '#8A5A00',
   chartViolet: '#6D28D9',
