@@ -24,6 +24,10 @@ interface Price {
   isStale?: boolean;
 }
 
+export function getLtpColor(price: Price | undefined): ColorName {
+  return price && !price.isStale ? 'foreground' : 'foregroundStale';
+}
+
 export function getChangeColor(price: Price | undefined): ColorName {
   if (!price || price.isStale) return 'foregroundStale';
   const change = parseDecimal(price.ltp) - parseDecimal(price.close ?? price.ltp);
@@ -40,12 +44,7 @@ interface PriceColumnProps {
 export function PriceColumn({ instrument, price }: PriceColumnProps) {
   return (
     <Column align="flex-end" style={{ flexShrink: 1 }}>
-      <Text
-        numeric
-        variant="body"
-        weight="semibold"
-        color={price && !price.isStale ? 'foreground' : 'foregroundStale'}
-      >
+      <Text numeric variant="body" weight="semibold" color={getLtpColor(price)}>
         {formatInstrumentPrice(price?.ltp, instrument)}
       </Text>
       <Text numeric variant="caption" align="right" color={getChangeColor(price)}>

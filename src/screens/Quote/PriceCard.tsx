@@ -3,7 +3,7 @@ import { Pill } from '@/components/common/Pill';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { MarketStatusPill } from '@/components/market/MarketStatusPill';
-import { getChangeColor } from '@/components/market/PriceColumn';
+import { getChangeColor, getLtpColor } from '@/components/market/PriceColumn';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatChange, formatInstrumentPrice } from '@/domain/numberFormat';
 import { formatTimestamp } from '@/domain/time';
@@ -23,12 +23,7 @@ export function PriceCard({ instrument }: { instrument: InstrumentSummary }) {
     <HeroCard>
       <Column>
         <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
-          <Text
-            numeric
-            testID="quote-price"
-            variant="display"
-            color={quote && !quote.isStale ? 'foreground' : 'foregroundStale'}
-          >
+          <Text numeric testID="quote-price" variant="display" color={getLtpColor(quote)}>
             {`${quote && !isIndex ? '₹' : ''}${formatInstrumentPrice(quote?.ltp, instrument)}`}
           </Text>
           {hasExpired ? (

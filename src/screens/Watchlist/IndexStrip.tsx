@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { getChangeColor } from '@/components/market/PriceColumn';
+import { getChangeColor, getLtpColor } from '@/components/market/PriceColumn';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import {
   formatInstrumentPrice,
@@ -45,12 +45,7 @@ function IndexCard({ index }: { index: InstrumentSummary }) {
           {index.name}
         </Text>
         <Row wrap justify="space-between" style={{ columnGap: spacing.xs }}>
-          <Text
-            numeric
-            variant="body"
-            weight="semibold"
-            color={quote && !quote.isStale ? 'foreground' : 'foregroundStale'}
-          >
+          <Text numeric variant="body" weight="semibold" color={getLtpColor(quote)}>
             {formatInstrumentPrice(quote?.ltp, index)}
           </Text>
           {changePercent !== null && (
