@@ -88,7 +88,7 @@ EXCHANGE_CHARGES = {
 }
 
 
-def insert_rows(table_name: str, column_names: str, rows: list[tuple]) -> None:
+def insert_rows(table_name: str, column_names: str, rows: list[tuple[object, ...]]) -> None:
     names = column_names.split()
     table = sa.table(table_name, *map(sa.column, names))
     op.bulk_insert(table, [dict(zip(names, row, strict=True)) for row in rows])

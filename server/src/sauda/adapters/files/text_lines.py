@@ -24,11 +24,13 @@ def read_lines(path: Path) -> Iterator[str]:
         raise InvalidFileError(f"The file is larger than {MAX_FILE_BYTES // MEBIBYTE} MiB.")
     try:
         with _open_text(path) as text:
+            character_count = 0
             while line := text.readline(MAX_LINE_LENGTH):
                 if len(line) == MAX_LINE_LENGTH:
                     raise InvalidFileError(f"A line has {MAX_LINE_LENGTH} characters or more.")
                 # gzip's own record of the unpacked size is unreliable, so it is counted here.
-                _check_unpacked_size(text.buffer.tell())
+                character_count += len(line)
+                _check_unpacked_size(character_count)
                 yield line
     except UnicodeDecodeError as error:
         raise InvalidFileError(f"The file is not UTF-8 text. {SAVE_AS_ADVICE}") from error

@@ -86,7 +86,7 @@ class InstrumentCreator:
 
     def _build_default_terms(self, row: Row) -> dict[str, Any]:
         symbol = row["symbol"]
-        terms = {
+        terms: dict[str, Any] = {
             "name": defaults.INDEX_NAMES.get(symbol, symbol),
             "band_percent": defaults.get_default_band_percent(row["inst_type"]),
             "has_moving_band": row["segment"] is not Segment.EQ,
