@@ -70,6 +70,7 @@ class Testbed:
         self._kill(self._generator.choice(self.deployment.list_processes(role)))
 
     def _kill(self, process: ServerProcess) -> None:
+        process.check_running()  # A restart must not hide a process that an earlier fault ended.
         process.kill()
         self._wait_out_outage()
         process.start()

@@ -3,6 +3,7 @@
 from dataclasses import replace
 from datetime import datetime, timedelta
 from decimal import Decimal
+from unittest.mock import create_autospec
 
 import pytest
 
@@ -13,6 +14,7 @@ from sauda.adapters.fix.market_feed import FixMarketFeed
 from sauda.adapters.fix.session import FixSession
 from sauda.adapters.fix.settings import SessionSettings
 from sauda.adapters.fix.store import DatabaseSessionStore, SessionStore
+from sauda.adapters.fix.writer import MessageWriter
 from sauda.adapters.system_clock import SystemClock
 from sauda.domain.exchange_messages import CommandKind, ReportKind
 from sauda.domain.time import IST
@@ -110,6 +112,25 @@ def test_order_whose_write_failed_reaches_the_peer_once(gateway, counterparty):
     assert not gateway.is_connected()
     assert read_reports(gateway, 1) == [(ReportKind.ACCEPTED, "1-1", 0)]
     assert len(counterparty.book.orders) == 1
+
+
+def test_gaps_on_both_sides_close_with_one_resend_each(gateway, counterparty, monkeypatch):
+    resend_spy = create_autospec(
+        MessageWriter.resend_messages, side_effect=MessageWriter.resend_messages
+    )
+    monkeypatch.setattr(MessageWriter, "resend_messages", resend_spy)
+    gateway.send_command(NEW_ORDER)
+    read_reports(gateway, 1)
+    gateway.session.get_socket().close()
+    gateway.send_command(replace(NEW_ORDER, request_id="2-1"))
+    wait_until(lambda: not counterparty.logged_on_comp_ids)
+    counterparty.publish_trade(SHARE.symbol, 100)
+    read_reports(gateway, 3)
+
+    gateway.send_command(replace(NEW_ORDER, request_id="3-1"))
+    read_reports(gateway, 2)
+
+    assert resend_spy.call_count == 1
 
 
 def test_feed_gives_a_snapshot_and_then_increments(counterparty):

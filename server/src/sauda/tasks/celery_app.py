@@ -24,7 +24,13 @@ def register_celery(app: Flask, config: Config) -> None:
     celery = Celery(app.name, task_cls=FlaskTask, include=TASK_MODULES)
     celery.conf.update(
         broker_url=config.redis_url,
-        broker_transport_options={"global_keyprefix": f"{config.redis_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{config.redis_prefix}:celery:",
+            # With the emulation, a worker that holds an unstarted task exits when Redis goes away.
+            "ack_emulation": False,
+        },
+        # Without the emulation, a killed worker loses its unstarted tasks, so it holds few.
+        worker_prefetch_multiplier=1,
         task_ignore_result=True,
         beat_schedule={"run_due_jobs": {"task": "run_due_jobs", "schedule": JOB_POLL_SECONDS}},
     )

@@ -52,9 +52,11 @@ class MessageWriter:
             next_number = sent.sequence_number + 1
         self._fill_gap(next_number, last + 1)
 
-    def _fill_gap(self, number: int, next_number: int) -> None:
-        if number < next_number:
-            body: Body = [(Tag.GAP_FILL_FLAG, "Y"), (Tag.NEW_SEQ_NO, next_number)]
+    def _fill_gap(self, first: int, next_number: int) -> None:
+        # One message for each number. QuickFIX counts the Logon that it queued, and would then
+        # drop as a duplicate a single fill that starts at the Logon, leaving the rest unfilled.
+        for number in range(first, next_number):
+            body: Body = [(Tag.GAP_FILL_FLAG, "Y"), (Tag.NEW_SEQ_NO, number + 1)]
             self._write_duplicate(MessageType.SEQUENCE_RESET, number, self.last_sent_at, body)
 
     def _write_duplicate(
