@@ -3,7 +3,7 @@
 import os
 import re
 import sys
-from contextlib import closing, suppress
+from contextlib import ExitStack, closing, suppress
 from datetime import datetime, timedelta
 from pathlib import Path
 
@@ -16,6 +16,7 @@ from hypothesis import strategies as st
 from dev.deployment.event_socket import EventSocket
 from dev.deployment.process import ChildProcess, find_free_port
 from dev.deployment.waiting import wait_until
+from sauda.sockets.handlers import MAX_SOCKETS_PER_CLIENT
 from tests.support.orders import build_order
 from tests.support.quote_decoder import QuoteDecoder
 from tests.support.server import START_TIME
@@ -120,6 +121,20 @@ def read_client_event(socket):
 def is_disconnected_soon(socket):
     """The limit is a count of heartbeats, about a minute's worth."""
     return sum(1 for _ in zip(range(30), socket.read_events(), strict=False)) < 30
+
+
+def test_a_socket_past_the_limit_for_a_client_replaces_the_oldest(remote):
+    session_token = remote.create_session()
+    with ExitStack() as stack:
+        oldest, *others = [
+            stack.enter_context(remote.open_socket(session_token))
+            for _ in range(MAX_SOCKETS_PER_CLIENT + 1)
+        ]
+        instrument = remote.post("/dev/instruments", {"ltp": "100"})
+        remote.post("/orders", build_order(instrument, "BUY", 1, 90), session_token)
+
+        assert is_disconnected_soon(oldest)
+        assert {read_client_event(socket)[0] for socket in others} == {"order"}
 
 
 def test_socket_streams_a_snapshot_and_then_trades(remote):

@@ -20,6 +20,9 @@ from sauda.sockets.stream_tasks import StreamTasks
 # What the sender's acknowledgement callback receives: nothing, or the API's error shape.
 Reply = dict[str, str] | None
 
+# In one process. It leaves room for several devices, and for dead links not yet timed out.
+MAX_SOCKETS_PER_CLIENT = 10
+
 CONNECT_SCHEMA = ConnectSchema()
 TOKENS_SCHEMA = TokensSchema()
 DEPTH_SCHEMA = DepthSchema()
@@ -47,8 +50,12 @@ class StreamNamespace(Namespace):
         # Socket.IO drops what is emitted before this handler returns. Releasing the database
         # connection yields to the broadcaster, so it must precede the registration.
         db.session.remove()
-        get_app_state(SubscriberRegistry).add_subscriber(subscriber)
+        registry = get_app_state(SubscriberRegistry)
+        registry.add_subscriber(subscriber)
         self._tasks.request_update(subscriber)
+        # The oldest go, since refusing the newest would let dead links lock the client out.
+        for oldest in registry.list_client_subscribers(session.client_id)[:-MAX_SOCKETS_PER_CLIENT]:
+            self.disconnect(oldest.socket_id)
 
     def on_disconnect(self, _reason: object = None) -> None:
         get_app_state(SubscriberRegistry).remove_subscriber(get_socket_id())

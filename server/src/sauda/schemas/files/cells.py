@@ -14,7 +14,9 @@ from marshmallow import Schema, ValidationError, fields, validate
 from sauda.domain.time import IST
 
 Member = TypeVar("Member", bound=StrEnum)
+Value = TypeVar("Value")
 
+CACHED_VALUE_COUNT = 4096
 MAX_NUMBER = Decimal(10) ** 15
 PLAIN_NUMBER = re.compile(r"-?(\d+\.?\d*|\.\d+)([eE][-+]?\d{1,2})?", re.ASCII)
 GROUPED_NUMBER = re.compile(r"-?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?", re.ASCII)
@@ -62,7 +64,7 @@ def parse_number(text: str) -> Decimal:
     return number
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=CACHED_VALUE_COUNT)
 def parse_date(text: str) -> date:
     dashed_text = re.sub(r"[/., ]+", "-", text)
     for date_format in DATE_FORMATS:
@@ -73,7 +75,7 @@ def parse_date(text: str) -> date:
     raise ValidationError("Must be a date: year first (2027-01-31) or day first (31/01/2027).")
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=CACHED_VALUE_COUNT)
 def parse_time(text: str) -> time:
     for time_format in TIME_FORMATS:
         with suppress(ValueError):
@@ -87,7 +89,21 @@ def parse_date_and_time(text: str) -> datetime:
     return datetime.combine(parse_date(day), parse_time(time_of_day), IST)
 
 
-class TextCell(fields.Field[str]):
+class Cell(fields.Field[Value]):
+    """A field whose value is immutable and depends only on the cell's text.
+
+    A column repeats few texts, so each is parsed and validated once.
+    """
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self._load_text = lru_cache(maxsize=CACHED_VALUE_COUNT)(super().deserialize)
+
+    def deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        return self._load_text(value) if isinstance(value, str) else super().deserialize(value)
+
+
+class TextCell(Cell[str]):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> str:
         text = " ".join(value.split())
         if len(text) > 200 or not text.isprintable():
@@ -102,7 +118,7 @@ class CodeCell(TextCell):
         return super()._deserialize(value).upper()
 
 
-class NumberCell(fields.Field[Decimal]):
+class NumberCell(Cell[Decimal]):
     def __init__(self, *, max_places: int = 4, **kwargs: Any) -> None:
         super().__init__(**kwargs)
         self.max_places = max_places
@@ -122,7 +138,7 @@ class PercentCell(NumberCell):
         return percent
 
 
-class CountCell(fields.Field[int]):
+class CountCell(Cell[int]):
     """A whole number from 0 to `max_value`, which is by default PostgreSQL's largest integer."""
 
     def __init__(self, *, max_value: int = 2**31 - 1, **kwargs: Any) -> None:
@@ -141,22 +157,22 @@ class VolumeCell(CountCell):
         super().__init__(max_value=10**12, **kwargs)
 
 
-class DateCell(fields.Field[date]):
+class DateCell(Cell[date]):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> date:
         return parse_date_and_time(value).date()
 
 
-class TimeCell(fields.Field[time]):
+class TimeCell(Cell[time]):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> time:
         return parse_time(value)
 
 
-class DateTimeCell(fields.Field[datetime]):
+class DateTimeCell(Cell[datetime]):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> datetime:
         return parse_date_and_time(value)
 
 
-class ChoiceCell(fields.Field[Member]):
+class ChoiceCell(Cell[Member]):
     def __init__(self, enum_type: type[Member], **kwargs: Any) -> None:
         super().__init__(**kwargs)
         self.member_by_text = {member.value.lower(): member for member in enum_type}
