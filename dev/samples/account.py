@@ -4,7 +4,7 @@ from typing import Any
 
 from flask import Flask
 
-from dev.samples.caller import NEW_KEY, Caller
+from dev.samples.caller import Caller, create_key
 from dev.server.gateway import drain_gateway
 from sauda.models.basket import MAX_LEG_COUNT
 from sauda.services.baskets.saved import MAX_BASKET_COUNT
@@ -16,7 +16,7 @@ SCAN = {
     "conditions": [{"field": "ltp", "op": "gt", "value": "1"}],
 }
 GTT = {"kind": "single", "lowerTrigger": "90", "side": "BUY", "qty": 1, "price": "90"}
-TRANSFER = {"clientTransferId": NEW_KEY, "amount": "500"}
+TRANSFER = {"clientTransferId": create_key, "amount": "500"}
 
 
 def build_leg(token: str, **changes: object) -> Record:
@@ -38,15 +38,15 @@ class SampleAccount(Caller):
 
         # Each attribute keeps the newest record of its kind.
         for token in self.tokens:
-            self._place_order(token, qty=1000, price="100")
-            self._place_order(token, qty=10**7)  # Its rejection goes to the inbox.
-            self.order = self._place_order(token)
+            self.place_order(token, qty=1000, price="100")
+            self.place_order(token, qty=10**7)  # Its rejection goes to the inbox.
+            self.order = self.place_order(token)
             self.pay_in = self.fetch_json("POST /funds/pay-ins", TRANSFER)
             self.withdrawal = self.fetch_json("POST /funds/withdraw", TRANSFER)
             self.scan = self.fetch_json("POST /scans", SCAN | {"name": f"Scan {token}"})
             self.gtt = self.fetch_json(
                 "POST /standing-instructions",
-                GTT | {"token": token, "clientInstructionId": NEW_KEY},
+                GTT | {"token": token, "clientInstructionId": create_key},
             )
         # One fewer than each limit, so that one more can be added.
         for token in self.tokens[: MAX_BASKET_COUNT - 1]:
@@ -54,10 +54,10 @@ class SampleAccount(Caller):
         for leg in self.legs[: MAX_LEG_COUNT - 1]:
             path = {"id": self.basket["id"]}
             self.basket = self.fetch_json("POST /baskets/{id}/legs", leg, path=path)
-        self.bracket = self._place_order(
-            self.tokens[0], product="BO", price="100", target="5", stopLoss="5"
-        )
-        with app.app_context():
+        self.run_gateway()
+
+    def run_gateway(self) -> None:
+        with self.app.app_context():
             drain_gateway()
 
     def create_instrument(self, **fields: object) -> str:
@@ -69,5 +69,7 @@ class SampleAccount(Caller):
     def create_session(self, client_id: str) -> str:
         return str(self.fetch_json("POST /dev/sessions", {"clientId": client_id})["token"])
 
-    def _place_order(self, token: str, **changes: object) -> Any:
-        return self.fetch_json("POST /orders", build_leg(token, clientOrderId=NEW_KEY, **changes))
+    def place_order(self, token: str, **changes: object) -> Any:
+        return self.fetch_json(
+            "POST /orders", build_leg(token, clientOrderId=create_key, **changes)
+        )

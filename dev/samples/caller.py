@@ -14,8 +14,9 @@ from sauda.domain.bank_signature import SIGNATURE_HEADER, compute_signature
 from sauda.routes.back_office import API_KEY_HEADER
 from sauda.services.context import get_config
 
-NEW_KEY = "<new idempotency key>"
-"""In a JSON body, this is replaced by a new UUID each time the request is sent."""
+
+def create_key() -> str:
+    return str(uuid.uuid4())
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,7 @@ class SampleRequest:
     route: str
     """The method and the path as openapi.json writes it, such as "GET /orders/{id}"."""
     body: Any = None
+    """A function among its values is called each time the request is sent."""
     path: dict[str, Any] = field(default_factory=dict)
     query: dict[str, Any] = field(default_factory=dict)
     file: bytes | None = None
@@ -43,7 +45,7 @@ class Caller:
             name: quote(str(value), safe="", errors="surrogatepass")
             for name, value in request.path.items()
         }
-        body = json.dumps(request.body).replace(NEW_KEY, str(uuid.uuid4())).encode()
+        body = json.dumps(request.body, default=lambda get_value: get_value()).encode()
         content: dict[str, Any] = {}
         if request.file is not None:
             content = {"data": {"file": (io.BytesIO(request.file), "file.csv")}}

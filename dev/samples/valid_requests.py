@@ -7,12 +7,12 @@ import re
 from collections.abc import Iterator
 
 from dev.samples.account import GTT, SCAN, TRANSFER, SampleAccount, build_leg
-from dev.samples.caller import NEW_KEY, SampleRequest
+from dev.samples.caller import SampleRequest, create_key
 from dev.server.clients import TEST_PAN
 
 Requests = Iterator[SampleRequest]
 
-KEY = {"clientOrderId": NEW_KEY}
+KEY = {"clientOrderId": create_key}
 HOLIDAY_FILE = b"segment,date,closure\nEQ,2027-08-16,fullDay\n"
 
 
@@ -66,7 +66,7 @@ def generate_transfer_requests(account: SampleAccount) -> Requests:
     yield SampleRequest(
         "POST /back-office/withdrawals/outcomes", outcome | {"ref": account.withdrawal["ref"]}
     )
-    adjustment = {"reference": NEW_KEY, "amount": "-20", "description": "Call and trade"}
+    adjustment = {"reference": create_key, "amount": "-20", "description": "Call and trade"}
     yield SampleRequest(
         "POST /back-office/adjustments", adjustment | {"clientId": account.client_id}
     )
@@ -94,7 +94,7 @@ def generate_basket_requests(account: SampleAccount) -> Requests:
 
 def generate_instruction_requests(account: SampleAccount) -> Requests:
     path = {"id": account.gtt["id"]}
-    new_gtt = GTT | {"token": account.tokens[0], "clientInstructionId": NEW_KEY}
+    new_gtt = GTT | {"token": account.tokens[0], "clientInstructionId": create_key}
     yield SampleRequest("GET /standing-instructions")
     yield SampleRequest("POST /standing-instructions", new_gtt)
     yield SampleRequest("PUT /standing-instructions/{id}", GTT, path)
@@ -103,11 +103,18 @@ def generate_instruction_requests(account: SampleAccount) -> Requests:
 
 def generate_order_requests(account: SampleAccount) -> Requests:
     path = {"id": account.order["id"]}
-    version = account.fetch_json("GET /orders/{id}", path=path)["version"]
+    bracket = account.place_order(
+        account.tokens[0], product="BO", price="100", target="5", stopLoss="5"
+    )
+    account.run_gateway()
+
+    def get_version() -> int:
+        return int(account.fetch_json("GET /orders/{id}", path=path)["version"])
+
     yield SampleRequest("GET /orders/{id}", path=path)
-    yield SampleRequest("PUT /orders/{id}", {"version": version, "qty": 5}, path)
+    yield SampleRequest("PUT /orders/{id}", {"version": get_version, "qty": 5}, path)
     yield SampleRequest("DELETE /orders/{id}", path=path)
-    yield SampleRequest("POST /orders/{id}/exit", KEY, {"id": account.bracket["id"]})
+    yield SampleRequest("POST /orders/{id}/exit", KEY, {"id": bracket["id"]})
     yield SampleRequest("POST /orders/preview", build_leg(account.tokens[0]))
     yield SampleRequest("POST /orders", build_leg(account.tokens[0]) | KEY)
     yield SampleRequest("POST /orders/cancel-all")
@@ -115,7 +122,7 @@ def generate_order_requests(account: SampleAccount) -> Requests:
 
 def generate_position_requests(account: SampleAccount) -> Requests:
     position = {"token": account.tokens[-1], "product": "MIS"}
-    conversion = {"clientConversionId": NEW_KEY, "toProduct": "CNC", "qty": 1}
+    conversion = {"clientConversionId": create_key, "toProduct": "CNC", "qty": 1}
     yield SampleRequest("POST /positions/convert", position | conversion)
     yield SampleRequest("PUT /positions/protection", position | {"stopLoss": "90", "target": "110"})
     yield SampleRequest("POST /positions/square-off", position | KEY | {"qty": 1})
