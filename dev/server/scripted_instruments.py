@@ -5,6 +5,7 @@ from datetime import timedelta
 from decimal import ROUND_CEILING, ROUND_FLOOR, Decimal
 from typing import Any
 
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from dev.server.stand_ins import get_stand_ins
@@ -13,7 +14,7 @@ from sauda.domain.money import round_to_tick
 from sauda.domain.quotes import Quote
 from sauda.errors import InvalidFieldsError
 from sauda.models.base import db
-from sauda.models.instrument import Instrument
+from sauda.models.instrument import IDENTITY_COLUMNS, Instrument
 from sauda.services.context import get_now, get_today
 from sauda.services.quotes.store import save_quotes
 from sauda.services.transactions import transaction
@@ -45,16 +46,23 @@ def create_scripted_instrument(fields: dict[str, Any]) -> Instrument:
     instrument = Instrument(**_build_default_columns(columns, ltp) | columns)
     try:
         with transaction():
+            _free_identity(instrument)
             db.session.add(instrument)
             db.session.flush()
             get_stand_ins().exchange.mark_scripted(instrument.token)
             quote = Quote(instrument.token, instrument.segment, ltp, get_now(), close=close, oi=oi)
             save_quotes([quote])
     except IntegrityError as error:
-        raise InvalidFieldsError(
-            {"symbol": "The instrument exists already, or underlyingToken is unknown."}
-        ) from error
+        raise InvalidFieldsError({"underlyingToken": "There is no such instrument."}) from error
     return instrument
+
+
+def _free_identity(instrument: Instrument) -> None:
+    """Rename an instrument that differs only in its token, so that tests can reuse a symbol."""
+    identity = {name: getattr(instrument, name) for name in IDENTITY_COLUMNS}
+    if existing := db.session.scalar(select(Instrument).filter_by(**identity)):
+        existing.symbol = f"{existing.symbol}-{existing.token}"
+        db.session.flush()
 
 
 def _build_default_columns(columns: dict[str, Any], ltp: Decimal) -> dict[str, Any]:

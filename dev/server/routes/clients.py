@@ -11,6 +11,7 @@ from sauda.models.base import db
 from sauda.models.client import Client
 from sauda.schemas.base import BaseSchema, DecimalString, Token
 from sauda.services.auth.sessions import create_session, encode_token
+from sauda.services.instruments import get_instrument
 
 blueprint = Blueprint("clients", __name__)
 
@@ -42,6 +43,8 @@ class ClientIdSchema(BaseSchema):
 @blueprint.arguments(NewClientSchema)
 def add_client(arguments: dict[str, Any]) -> tuple[dict[str, str], int]:
     arguments["holdings"] = [OpeningHolding(**holding) for holding in arguments["holdings"]]
+    for holding in arguments["holdings"]:
+        get_instrument(holding.token)
     return {"clientId": create_client(**arguments).id}, 201
 
 
