@@ -13,6 +13,8 @@ from sauda.services.calendar import get_calendar
 from sauda.services.charges import get_statutory_rates
 from tests.support.database import read_rows
 from tests.support.nse_files import SHARE_ROW, build_csv
+from tests.support.orders import place_order
+from tests.support.portfolio import build_transfer, confirm_transfer
 
 INSTRUMENTS = (
     "exchange,segment,type,symbol,expiry,strike,option_type,lot_size,tick_size,price_multiplier\n"
@@ -203,3 +205,20 @@ def test_opening_holdings_cannot_bring_sold_shares_back(import_text, server, cli
     client.post("/orders", order | {"clientOrderId": "7b0f1f0e-58a5-4f5e-9c55-0c6d1a3a0001"})
 
     assert find_bad_columns(import_text, "opening-holdings", text) == ["qty"]
+
+
+def test_shares_in_an_open_sell_order_cannot_be_pledged(import_text, server):
+    share = server.create_instrument(symbol="SOLD", ltp="100")
+    client = server.create_client(holdings=[{"token": share["token"], "qty": 10, "avgCost": "90"}])
+    place_order(client, share, "SELL", 6, 110, "CNC")
+    text = f"client_id,exchange,symbol,qty,avg_cost,pledged_qty\n{client.id},NSE,SOLD,10,90,5"
+
+    assert find_bad_columns(import_text, "opening-holdings", text) == ["pledged_qty"]
+
+
+def test_account_that_opened_with_no_cash_gets_no_later_opening_balance(import_text, server):
+    client = server.create_client()
+    confirm_transfer(server, client.post("/funds/pay-ins", build_transfer(5000)).json)
+    text = f"client_id,cash\n{client.id},5000"
+
+    assert find_bad_columns(import_text, "opening-balances", text) == ["cash"]

@@ -2,16 +2,17 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from sauda.adapters.files.table import Row, Table
-from sauda.domain.money import format_decimal
+from sauda.domain.enums import Product
+from sauda.domain.money import ZERO, format_decimal
 from sauda.models.base import db
 from sauda.models.client import Client
 from sauda.models.corporate_action import CorporateAction
 from sauda.models.funds import LedgerEntry, LedgerKind
 from sauda.models.holding import Holding
-from sauda.models.order import Order
+from sauda.models.order import IS_WORKING, Order
 from sauda.models.plan import FeeRule, Plan
 from sauda.services.auth.sessions import end_blocked_sessions
 from sauda.services.bulk_writes import upsert_rows
@@ -60,7 +61,11 @@ def import_opening_balances(table: Table) -> None:
                 LedgerEntry.client_id.in_(accounts), LedgerEntry.kind == LedgerKind.OPENING_BALANCE
             )
         )
-        amount_by_client_id = dict(posted_amounts.all())
+        # An account that has entries but no opening one opened with no cash.
+        active_client_ids = db.session.scalars(
+            select(LedgerEntry.client_id).where(LedgerEntry.client_id.in_(accounts)).distinct()
+        )
+        amount_by_client_id = dict.fromkeys(active_client_ids, ZERO) | dict(posted_amounts.all())
         for row in rows:
             account = accounts[row["client_id"]]
             posted_amount = amount_by_client_id.get(account.client_id)
@@ -84,6 +89,7 @@ def import_opening_holdings(table: Table) -> None:
         keys = [(row["client_id"], row["token"]) for row in rows]
         holdings = _load_holdings(keys)
         changed_keys = _find_keys_with_orders(keys) | _find_adjusted_keys(holdings)
+        selling_qtys = _sum_open_sales(keys)
 
         new_rows = []
         for key, row in zip(keys, rows, strict=True):
@@ -96,6 +102,12 @@ def import_opening_holdings(table: Table) -> None:
                 table.reject_row(row["line"], "qty", message)
             elif row["collateral_qty"] > holding.qty - holding.t1_qty:
                 table.reject_row(row["line"], "pledged_qty", "Exceeds the settled quantity.")
+            elif row["collateral_qty"] > max(
+                holding.qty - selling_qtys.get(key, 0), holding.collateral_qty
+            ):
+                # The fill of such an order could not be booked.
+                message = f"Includes shares that open orders are selling ({selling_qtys[key]})."
+                table.reject_row(row["line"], "pledged_qty", message)
             else:
                 holding.collateral_qty = row["collateral_qty"]
         upsert_rows(Holding, new_rows)
@@ -119,6 +131,16 @@ def _find_keys_with_orders(keys: Sequence[HoldingKey]) -> set[HoldingKey]:
         Order.client_id.in_({client_id for client_id, _ in keys})
     )
     return {(client_id, token) for client_id, token in db.session.execute(query.distinct())}
+
+
+def _sum_open_sales(keys: Sequence[HoldingKey]) -> dict[HoldingKey, int]:
+    query = (
+        select(Order.client_id, Order.token, func.sum(Order.exit_qty))
+        .where(IS_WORKING, Order.position_product == Product.CNC)
+        .where(Order.client_id.in_({client_id for client_id, _ in keys}))
+        .group_by(Order.client_id, Order.token)
+    )
+    return {(client_id, token): qty for client_id, token, qty in db.session.execute(query)}
 
 
 def _find_adjusted_keys(keys: Iterable[HoldingKey]) -> set[HoldingKey]:
