@@ -24,6 +24,8 @@ from sauda.services.transfers.pay_ins import fail_unconfirmed_pay_ins
 
 ONE_DAY = timedelta(days=1)
 REPRICE_INTERVAL = timedelta(minutes=2)
+# The second run sends an AMO that was accepted before the open and committed after the first.
+AMO_RELEASE_DELAYS = [timedelta(0), timedelta(seconds=15)]
 OVERDUE_EXIT_DELAYS = [timedelta(minutes=minutes) for minutes in (0, 2, 15)]
 # The exchange publishes its closing prices in the minutes after the close.
 SETTLEMENT_DELAY = timedelta(minutes=10)
@@ -73,7 +75,10 @@ def _generate_session_runs(session: Session) -> Iterator[JobRun]:
         get_calendar().get_next_session(segment, closes_at).closes_at + SETTLEMENT_DELAY
     )
 
-    yield JobRun(f"release_amo:{segment}", opens_at, partial(release_amo_orders, segment))
+    for delay in AMO_RELEASE_DELAYS:
+        yield JobRun(
+            f"release_amo:{segment}", opens_at + delay, partial(release_amo_orders, segment)
+        )
     yield from _repeat_run(
         f"close_overdue:{segment}",
         [opens_at + delay for delay in OVERDUE_EXIT_DELAYS],
