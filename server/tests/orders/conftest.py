@@ -24,6 +24,7 @@ def create_option(server):
 
     def create_option(ltp):
         return server.create_instrument(
+            symbol=index["symbol"],
             instType="OPT",
             ltp=ltp,
             lotSize=65,

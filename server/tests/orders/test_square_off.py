@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.orders import (
+    cancel_order,
     fill_unreported,
     get_order,
     get_position,
@@ -147,5 +148,53 @@ def test_exit_all_keeps_the_hedge_while_the_short_option_waits_for_a_cancel(opti
     place_order(client, short_option, "BUY", 65, orderType="SLM", trigger="120")
 
     exit_all(client)
+
+    assert list_exit_fill_tokens(client) == [short_option["token"], hedge["token"]]
+
+
+@pytest.fixture
+def unfilled_short_exit(server, option_spread):
+    """The exit of the short option, which rests because the price has left the circuit band."""
+    client, _, short_option = option_spread
+    server.publish_trade(short_option["token"], 160)
+    return exit_all(client)[0]
+
+
+@pytest.mark.usefixtures("unfilled_short_exit")
+def test_exit_all_sells_the_hedge_only_after_the_short_option_has_closed(server, option_spread):
+    client, hedge, short_option = option_spread
+    assert get_position(client, hedge)["netQty"] == 65
+
+    server.publish_trade(short_option["token"], 150)
+
+    assert get_position(client, hedge)["netQty"] == 0
+
+
+def test_exit_all_keeps_the_hedge_of_a_short_option_that_stays_open(
+    option_spread, unfilled_short_exit
+):
+    client, hedge, _ = option_spread
+
+    cancel_order(client, unfilled_short_exit)
+
+    assert get_position(client, hedge)["netQty"] == 65
+    assert "hedges" in list_orders(client)[0]["rejectReason"]
+
+
+def test_exit_all_does_not_hold_an_option_on_another_underlying(server, option_spread):
+    client, _, short_option = option_spread
+    other_option = server.create_instrument(instType="OPT", ltp="10")
+    place_order(client, other_option, "BUY", 1)
+    server.publish_trade(short_option["token"], 160)
+
+    exit_all(client)
+
+    assert get_position(client, other_option)["netQty"] == 0
+
+
+def test_the_intraday_square_off_sends_short_options_first(server, option_spread):
+    client, hedge, short_option = option_spread
+
+    server.advance_clock("2027-01-11 15:21")
 
     assert list_exit_fill_tokens(client) == [short_option["token"], hedge["token"]]

@@ -70,17 +70,27 @@ def check_free_quantities(model, working_orders):
         assert sum(order.exit_qty for order in orders) == expected_qty, key
 
 
+def is_waiting_hedge(order, working_orders):
+    """Exit all holds the sale of an option while a short option's exit rests at the exchange."""
+    return (order.side, order.instrument.is_option) == ("SELL", True) and any(
+        (other.side, other.role, other.instrument.is_option) == ("BUY", "exit", True)
+        for other in working_orders
+    )
+
+
 def check_idle_orders(account, model, working_orders):
-    """With no message in flight, nothing waits, and every bracket is covered or has a warning."""
-    covered_qtys = defaultdict(int)
+    """With no message in flight, only hedges wait, and a bracket is covered or has a warning."""
+    covered_qtys, waiting_qtys = defaultdict(int), defaultdict(int)
     for order in working_orders:
         assert order.command is None
         assert not order.is_cancel_requested
-        assert not (order.is_held and order.role == "exit")
+        if order.is_held and order.role == "exit":
+            assert is_waiting_hedge(order, working_orders)
+            waiting_qtys[order.parent_id] += order.open_qty
         if not order.is_held:
             covered_qtys[order.parent_id] += order.open_qty
     for entry_id, open_qty in model.bracket_qtys.items():
         assert covered_qtys[entry_id] <= open_qty
-        if covered_qtys[entry_id] < open_qty:
+        if covered_qtys[entry_id] + waiting_qtys[entry_id] < open_qty:
             entry = account.get_order(entry_id)
             assert account.find_position(entry.token, entry.product).warning

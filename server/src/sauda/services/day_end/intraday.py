@@ -16,7 +16,7 @@ from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.exits import find_market_limit
 from sauda.services.orders.lifecycle import request_cancel
-from sauda.services.orders.square_off import square_off
+from sauda.services.orders.square_off import sort_short_options_first, square_off
 
 CANCEL_REASON = "Cancelled at the intraday square-off time."
 SQUARE_OFF_NOTE = "Squared off by Sauda"
@@ -72,7 +72,7 @@ def close_overdue_positions(segment: Segment) -> None:
 def _list_intraday_positions(account: Account, segment: Segment) -> list[Position]:
     return [
         position
-        for position in account.positions
+        for position in sort_short_options_first(account.positions)
         if position.net_qty != 0
         and position.product in INTRADAY_PRODUCTS
         and position.instrument.segment is segment

@@ -16,7 +16,7 @@ def update_dependent_orders(account: Account, order: Order, *, was_refused: bool
     """
     _update_bracket_or_position(account, order, is_stop_refused=was_refused and order.is_leg)
     if order.instrument.is_option:
-        # The sale of a hedge waits until the short options of its request are on their way out.
+        # The sale of a hedge waits until the short options of its request have closed.
         for sale in list_held_exits(account, Order.side == Side.SELL):
             _update_bracket_or_position(account, sale, is_stop_refused=False)
 

@@ -17,6 +17,9 @@ from sauda.services.orders.prices import get_last_price
 
 ALREADY_CLOSED_REASON = "Not needed: the position was already closed."
 ALREADY_COVERED_REASON = "Not sent: another open order already closes this position."
+HEDGE_KEPT_REASON = (
+    "Not sent: this option hedges a short option that did not close. Close that one first."
+)
 NO_PRICE_REASON = "There is no price for this instrument. Close it with a limit order."
 
 
@@ -33,7 +36,9 @@ def release_held_exits(account: Account, orders: Sequence[Order], closable_qty: 
 
     free_qty = closable_qty - sum(order.open_qty for order in live_orders)
     for order in held_exits:
-        if free_qty > 0 and _is_needed_as_hedge(account, order):
+        if free_qty > 0 and (short_buys := _list_buys_of_open_shorts(account, order)):
+            if not all(_has_working_exit(account, buy) for buy in short_buys):
+                end_order(account, order, OrderStatus.REJECTED, HEDGE_KEPT_REASON)
             continue
         qty = min(order.qty, free_qty)
         limit_price = find_market_limit(order.instrument, order.side)
@@ -60,14 +65,26 @@ def find_market_limit(instrument: Instrument, side: Side) -> Decimal | None:
     return None if ltp is None else calculate_protection_limit(side, ltp, instrument.contract)
 
 
-def _is_needed_as_hedge(account: Account, order: Order) -> bool:
-    """Return whether `order` sells an option while its request has yet to buy one back."""
+def _list_buys_of_open_shorts(account: Account, order: Order) -> list[Order]:
+    """If `order` sells an option, return its request's exits of the shorts that it still hedges."""
     if order.side is Side.BUY or not order.instrument.is_option:
-        return False
-    held_buys = list_held_exits(
-        account, Order.request_key == order.request_key, Order.side == Side.BUY
-    )
-    return any(held_buy.instrument.is_option for held_buy in held_buys)
+        return []
+    return [
+        buy
+        for buy in account.list_orders(
+            Order.request_key == order.request_key, Order.side == Side.BUY
+        )
+        if buy.instrument.is_option
+        and buy.instrument.symbol == order.instrument.symbol
+        and buy.status is not OrderStatus.FILLED
+        and account.get_exposure(buy.token, buy.position_product).net_qty < 0
+    ]
+
+
+def _has_working_exit(account: Account, buy: Order) -> bool:
+    """Return whether `buy`, or a later square-off that replaced it, is closing its position."""
+    is_exit = Order.role == OrderRole.EXIT
+    return bool(account.list_working_orders(buy.token, buy.position_product, is_exit))
 
 
 def _is_changing(order: Order) -> bool:

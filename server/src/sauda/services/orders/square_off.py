@@ -2,7 +2,7 @@
 
 import itertools
 import uuid
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 
 from sauda.domain.enums import OrderStatus, OrderType, Product
@@ -142,7 +142,7 @@ def exit_all_positions(
         if original_orders := find_request_orders(account, client_order_id, valid_until):
             return original_orders
         request = ExitRequest(account, client_order_id, "Exit all")
-        for position in sorted(account.positions, key=lambda row: not _is_short_option(row)):
+        for position in sort_short_options_first(account.positions):
             request.exit_position(position)
         return request.orders
 
@@ -168,5 +168,5 @@ def list_open_brackets(account: Account, position: Position) -> Sequence[Order]:
     )
 
 
-def _is_short_option(position: Position) -> bool:
-    return position.instrument.is_option and position.net_qty < 0
+def sort_short_options_first(positions: Iterable[Position]) -> list[Position]:
+    return sorted(positions, key=lambda row: not (row.instrument.is_option and row.net_qty < 0))
