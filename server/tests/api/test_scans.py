@@ -217,3 +217,11 @@ def test_refresh_drops_the_values_of_expired_contracts(server, app_context):
     refresh_daily_values([])
 
     assert db.session.scalars(select(DailyValues)).all() == []
+
+
+def test_saved_scan_can_be_run_as_it_was_returned(client):
+    universe = {"exchange": "NSE", "segment": "EQ"}
+    conditions = [{"field": "ltp", "op": "gt", "value": "1"}]
+    scan = client.post("/scans", {"name": "A", "universe": universe, "conditions": conditions}).json
+
+    assert client.post("/scans/run", scan).status_code == 200

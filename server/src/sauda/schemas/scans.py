@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, validate, validates_schema
+from marshmallow import EXCLUDE, ValidationError, fields, post_load, validate, validates_schema
 
 from sauda.domain.enums import Exchange, Segment
 from sauda.domain.scanner.conditions import MAX_CONDITION_COUNT, ScanCondition, ScanOperator
@@ -53,6 +53,10 @@ class ScanDefinitionSchema(BaseSchema):
 
 
 class ScanRunSchema(ScanDefinitionSchema):
+    class Meta:
+        # A saved scan can be sent as it is, with its name and last run.
+        unknown = EXCLUDE
+
     scan_id = IdString(metadata={"description": "The saved scan whose lastRun to set."})
 
 
