@@ -519,6 +519,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "expired_positions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "CNC",
+                "MIS",
+                "NRML",
+                "BO",
+                "CO",
+                "SIMPLE",
+                "AMO",
+                name="product",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("trading_date", sa.Date(), nullable=False),
+        sa.Column("net_qty", sa.BigInteger(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=20, scale=4), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_expired_positions_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["token"], ["instruments.token"], name=op.f("fk_expired_positions_token")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expired_positions")),
+    )
+    op.create_index(
+        op.f("ix_expired_positions_client_id"), "expired_positions", ["client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_expired_positions_token"), "expired_positions", ["token"], unique=False
+    )
+    op.create_table(
         "fund_transfers",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("client_id", sa.Text(), nullable=False),
@@ -720,6 +758,7 @@ def upgrade() -> None:
         sa.Column("command_count", sa.Integer(), nullable=False),
         sa.Column("accepted_sequence", sa.Integer(), nullable=False),
         sa.Column("final_filled_qty", sa.Integer(), nullable=True),
+        sa.Column("unfilled_notice_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("bracket_qty", sa.Integer(), nullable=False),
         sa.Column("is_target_reached", sa.Boolean(), nullable=False),
         sa.Column("custom_stop_price", sa.Numeric(precision=20, scale=4), nullable=True),
@@ -1370,6 +1409,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_fund_transfers_client_id_id"), table_name="fund_transfers")
     op.drop_table("fund_transfers")
+    op.drop_index(op.f("ix_expired_positions_token"), table_name="expired_positions")
+    op.drop_index(op.f("ix_expired_positions_client_id"), table_name="expired_positions")
+    op.drop_table("expired_positions")
     op.drop_index(op.f("ix_conversions_trading_date_client_id"), table_name="conversions")
     op.drop_table("conversions")
     op.drop_index(op.f("ix_client_sessions_expires_at"), table_name="client_sessions")

@@ -130,3 +130,12 @@ def test_amo_at_the_old_price_is_cancelled(server, client, share):
 
     assert "bonus" in get_order(client, order)["rejectReason"]
     assert get_funds(client)["usedMargin"] == 0
+
+
+def test_cancelled_amo_is_announced(server, client, share):
+    server.advance_clock("2027-01-11 18:00")
+    order = place_order(client, share, "BUY", 10, 450, "AMO")
+
+    advance_clock(server, client, EX_DATE_MORNING)
+
+    assert [row["orderId"] for row in client.get("/notifications").json["items"]] == [order["id"]]

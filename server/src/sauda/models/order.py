@@ -84,6 +84,8 @@ class Order(Base):
     """The sequence number of the NEW or REPLACE command that defines the order at the exchange."""
     final_filled_qty: Mapped[int | None]
     """Set when a cancellation overtakes fills: the order ends once this quantity is booked."""
+    unfilled_notice_at: Mapped[datetime | None]
+    """When the client was told that this exit rests unfilled."""
 
     bracket_qty: Mapped[int] = mapped_column(default=0)
     """For a BO or CO entry, the filled quantity that its legs have not yet closed."""

@@ -19,7 +19,8 @@ from sauda.services.orders.outbox import (
     start_overdue_sweep,
     start_recovery_sweep,
 )
-from sauda.services.quotes.ingestion import ingest_ticks
+from sauda.services.orders.unfilled_exits import UNFILLED_TIMEOUT, announce_unfilled_exits
+from sauda.services.quotes.ingestion import ingest_ticks, store_last_prices
 from sauda.services.triggers.firing import fire_price_triggers
 
 logger = logging.getLogger(__name__)
@@ -34,6 +35,7 @@ class GatewayState:
     has_report_backlog: bool = False
     """While true, an overdue answer is probably in the backlog, and asking would only add to it."""
     is_quote_store_down: bool = False
+    next_exit_check_at: datetime | None = None
 
 
 def run_gateway_cycle() -> int:
@@ -44,6 +46,7 @@ def run_gateway_cycle() -> int:
         command_count = _send_commands()
         report_count = dependencies.exchange_gateway.deliver_reports(apply_or_store_report)
         get_app_state(GatewayState).has_report_backlog = report_count > 0
+        _check_unfilled_exits()
         return command_count + report_count
     finally:
         # The loop is long-lived: hold no transaction while idle, and no row into the next pass.
@@ -56,11 +59,11 @@ def _handle_ticks(ticks: Sequence[Tick]) -> None:
         ingest_ticks(ticks)
         state.is_quote_store_down = False
     except RedisError:
-        # Orders and fills need only PostgreSQL, so they go on.
+        # Orders, fills and price triggers need only PostgreSQL, so they go on.
         if not state.is_quote_store_down:
-            logger.exception("Redis is unavailable; ticks are dropped until it answers")
+            logger.exception("Redis is unavailable; only last prices are stored until it answers")
         state.is_quote_store_down = True
-        return
+        store_last_prices(ticks)
     fire_price_triggers(ticks)
 
 
@@ -87,3 +90,13 @@ def _recover_orders(state: GatewayState) -> int:
         state.needs_recovery = False
         state.next_sweep_at = now + ANSWER_TIMEOUT
     return state.sweep.request_next_statuses() if state.sweep else 0
+
+
+def _check_unfilled_exits() -> None:
+    state, now = get_app_state(GatewayState), get_now()
+    is_due = state.next_exit_check_at is None or now >= state.next_exit_check_at
+    # With a backlog or a lost link, an exit may have filled without the server knowing.
+    if is_due and not state.has_report_backlog and not state.needs_recovery:
+        state.next_exit_check_at = now + UNFILLED_TIMEOUT
+        if announce_unfilled_exits():
+            state.next_exit_check_at = now

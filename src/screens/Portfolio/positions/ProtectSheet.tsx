@@ -125,8 +125,8 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
         your price.
       </Note>
       {product === 'CNC' && (
-        <Note icon="schedule" color="warning">
-          This ends when the shares move to Holdings after the close. Use a GTT for later days.
+        <Note icon="schedule">
+          After the close this continues as a GTT on your holding, without trailing.
         </Note>
       )}
       {mutation.error && <FieldError message={getErrorMessage(mutation.error)} />}

@@ -25,6 +25,7 @@ from sauda.services.instruments import get_instrument
 from sauda.services.jobs.client_batch import run_for_clients
 from sauda.services.orders.account import lock_account
 from sauda.services.orders.day_end import lapse_orders
+from sauda.services.orders.lifecycle import announce_ended_order
 from sauda.services.quotes.store import get_last_quotes, save_quotes
 from sauda.services.standing_instructions.ending import cancel_instructions_on
 from sauda.services.transactions import transaction
@@ -54,7 +55,10 @@ def _cancel_waiting_orders(action: CorporateAction) -> None:
 
     def cancel_client_orders(client_id: str) -> None:
         with lock_account(client_id) as account:
-            lapse_orders(account, account.list_orders(*is_waiting), reason)
+            orders = account.list_orders(*is_waiting)
+            lapse_orders(account, orders, reason)
+            for order in orders:
+                announce_ended_order(order)
 
     run_for_clients(select(Order.client_id).where(*is_waiting), cancel_client_orders)
     cancel_instructions_on(action.token, reason)

@@ -12,6 +12,7 @@ from sauda.domain.money import ZERO, format_decimal
 from sauda.domain.orders.positions import Exposure
 from sauda.domain.orders.terms import INTRADAY_PRODUCTS
 from sauda.models.base import db
+from sauda.models.expired_position import ExpiredPosition
 from sauda.models.funds import LedgerKind
 from sauda.models.holding import Holding
 from sauda.models.instrument import Instrument
@@ -26,6 +27,7 @@ from sauda.services.orders.day_end import close_position
 from sauda.services.orders.ledger import post_ledger_entry
 from sauda.services.orders.positions import mark_position, set_exposure
 from sauda.services.portfolio_changes import record_pnl_adjustment
+from sauda.services.standing_instructions.from_protection import create_gtt_from_protection
 
 logger = logging.getLogger(__name__)
 
@@ -67,6 +69,8 @@ def _move_to_holding(account: Account, position: Position, close: SessionClose) 
     holding.t1_settles_on = close.next_trading_date
     holding.last_buy_date = close.trading_date
     holding.last_buy_qty, holding.last_buy_cost = position.net_qty, position.cost
+    if position.is_protected:
+        create_gtt_from_protection(account, position)
     set_exposure(position, Exposure())
 
 
@@ -78,7 +82,7 @@ def _mark_to_close(account: Account, position: Position, close: SessionClose) ->
     # An option's premium is already in cash, so its mark only restarts the day's P&L.
     if not position.instrument.is_option:
         description = f"Settled {position.instrument.display_name} at {format_decimal(price)}"
-        _post_settlement(account, close, pnl, max(pnl, ZERO), description)
+        post_settlement(account, close.trading_date, pnl, max(pnl, ZERO), description)
 
 
 def _flag_overdue(position: Position) -> None:
@@ -98,9 +102,21 @@ def _expire_position(account: Account, position: Position, close: SessionClose) 
     instrument = position.instrument
     price = _get_expiry_price(instrument, close)
     is_exercised = instrument.is_option and position.net_qty > 0
+    db.session.add(
+        ExpiredPosition(
+            client_id=account.client_id,
+            token=position.token,
+            product=position.product,
+            trading_date=close.trading_date,
+            net_qty=position.net_qty,
+            price=price,
+        )
+    )
     effect = close_position(account, position, price)
     description = f"{instrument.display_name} expired at {format_decimal(price)}"
-    _post_settlement(account, close, effect.cash_amount, effect.unsettled_amount, description)
+    post_settlement(
+        account, close.trading_date, effect.cash_amount, effect.unsettled_amount, description
+    )
 
     tax = ZERO
     if is_exercised:
@@ -132,11 +148,11 @@ def _get_expiry_price(instrument: Instrument, close: SessionClose) -> Decimal:
     return max(call_value if instrument.opt_type is OptionType.CE else -call_value, ZERO)
 
 
-def _post_settlement(
-    account: Account, close: SessionClose, amount: Decimal, profit: Decimal, description: str
+def post_settlement(
+    account: Account, trading_date: date, amount: Decimal, profit: Decimal, description: str
 ) -> None:
     # A profit that is posted on a later day has already waited its day.
-    unsettled_amount = profit if account.today == close.trading_date else ZERO
+    unsettled_amount = profit if account.today == trading_date else ZERO
     post_ledger_entry(
         account, LedgerKind.SETTLEMENT, amount, description, unsettled_amount=unsettled_amount
     )

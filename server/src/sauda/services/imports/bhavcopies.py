@@ -17,6 +17,7 @@ from sauda.models.candle import Candle
 from sauda.models.instrument import Instrument
 from sauda.services.bulk_writes import update_rows, upsert_rows
 from sauda.services.daily_values import refresh_daily_values
+from sauda.services.day_end.expiry_corrections import correct_expiry_prices
 from sauda.services.imports.closing_prices import (
     get_closing_time,
     reject_future_rows,
@@ -47,12 +48,17 @@ def import_cash_bhavcopy(table: Table) -> None:
 def import_derivatives_bhavcopy(table: Table) -> None:
     creator = InstrumentCreator()
     row_by_index_symbol = {}
+    expiry_price_by_token = {}
     for batch in table.read_batches():
         rows = [_describe_contract(row) for row in _reject_future_rows(table, batch)]
         _store_day(creator, rows, updated_columns=["lot_size"])
         row_by_index_symbol.update({row["symbol"]: row for row in rows if row["is_index"]})
+        for row in rows:
+            if row["expiry"] == row["trade_date"]:
+                expiry_price_by_token[row["token"]] = _get_settlement_price(row)
     _store_indices(row_by_index_symbol)
     link_underlyings()
+    run_after_commit(lambda: correct_expiry_prices(expiry_price_by_token))
     run_after_commit(refresh_daily_values)
 
 

@@ -5,8 +5,10 @@ from decimal import Decimal
 
 from sauda.domain.enums import OrderStatus, Product
 from sauda.domain.orders.terms import BRACKET_PRODUCTS
+from sauda.models.notification import NotificationKind
 from sauda.models.order import Order
 from sauda.models.position import Position
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.allocation import reallocate_exits
 from sauda.services.orders.lifecycle import end_order
@@ -54,5 +56,16 @@ def move_position(account: Account, source: Position, product: Product, qty: int
         destination.stop_price, destination.target_price = source.stop_price, source.target_price
         destination.trail_step, destination.trail_price = source.trail_step, source.trail_price
         arm_protection(destination)
+    is_still_open = destination.net_qty * moved.net_qty > 0
+    if source.is_protected and is_still_open and not destination.is_protected:
+        # The levels would close the quantity that `destination` had as well, so they do not move.
+        notify_client(
+            account.client_id,
+            NotificationKind.PROTECTION,
+            source.token,
+            f"Not protected: {source.instrument.display_name}",
+            f"The {qty} that you converted joined your {product} position, which has no"
+            " stop-loss or target. Protect that position to set them again.",
+        )
     set_exposure(source, kept)
     return destination

@@ -162,8 +162,15 @@ def end_order(account: Account, order: Order, status: OrderStatus, reason: str |
         disarm_triggers(TriggerKind.BRACKET_TARGET, order.parent_id)
     order.reject_reason = reason
     record_change(account, order, reason or "Cancelled by you", status)
-    if status is OrderStatus.REJECTED and reason:
-        title = f"Order rejected: {order.side.lower()} {order.qty} {order.instrument.display_name}"
+    if status is OrderStatus.REJECTED:
+        announce_ended_order(order)
+
+
+def announce_ended_order(order: Order) -> None:
+    """Put the reason why `order` was rejected or cancelled in the client's inbox."""
+    if reason := order.reject_reason:
+        subject = f"{order.side.lower()} {order.qty} {order.instrument.display_name}"
+        title = f"Order {order.status}: {subject}"
         notify_client(
             order.client_id, NotificationKind.REJECTION, order.token, title, reason, order
         )

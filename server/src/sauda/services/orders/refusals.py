@@ -5,14 +5,13 @@ from typing import NamedTuple
 from sauda.domain.enums import ClientStatus, OrderType, Product, Side
 from sauda.domain.money import format_rupees
 from sauda.domain.orders.terms import BRACKET_PRODUCTS, INTRADAY_PRODUCTS
-from sauda.domain.quotes import MarketState
 from sauda.models.order import Order
 from sauda.services.calendar import get_calendar
 from sauda.services.orders.account import Account
 from sauda.services.orders.assessment import Assessment
+from sauda.services.orders.prices import is_feed_down
 from sauda.services.orders.risk_limits import get_risk_limits
 from sauda.services.orders.valuation import calculate_day_pnl
-from sauda.services.quotes.feed_state import get_market_states
 
 
 class Refusal(NamedTuple):
@@ -50,8 +49,7 @@ def _check_price(account: Account, assessment: Assessment) -> Refusal | None:
         assessment.terms.order_type is OrderType.MARKET and assessment.existing_order is None
     )
     if assessment.limit_price is None or (
-        is_new_market_order
-        and get_market_states()[assessment.instrument.segment] is MarketState.FEED_DOWN
+        is_new_market_order and is_feed_down(assessment.instrument.segment)
     ):
         return Refusal("NO_LIVE_PRICE", "There is no live price right now. Place a limit order.")
     return None

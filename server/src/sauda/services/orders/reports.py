@@ -9,10 +9,12 @@ from sauda.domain.exchange_messages import CommandKind, ExecutionReport, ReportK
 from sauda.domain.orders.terms import OrderRole
 from sauda.models.base import db
 from sauda.models.order import Order, OutboxCommand, Trade
+from sauda.services.calendar import get_calendar
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.dependents import update_dependent_orders
 from sauda.services.orders.fills import book_fill
 from sauda.services.orders.lifecycle import (
+    announce_ended_order,
     clear_command,
     describe_terms,
     end_order,
@@ -53,6 +55,8 @@ def apply_report(report: ExecutionReport) -> None:
             _announce_last_change(account, order)
             return
         queue_requested_cancel(order)
+        if was_refused and order.status is OrderStatus.CANCELLED:
+            _announce_exchange_cancel(account, order)
         if was_refused and order.is_reduce_only:
             _warn_of_refused_exit(account, order, report)
         if order.is_leg or _get_claim(order) != previous_claim:
@@ -161,6 +165,12 @@ def _apply_unknown_order(account: Account, order: Order) -> bool:
     reason = "The exchange no longer has this order. Place it again."
     end_order(account, order, OrderStatus.CANCELLED, reason)
     return True
+
+
+def _announce_exchange_cancel(account: Account, order: Order) -> None:
+    # At its close the exchange cancels every order, which the client expects.
+    if get_calendar().is_open(order.instrument.segment, account.now):
+        announce_ended_order(order)
 
 
 def _warn_of_refused_exit(account: Account, order: Order, report: ExecutionReport) -> None:

@@ -17,7 +17,7 @@ from sauda.models.base import db
 from sauda.models.funds import LedgerEntry, LedgerKind
 from sauda.models.position import Position
 from sauda.services.orders.account import Account
-from sauda.services.quotes.store import get_quotes
+from sauda.services.orders.prices import get_last_prices
 
 
 @dataclass(frozen=True, slots=True)
@@ -45,8 +45,7 @@ class FundsStatement(FundsSummary):
 def value_positions(account: Account) -> list[PositionValuation]:
     if not account.positions:
         return []
-    quotes = get_quotes(position.token for position in account.positions)
-    ltp_by_token = {token: quote.ltp for token, quote in quotes.items()}
+    ltp_by_token = get_last_prices([position.token for position in account.positions])
     return [
         value_position(position, ltp_by_token.get(position.token)) for position in account.positions
     ]

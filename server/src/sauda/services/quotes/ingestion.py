@@ -17,7 +17,7 @@ from sauda.services.context import get_app_state, get_dependencies, get_now, get
 from sauda.services.quotes import cache
 from sauda.services.quotes.candle_buffer import CandleBuffer
 from sauda.services.quotes.feed_state import record_live_segments
-from sauda.services.quotes.store import get_last_quotes, write_stored_quotes
+from sauda.services.quotes.store import get_last_quotes, load_stored_quotes, write_stored_quotes
 from sauda.services.transactions import transaction
 
 FLUSH_INTERVAL = timedelta(seconds=2)
@@ -40,6 +40,22 @@ def ingest_ticks(ticks: Sequence[Tick]) -> None:
     record_live_segments(get_dependencies().market_feed.get_live_segments())
     if get_now() - state.flushed_at >= FLUSH_INTERVAL:
         flush_market_data()
+
+
+def store_last_prices(ticks: Sequence[Tick]) -> None:
+    """Write today's prices straight to PostgreSQL, without volume or candles. Needs no Redis."""
+    today = get_today()
+    trade_by_token = {
+        tick.token: Tick(tick.token, tick.ts, tick.price)
+        for tick in ticks
+        if tick.price is not None and get_ist_date(tick.ts) >= today
+    }
+    if trade_by_token:
+        with transaction():
+            write_stored_quotes(
+                apply_tick(quote, trade_by_token[quote.token], price_multiplier=1)
+                for quote in load_stored_quotes(list(trade_by_token))
+            )
 
 
 def flush_market_data() -> None:

@@ -36,7 +36,7 @@ def get_last_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
     records = cache.read_quote_records(unique_tokens)
     quotes = {token: cache.parse_quote_record(token, record) for token, record in records.items()}
     if missing_tokens := [token for token in unique_tokens if token not in quotes]:
-        stored_quotes = _load_stored_quotes(missing_tokens)
+        stored_quotes = load_stored_quotes(missing_tokens)
         cache.write_missing_quotes(stored_quotes)
         quotes.update((quote.token, quote) for quote in stored_quotes)
     return quotes
@@ -60,7 +60,7 @@ def write_stored_quotes(quotes: Iterable[Quote]) -> None:
     upsert_rows(StoredQuote, rows)
 
 
-def _load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:
+def load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:
     columns = [getattr(StoredQuote, name) for name in QUOTE_FIELD_NAMES]
     # One array parameter, because PostgreSQL accepts at most 65,535 parameters.
     is_requested = StoredQuote.token == any_(literal(tokens, ARRAY(Integer)))

@@ -80,6 +80,13 @@ def _apply_terms(
     account: Account, instruction: StandingInstruction, terms: InstructionTerms
 ) -> None:
     _check_terms(account, instruction.instrument, terms)
+    arm_instruction(account, instruction, terms)
+
+
+def arm_instruction(
+    account: Account, instruction: StandingInstruction, terms: InstructionTerms
+) -> None:
+    """Store `terms` unchecked, and watch their prices."""
     for name, value in asdict(terms).items():
         setattr(instruction, name, value)
     instruction.expires_on = compute_expiry_date(account.today, instruction.instrument.expiry)

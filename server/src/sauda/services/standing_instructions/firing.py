@@ -65,13 +65,19 @@ def _place_order(
     instrument = instruction.instrument
     product = get_carry_product(instrument)
     if instruction.kind is InstructionKind.OCO:
-        qty = min(qty, get_closable_qty(account, instrument.token, product, side))
+        closable_qty = get_closable_qty(account, instrument.token, product, side)
+        qty = min(qty, closable_qty)
         if qty == 0:
             return None
         # A regular order could outlive the position and open the other side. CNC has no short side.
         position = account.find_position(instrument.token, product)
         if product is Product.NRML and position is not None:
             return square_off(account, position, "Placed by your GTT", qty=qty)[0]
+        # Selling the shares that open orders leave is better than a rejection of the whole exit.
+        sales = account.list_working_orders(instrument.token, product, Order.side == side)
+        sellable_qty = closable_qty - sum(sale.exit_qty for sale in sales)
+        if sellable_qty > 0:
+            qty = min(qty, sellable_qty)
 
     order_type = OrderType.MARKET if instruction.price is None else OrderType.LIMIT
     terms = OrderTerms(side, product, order_type, qty, instruction.price)

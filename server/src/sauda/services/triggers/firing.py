@@ -12,11 +12,12 @@ from decimal import Decimal
 from sqlalchemy import text
 
 from sauda.domain.quotes import Tick
+from sauda.domain.time import get_ist_date
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.price_trigger import PriceTrigger, TriggerKind
 from sauda.services.calendar import get_calendar
-from sauda.services.context import get_now
+from sauda.services.context import get_now, get_today
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.brackets import handle_target_trigger
 from sauda.services.orders.protection import handle_protection_trigger
@@ -48,23 +49,25 @@ SELECT_REACHED_TRIGGERS = text("""
 
 def fire_price_triggers(ticks: Sequence[Tick]) -> None:
     """Fire every trigger that a tick reaches or jumps over, in the order of the ticks."""
-    prices_by_token = defaultdict(list)
+    trades_by_token = defaultdict(list)
     for tick in ticks:
         if tick.price is not None:
-            prices_by_token[tick.token].append(tick.price)
-    if not prices_by_token:
+            trades_by_token[tick.token].append((tick.price, tick.ts))
+    if not trades_by_token:
         return
 
     ranges = {
-        "tokens": list(prices_by_token),
-        "lows": [min(prices) for prices in prices_by_token.values()],
-        "highs": [max(prices) for prices in prices_by_token.values()],
+        "tokens": list(trades_by_token),
+        "lows": [min(price for price, _ in trades) for trades in trades_by_token.values()],
+        "highs": [max(price for price, _ in trades) for trades in trades_by_token.values()],
     }
     for token in db.session.scalars(SELECT_REACHED_TOKENS, ranges).all():
         # No order can be sent on a pre-open or post-close price.
         if get_calendar().is_open(db.session.get_one(Instrument, token).segment, get_now()):
-            for price in prices_by_token[token]:
-                _fire_at_price(token, price)
+            for price, ts in trades_by_token[token]:
+                # A feed repeats each instrument's last trade, however old, when it reconnects.
+                if get_ist_date(ts) >= get_today():
+                    _fire_at_price(token, price)
 
 
 def _fire_at_price(token: int, price: Decimal) -> None:

@@ -1,0 +1,53 @@
+"""Tells a client that a triggered stop or a market exit rests at its limit, unfilled."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from sauda.domain.enums import OrderStatus, OrderType
+from sauda.domain.money import format_decimal
+from sauda.domain.orders.terms import OrderRole
+from sauda.models.base import db
+from sauda.models.notification import NotificationKind
+from sauda.models.order import IS_WORKING, Order
+from sauda.services.context import get_now
+from sauda.services.notifications import notify_client
+from sauda.services.orders.account import lock_account
+
+UNFILLED_TIMEOUT = timedelta(seconds=10)
+BATCH_CLIENT_COUNT = 20
+
+
+def announce_unfilled_exits() -> int:
+    """Notify one batch of clients, once for each order, and return the batch's size."""
+    is_unfilled = (
+        IS_WORKING,
+        Order.status.in_([OrderStatus.OPEN, OrderStatus.PARTIALLY_FILLED]),
+        Order.order_type != OrderType.LIMIT,
+        (Order.exit_qty > 0) | (Order.role != OrderRole.REGULAR),
+        Order.is_cancel_requested.is_(False),
+        Order.updated_at <= get_now() - UNFILLED_TIMEOUT,
+        Order.unfilled_notice_at.is_(None),
+    )
+    query = select(Order.client_id).where(*is_unfilled).distinct().limit(BATCH_CLIENT_COUNT)
+    client_ids = db.session.scalars(query).all()
+    for client_id in client_ids:
+        with lock_account(client_id) as account:
+            for order in account.list_orders(*is_unfilled):
+                order.unfilled_notice_at = account.now
+                _notify_of_unfilled_exit(order)
+    return len(client_ids)
+
+
+def _notify_of_unfilled_exit(order: Order) -> None:
+    assert order.limit_price is not None, f"order id={order.id} was never submitted"
+    notify_client(
+        order.client_id,
+        NotificationKind.PROTECTION,
+        order.token,
+        f"Exit not filled: {order.instrument.display_name}",
+        f"Your order to {order.side.lower()} {order.open_qty} is waiting at its limit of"
+        f" {format_decimal(order.limit_price)}, so your position is still open."
+        " Modify the order, or square off to exit at the current price.",
+        order,
+    )
