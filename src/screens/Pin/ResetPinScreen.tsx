@@ -23,7 +23,7 @@ export function ResetPinScreen() {
       await resetPin(pan.trim(), pin);
     } catch (error) {
       if (!(error instanceof ApiError && error.fields.pan)) throw error;
-      setPanError(error.fields.pan[0]);
+      setPanError(error.fields.pan);
       setIsPanEntered(false);
     }
   });
