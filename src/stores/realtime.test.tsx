@@ -9,7 +9,7 @@ import { getLatestSocket, sockets } from '../../test/fakeSocket';
 import { AppThemeProvider } from '@/components/layout/AppThemeProvider';
 import { ConnectionBanner } from '@/components/market/ConnectionBanner';
 import { MarketStatusPill } from '@/components/market/MarketStatusPill';
-import { formatShortTime } from '@/domain/time';
+import { formatShortTime, HOUR_MS } from '@/domain/time';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { queryClient } from '@/services/query/queryClient';
 import { getServerTime } from '@/services/realtime/serverTime';
@@ -324,4 +324,14 @@ describe('storage', () => {
 
     expect(result.current).toBe(100);
   });
+});
+
+test('counts device sleep in the server time before the next heartbeat', async () => {
+  act(acceptConnection);
+  setAppState('background');
+
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  setAppState('active');
+
+  expect(formatShortTime(getServerTime())).toBe('12:00');
 });

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { compensateForDeviceSleep } from '@/services/realtime/serverTime';
 import { StreamClient } from '@/services/realtime/StreamClient';
 import type { Subscription } from '@/services/realtime/StreamConnection';
 
@@ -41,6 +42,7 @@ export function startRealtime(apiUrl: string): () => void {
 
   const updateSubscription = () => client?.setSubscription(getSubscription());
   const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (isInBackground) compensateForDeviceSleep();
     isInBackground = state === 'background';
     updateClient();
   });
