@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 
+import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
 import { spacing, type ColorName } from '@/theme/themes';
 
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,7 @@ interface BannerProps {
 
 /** A full-width strip for a condition that lasts. */
 export function Banner({ message, tone, icon = TONES[tone].icon }: BannerProps) {
+  useLiveRegionAnnouncement(message);
   return (
     <Strip accessible role="alert" aria-live="polite" $background={TONES[tone].background}>
       <Icon name={icon} size={16} color="bannerForeground" />

@@ -1,36 +1,25 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import { spacing } from '@/theme/themes';
 
-import { ToastHost } from './ToastHost';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
-interface OverlayProps {
-  label: string;
+interface OverlayProps extends ModalWindowProps {
   position: 'center' | 'flex-end';
-  /** Called for a press on the scrim and for Android's Back. */
-  onClose: () => void;
-  children: ReactNode;
 }
 
-/** The dimmed modal window behind a sheet or a dialog. */
+/** The dimmed backdrop of a sheet or a dialog. A press on it calls `onClose`. */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={{
           flex: 1,
           justifyContent: position,
@@ -48,7 +37,6 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
         />
         {children}
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </ModalWindow>
   );
 }

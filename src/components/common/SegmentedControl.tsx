@@ -22,8 +22,9 @@ interface SegmentedControlProps<Value> {
   /**
    * `fill` stretches the chips over the row and wraps those that do not fit, `equal` gives them one
    * width, and `scroll` keeps their natural width on a row that scrolls to the screen's edges.
+   * Inside another row use `natural`: on a phone, growing chips would take all of that row's width.
    */
-  layout?: 'fill' | 'equal' | 'scroll';
+  layout?: 'fill' | 'equal' | 'scroll' | 'natural';
   /** Follows the last chip in the `scroll` layout. */
   trailing?: ReactNode;
 }
@@ -32,6 +33,7 @@ const CHIP_STYLES = {
   fill: { flexGrow: 1, paddingHorizontal: spacing.sm },
   equal: { flex: 1, paddingHorizontal: spacing.sm },
   scroll: undefined,
+  natural: undefined,
 };
 
 // Below this width, the ticket's six products fit one row only with tighter chips.

@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import { ScrollView } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme/themes';
 
@@ -17,7 +17,12 @@ interface StateMessageProps {
 /** Fills the space of content that is empty or failed, and says what to do next. */
 export function StateMessage({ icon, color, title, message, action }: StateMessageProps) {
   return (
-    <Frame>
+    // Large text or the keyboard can leave less space than the message needs.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_STYLE}
+    >
       <IconBadge name={icon} color={color} size={84} />
       <Text role="heading" variant="heading" align="center" style={{ marginTop: spacing.sm }}>
         {title}
@@ -28,15 +33,15 @@ export function StateMessage({ icon, color, title, message, action }: StateMessa
         </Text>
       )}
       {action && <Button {...action} style={{ alignSelf: 'stretch', marginTop: spacing.lg }} />}
-    </Frame>
+    </ScrollView>
   );
 }
 
-const Frame = styled.View({
+const CONTENT_STYLE = {
   flexGrow: 1,
   alignItems: 'center',
   justifyContent: 'center',
   gap: spacing.sm,
   paddingVertical: spacing.xl,
   paddingHorizontal: spacing.lg,
-});
+} as const;

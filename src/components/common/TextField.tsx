@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
 import { radii, sizes, spacing, type ColorName } from '@/theme/themes';
 import { fontFamilies, textVariants } from '@/theme/typography';
 
@@ -83,6 +84,7 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useLiveRegionAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="loss">

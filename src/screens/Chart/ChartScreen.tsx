@@ -8,6 +8,7 @@ import { CANDLE_INTERVALS } from '@/charting/candle';
 import type { ChartLayout } from '@/charting/layout';
 import { useChartFonts } from '@/components/charts/useChartFonts';
 import { IconButton } from '@/components/common/IconButton';
+import { ModalWindow } from '@/components/common/ModalWindow';
 import { QueryState } from '@/components/common/QueryState';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Background, Screen } from '@/components/layout/Screen';
@@ -86,6 +87,7 @@ function InstrumentChart({
   const intervalControl = (
     <SegmentedControl
       label="Interval"
+      layout={isLandscape ? 'natural' : 'fill'}
       options={INTERVAL_OPTIONS}
       value={layout.interval}
       onChange={(interval) => changeChartLayout(token, { interval })}
@@ -140,10 +142,14 @@ function InstrumentChart({
       <BottomInset style={{ height: insets.bottom }} />
 
       {openSheet === 'chartType' && (
-        <ChartTypeSheet token={token} layout={layout} onClose={closeSheet} />
+        <ModalWindow label="Chart type" onClose={closeSheet}>
+          <ChartTypeSheet token={token} layout={layout} onClose={closeSheet} />
+        </ModalWindow>
       )}
       {openSheet === 'indicators' && (
-        <IndicatorSheet token={token} indicators={layout.indicators} onClose={closeSheet} />
+        <ModalWindow label="Indicators" onClose={closeSheet}>
+          <IndicatorSheet token={token} indicators={layout.indicators} onClose={closeSheet} />
+        </ModalWindow>
       )}
       {editedIndex !== undefined && (
         <IndicatorEditor

@@ -54,6 +54,17 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
     onClose();
   }
 
+  if (editedIndex !== undefined) {
+    return (
+      <IndicatorEditor
+        token={token}
+        indicators={indicators}
+        settingIndex={editedIndex}
+        onClose={() => setEditedIndex(undefined)}
+      />
+    );
+  }
+
   const activeRows = !isSearching && indicators.length > 0 && (
     <Column gap="xs" style={{ paddingTop: spacing.xs }}>
       <SectionLabel>On this chart</SectionLabel>
@@ -119,14 +130,6 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
           />
         }
       />
-      {editedIndex !== undefined && (
-        <IndicatorEditor
-          token={token}
-          indicators={indicators}
-          settingIndex={editedIndex}
-          onClose={() => setEditedIndex(undefined)}
-        />
-      )}
     </Sheet>
   );
 }

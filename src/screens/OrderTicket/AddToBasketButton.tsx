@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { ModalWindow } from '@/components/common/ModalWindow';
 import { Note } from '@/components/common/Note';
 import { QueryState } from '@/components/common/QueryState';
 import { Sheet } from '@/components/common/Sheet';
@@ -66,6 +67,7 @@ function BasketChoiceSheet({ ticket, onClose }: { ticket: Ticket; onClose: () =>
 
 export function AddToBasketButton({ ticket }: { ticket: Ticket }) {
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
   return (
     <>
       <IconButton
@@ -74,7 +76,11 @@ export function AddToBasketButton({ ticket }: { ticket: Ticket }) {
         disabled={!ticket.request}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <BasketChoiceSheet ticket={ticket} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <ModalWindow label="Add to a basket" onClose={closeSheet}>
+          <BasketChoiceSheet ticket={ticket} onClose={closeSheet} />
+        </ModalWindow>
+      )}
     </>
   );
 }

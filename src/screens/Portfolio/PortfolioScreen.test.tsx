@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { NO_REPLY, refuse, type StubReplies, type StubRequest } from '../../../test/apiStub';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
@@ -76,6 +77,16 @@ describe('positions', () => {
       product: 'MIS',
       qty: expectedQty,
     });
+  });
+
+  it('keeps one native modal while the sheets replace each other', async () => {
+    await renderPortfolio();
+    fireEvent.press(await screen.findByTestId('position-row'));
+    const modal = screen.UNSAFE_getByType(Modal).instance;
+
+    pressButton('Square off');
+
+    expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
   });
 
   it('refuses to square off more than is held', async () => {

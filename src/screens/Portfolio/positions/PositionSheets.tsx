@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { ModalWindow } from '@/components/common/ModalWindow';
+import { getInstrumentTitle } from '@/domain/instrument';
 import { getConversionProduct, isPositionOpen } from '@/domain/portfolio/positions';
 import type { Position } from '@/hooks/queries/positions';
 
@@ -13,8 +15,16 @@ interface PositionSheetsProps {
   onClose: () => void;
 }
 
-/** A position's details, or the form of the action chosen there while the position is open. */
 export function PositionSheets(props: PositionSheetsProps) {
+  return (
+    <ModalWindow label={getInstrumentTitle(props.position.instrument)} onClose={props.onClose}>
+      <CurrentSheet {...props} />
+    </ModalWindow>
+  );
+}
+
+/** A position's details, or the form of the action chosen there while the position is open. */
+function CurrentSheet(props: PositionSheetsProps) {
   const [chosenAction, setChosenAction] = useState<PositionAction>();
   const action = isPositionOpen(props.position) ? chosenAction : undefined;
   const toProduct = getConversionProduct(props.position);
