@@ -1,14 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  act,
   fireEvent,
   fireEventAsync,
   render,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 
+import { lockSession } from '@/stores/session';
+
 import { CLIENT, SESSION } from '../test/accountData';
-import { refuse, type StubReplies } from '../test/apiStub';
+import { refuse, StubReply, type StubReplies } from '../test/apiStub';
+import { buildTransfer, FUNDS } from '../test/portfolioData';
 import { setUpDevice } from '../test/render';
 import { App } from './App';
 
@@ -121,4 +126,60 @@ test('starts when every stored record is damaged', async () => {
 
   expect(await findTabBar()).toBeOnTheScreen();
   getItem.mockImplementation(readItem);
+});
+
+async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function openAccountTab() {
+  await submitCode();
+  await enterDigits('PIN', '2580');
+  await pressButton('I understand');
+  await fireEventAsync.press(await findTabBar());
+}
+
+test('shows the whole message for a wrong PAN', async () => {
+  const message = 'That PAN is not right. 4 tries left.';
+  const body = { code: 'WRONG_PAN', message, fields: { pan: message } };
+  await launchApp({ 'POST /auth/pin/reset': new StubReply(422, body) });
+  await submitCode();
+  await pressButton('Forgot PIN?');
+  fireEvent.changeText(await screen.findByLabelText('PAN'), 'ABCDE1234F');
+  await pressButton('Continue');
+
+  await enterDigits('New PIN', '2580');
+  await enterDigits('Repeat PIN', '2580');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('returns to the payment after a PIN lock during the UPI hand-off', async () => {
+  const transfer = buildTransfer({ status: 'initiated' });
+  const { services } = await launchApp({
+    'GET /funds': FUNDS,
+    'POST /funds/pay-ins': { ...transfer, upiUrl: 'upi://pay?am=5000.00' },
+  });
+  services.upiLauncher.launchPayment.mockReturnValue(new Promise(() => undefined));
+  await openAccountTab();
+  await pressButton(/^Funds/);
+  await pressButton('Add funds');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '5000');
+  await pressButton('Pay ₹5,000.00 by UPI');
+  await waitFor(() => expect(services.upiLauncher.launchPayment).toHaveBeenCalled());
+
+  act(lockSession);
+  await enterDigits('PIN', '2580');
+
+  expect(await screen.findByText('Waiting for your bank')).toBeOnTheScreen();
+});
+
+test('opens the watchlist on Retry after a screen failed to render', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await launchApp({ 'GET /funds': { ...FUNDS, available: 'not a decimal' } });
+  await openAccountTab();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Watchlist' })).toBeSelected();
 });

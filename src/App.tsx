@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { clearLastVisit } from '@/navigation/useResumableNavigation';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { fontAssets } from '@/theme/fontAssets';
 
@@ -29,7 +30,7 @@ export function App({ services }: { services: DeviceServices }) {
 
   return (
     <AppProviders>
-      <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+      <ErrorBoundary onRetry={clearLastVisit}>{isReady && <RootNavigator />}</ErrorBoundary>
     </AppProviders>
   );
 }

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { AddFundsParams } from '@/screens/AddFunds/AddFundsScreen';
+import type { BasketParams } from '@/screens/Basket/BasketScreen';
 import type { BasketOutcomeParams } from '@/screens/BasketOutcome/BasketOutcomeScreen';
 import type { InstructionEditorParams } from '@/screens/InstructionEditor/InstructionEditorScreen';
 import type { OrdersParams } from '@/screens/Orders/OrdersScreen';
@@ -34,7 +36,7 @@ export type SignedInRoutes = {
   OrderHistory: undefined;
   Trades: undefined;
   Baskets: undefined;
-  Basket: { basketId: string };
+  Basket: BasketParams;
   BasketOutcome: BasketOutcomeParams;
   RiskLimits: undefined;
   StandingInstructions: StandingInstructionsParams;
@@ -42,7 +44,7 @@ export type SignedInRoutes = {
   Inbox: undefined;
 
   Funds: undefined;
-  AddFunds: { amount?: string } | undefined;
+  AddFunds: AddFundsParams | undefined;
   Withdraw: undefined;
   Ledger: undefined;
   Reports: undefined;

@@ -26,6 +26,8 @@ export interface RequestKey {
 }
 
 export interface OrderRequest extends Pick<PendingRequest, 'description' | 'ticket'> {
+  /** The ID of an earlier attempt that this one repeats. Defaults to a new ID. */
+  clientOrderId?: string;
   /** Sends the request with `key` in its body, and resolves to the orders that it made. */
   send: (key: RequestKey) => Promise<Order[]>;
 }
@@ -43,10 +45,10 @@ const inFlightIds = new Set<string>();
  */
 export async function submitOrderRequest({
   send,
+  clientOrderId = createRandomId(),
   ...details
 }: OrderRequest): Promise<SubmissionOutcome> {
   const clientId = getClientId();
-  const clientOrderId = createRandomId();
   const validUntil = getServerTime() + REQUEST_VALIDITY_MS;
   inFlightIds.add(clientOrderId);
   try {

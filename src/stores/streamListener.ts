@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { SECOND_MS } from '@/domain/time';
 import { queryClient } from '@/services/query/queryClient';
 import { dispatchClientEvent } from '@/services/realtime/clientEvents';
@@ -25,6 +27,9 @@ const EVENT_DRIVEN_QUERY_KEYS: unknown[] = [
   'funds',
   'transfers',
   'ledger',
+  'preview',
+  'notifications',
+  'standingInstructions',
 ];
 
 export function setConnectionStatus(status: ConnectionStatus): void {
@@ -50,7 +55,12 @@ export function createStreamListener(): StreamClientListener {
     onStatusChange: setConnectionStatus,
 
     onHeartbeat({ serverTime, marketStates }, confirmedTokens) {
+      const previous = useConnectionStore.getState();
       useConnectionStore.setState({ marketStates, lastConfirmedAt: serverTime });
+      // A preview made before the open would keep refusing the order as "market closed".
+      if (previous.status === 'live' && !shallow(previous.marketStates, marketStates)) {
+        void queryClient.invalidateQueries({ queryKey: ['preview'] });
+      }
       confirmQuotes(confirmedTokens);
       updateStaleFlags();
       evictOldQuotes();

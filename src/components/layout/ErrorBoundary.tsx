@@ -6,8 +6,14 @@ import { queryClient } from '@/services/query/queryClient';
 
 import { Background } from './Screen';
 
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  /** Resets state that may have caused the error. */
+  onRetry?: () => void;
+}
+
 /** Reports an error thrown while rendering, and offers to render the children again. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -21,6 +27,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
   private retryRender = () => {
     // A damaged reply restored from storage would fail in the same way again.
     queryClient.clear();
+    this.props.onRetry?.();
     this.setState({ hasFailed: false });
   };
 

@@ -27,7 +27,11 @@ function NotPlacedCard({ request }: { request: PendingRequest }) {
           variant="secondary"
           label="Place again"
           onPress={() => {
-            navigation.navigate('OrderTicket', { ...ticket, side: ticket.draft.side });
+            navigation.navigate('OrderTicket', {
+              ...ticket,
+              side: ticket.draft.side,
+              clientOrderId,
+            });
             dismissRequest();
           }}
         />

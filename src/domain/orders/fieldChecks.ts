@@ -137,3 +137,12 @@ export function findFieldErrors(terms: OrderTerms, contract: Contract, ltp?: Sca
   if (terms.product === 'CO') errors.stopLoss = checkCoverTrigger(terms, contract, prices);
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
 }
+
+/** True when the circuit limits are the reason for at least one field error. */
+export function hasCircuitError(terms: OrderTerms, contract: Contract): boolean {
+  const contractWithoutLimits = { ...contract, circuitLow: null, circuitHigh: null };
+  const otherErrors = Object.values(findFieldErrors(terms, contractWithoutLimits));
+  return Object.values(findFieldErrors(terms, contract)).some(
+    (error) => !otherErrors.includes(error),
+  );
+}

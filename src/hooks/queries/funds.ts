@@ -53,7 +53,10 @@ export function useLedger(range: DateRange) {
   );
 }
 
-async function payWithUpi(body: Schema<'TransferRequest'>): Promise<FundTransfer> {
+async function payWithUpi(
+  body: Schema<'TransferRequest'>,
+  onLaunch: (transfer: FundTransfer) => void,
+): Promise<FundTransfer> {
   const { upiUrl, ...transfer } = await api.post('/funds/pay-ins', { body });
   const reportOutcome = (outcome: Schema<'PayInResult'>['outcome']) =>
     api
@@ -61,6 +64,7 @@ async function payWithUpi(body: Schema<'TransferRequest'>): Promise<FundTransfer
       // Only the bank's confirmation moves money, so a lost report changes no balance.
       .catch(() => transfer);
 
+  onLaunch(transfer);
   let response: string | null;
   try {
     response = await getDeviceServices().upiLauncher.launchPayment(upiUrl);
@@ -82,8 +86,9 @@ function useTransferMutation(send: (body: Schema<'TransferRequest'>) => Promise<
   });
 }
 
-export function useAddFunds() {
-  return useTransferMutation(payWithUpi);
+/** `onLaunch` receives the transfer just before the UPI app opens. */
+export function useAddFunds(onLaunch: (transfer: FundTransfer) => void) {
+  return useTransferMutation((body) => payWithUpi(body, onLaunch));
 }
 
 export function useWithdrawFunds() {

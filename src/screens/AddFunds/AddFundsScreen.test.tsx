@@ -69,3 +69,13 @@ it('refuses more than the UPI limit', async () => {
   expect(screen.getByText('UPI allows up to ₹5,00,000 in one payment')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay by UPI' })).toBeDisabled();
 });
+
+it('starts one payment for a double tap', async () => {
+  const { api } = await renderAddFunds();
+
+  pressPay();
+  pressPay();
+
+  await screen.findByText('Waiting for your bank');
+  expect(api.getRequests('POST /funds/pay-ins')).toHaveLength(1);
+});

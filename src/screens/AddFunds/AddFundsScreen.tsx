@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -13,9 +14,20 @@ import { TransferResultScreen } from '@/components/portfolio/TransferResultScree
 import { parseDecimal, type Scaled, toDecimalString, toFloat, toScaled } from '@/domain/decimal';
 import { formatRupees } from '@/domain/numberFormat';
 import { checkTransferAmount, MAX_UPI_AMOUNT } from '@/domain/portfolio/transfers';
-import { UpiAppUnavailableError, useAddFunds, useFunds } from '@/hooks/queries/funds';
+import {
+  type FundTransfer,
+  UpiAppUnavailableError,
+  useAddFunds,
+  useFunds,
+} from '@/hooks/queries/funds';
 import { getErrorMessage } from '@/services/api/errors';
 import { createRandomId } from '@/services/device/randomId';
+
+export type AddFundsParams = {
+  amount?: string;
+  /** The payment under way. A long stay in the UPI app ends in a PIN lock, which keeps only params. */
+  transfer?: FundTransfer;
+};
 
 const TITLE = 'Add funds';
 const INCREMENTS = [1000, 5000, 25_000].map(toScaled);
@@ -27,24 +39,36 @@ function describeError(error: unknown): string {
     : getErrorMessage(error);
 }
 
-export function AddFundsScreen({ route }: { route: { params?: { amount?: string } } }) {
+export function AddFundsScreen({ route }: { route: { params?: AddFundsParams } }) {
+  const navigation = useNavigation();
   const [text, setText] = useState(route.params?.amount ?? '');
   const { amount, error } = checkTransferAmount(text, MAX_UPI_AMOUNT, LIMIT_MESSAGE);
   const available = useFunds().data?.available;
-  const payment = useAddFunds();
+  const payment = useAddFunds((transfer) => navigation.setParams({ transfer }));
+  // `isPending` changes only on the next render, which a double tap can precede.
+  const isPaying = useRef(false);
 
-  if (payment.data) {
-    return (
-      <TransferResultScreen title={TITLE} transfer={payment.data} onTryAgain={payment.reset} />
-    );
+  function startOver() {
+    navigation.setParams({ transfer: undefined });
+    payment.reset();
+  }
+
+  const transfer = payment.isIdle ? route.params?.transfer : payment.data;
+  if (transfer) {
+    return <TransferResultScreen title={TITLE} transfer={transfer} onTryAgain={startOver} />;
   }
 
   function startPayment(paymentAmount: Scaled) {
+    if (isPaying.current) return;
+    isPaying.current = true;
     // Each attempt is a new transfer: one that never reached the UPI app cannot have been paid.
-    payment.mutate({
-      clientTransferId: createRandomId(),
-      amount: toDecimalString(paymentAmount, 2),
-    });
+    payment.mutate(
+      {
+        clientTransferId: createRandomId(),
+        amount: toDecimalString(paymentAmount, 2),
+      },
+      { onSettled: () => void (isPaying.current = false) },
+    );
   }
 
   return (

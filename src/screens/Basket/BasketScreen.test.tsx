@@ -80,3 +80,25 @@ it('undoes the removal of the last leg', async () => {
 
   expect(await screen.findByText('MARUTI 100 CE')).toBeOnTheScreen();
 });
+
+it('previews again when the market opens', async () => {
+  const { api } = await renderBasket([LONG_CALL], {
+    'POST /baskets/preview': buildPreview('MARKET_CLOSED'),
+  });
+  goLive({ FO: 'closed' });
+  api.replies['POST /baskets/preview'] = buildPreview(null);
+
+  goLive();
+
+  expect(
+    await screen.findByRole('button', { name: 'Place 1 order', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+it('leaves for Orders when it is resumed after its orders were sent', async () => {
+  const route = { params: { basketId: '7', isSubmitted: true } };
+
+  const { onNavigate } = await renderScreen(<BasketScreen route={route} />);
+
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', expect.objectContaining({ screen: 'Orders' }));
+});

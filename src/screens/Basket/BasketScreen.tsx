@@ -15,11 +15,18 @@ import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { formatCount, formatRupees, MISSING_VALUE } from '@/domain/numberFormat';
 import { type Basket, MAX_LEG_COUNT, useBaskets } from '@/hooks/queries/baskets';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+import { useRedirectIfSubmitted } from '@/hooks/useRedirectIfSubmitted';
 
 import { BasketLegRow } from './BasketLegRow';
 import { BasketMenu } from './BasketMenu';
 import { PayoffCard } from './PayoffCard';
 import { useBasketPlacement } from './useBasketPlacement';
+
+export type BasketParams = {
+  basketId: string;
+  /** The orders were sent, so a resumed screen must not offer to send them again. */
+  isSubmitted?: boolean;
+};
 
 interface FilledBasketProps {
   basket: Basket;
@@ -94,8 +101,9 @@ function FilledBasket({ basket, cachedDataNote, onAddLeg }: FilledBasketProps) {
   );
 }
 
-export function BasketScreen({ route }: StaticScreenProps<{ basketId: string }>) {
-  const { basketId } = route.params;
+export function BasketScreen({ route }: StaticScreenProps<BasketParams>) {
+  const { basketId, isSubmitted } = route.params;
+  useRedirectIfSubmitted(isSubmitted);
   const navigation = useNavigation();
   const query = useBaskets();
   const basket = query.data?.find(({ id }) => id === basketId);

@@ -61,10 +61,16 @@ export function useBasketPlacement(basket: Basket) {
   async function place(): Promise<void> {
     const outcome = await submit({
       description: `Basket ${basket.name}`,
-      send: (key) => placeBasket({ ...key, legs: requests }),
+      send: (key) => {
+        navigation.setParams({ isSubmitted: true });
+        return placeBasket({ ...key, legs: requests });
+      },
     });
     if (!navigation.isFocused()) return;
-    if (outcome.kind === 'refused') void query.refetch();
+    if (outcome.kind === 'refused') {
+      navigation.setParams({ isSubmitted: false });
+      void query.refetch();
+    }
     if (outcome.kind === 'unconfirmed') openOrdersTab();
     if (outcome.kind === 'answered') {
       const params = { name: basket.name, orderIds: outcome.orders.map(({ id }) => id) };

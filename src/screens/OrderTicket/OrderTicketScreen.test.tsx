@@ -184,3 +184,24 @@ it('modifies a triggered stop as a limit order, with its version', async () => {
     price: '501.0000',
   });
 });
+
+it('accepts a price inside a circuit limit that the server has widened', async () => {
+  const { api } = await renderTicket({ price: '100' });
+  await findEnabledConfirmButton();
+  api.replies['GET /instruments/101'] = { ...SHARE, circuitHigh: '950.00' };
+
+  await typeInto('Price', '920');
+
+  expect(await findEnabledConfirmButton()).toHaveAccessibleName(/at ₹920.00$/);
+});
+
+it('reuses the clientOrderId of an attempt that was not placed', async () => {
+  const clientOrderId = '7b0c1f0e-52a6-4f0b-9d35-3f6f0f6a8c11';
+  const { api } = await renderTicket({ clientOrderId });
+
+  fireEvent.press(await findEnabledConfirmButton());
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /orders')).toMatchObject([{ body: { clientOrderId } }]),
+  );
+});

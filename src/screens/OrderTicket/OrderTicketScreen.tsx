@@ -1,12 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 
 import { QueryState } from '@/components/common/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { createDraft } from '@/domain/orders/draft';
 import { useInstrument } from '@/hooks/queries/instruments';
-import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
+import { useRedirectIfSubmitted } from '@/hooks/useRedirectIfSubmitted';
 
 import { BasketLegTicket } from './BasketLegTicket';
 import { ModificationTicket } from './ModificationTicket';
@@ -14,16 +13,11 @@ import { PlacementTicket } from './PlacementTicket';
 import type { OrderTicketParams } from './ticketParams';
 
 export function OrderTicketScreen({ route: { params } }: StaticScreenProps<OrderTicketParams>) {
-  const openOrdersTab = useOpenOrdersTab();
   const query = useInstrument(params.token);
   const instrument = query.data;
-  const [wasSubmittedBeforeMount] = useState(params.isSubmitted);
+  const isRedirecting = useRedirectIfSubmitted(params.isSubmitted);
 
-  useEffect(() => {
-    if (wasSubmittedBeforeMount) openOrdersTab();
-  }, [wasSubmittedBeforeMount, openOrdersTab]);
-
-  if (!instrument || wasSubmittedBeforeMount) {
+  if (!instrument || isRedirecting) {
     return (
       <Screen kind="modal" title="Order">
         <QueryState query={query} skeleton={<CardSkeletons />}>
@@ -43,6 +37,6 @@ export function OrderTicketScreen({ route: { params } }: StaticScreenProps<Order
   return basketId ? (
     <BasketLegTicket {...props} basketId={basketId} legId={legId} />
   ) : (
-    <PlacementTicket {...props} />
+    <PlacementTicket {...props} clientOrderId={params.clientOrderId} />
   );
 }

@@ -27,7 +27,10 @@ function getConfirmLabel({ terms, instrument, firstError }: Ticket): string {
   return `${action} · ${formatQuantity(terms.qty)} at ${price}`;
 }
 
-export function PlacementTicket(props: TicketProps) {
+export function PlacementTicket({
+  clientOrderId,
+  ...props
+}: TicketProps & { clientOrderId?: string }) {
   const { instrument } = props;
   const navigation = useNavigation();
   const setParams = useTicketParamsSetter();
@@ -44,6 +47,7 @@ export function PlacementTicket(props: TicketProps) {
     const { request, draft } = ticket;
     if (!request) return;
     const outcome = await submit({
+      clientOrderId,
       description: describeOrder({ ...request, instrument }),
       ticket: { token: instrument.token, draft },
       send: (key) => {

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type OrderDraft, parseDraft, serializeTerms } from '@/domain/orders/draft';
-import { findFieldErrors } from '@/domain/orders/fieldChecks';
+import { findFieldErrors, hasCircuitError } from '@/domain/orders/fieldChecks';
+import { useCircuitLimitPolling } from '@/hooks/queries/instruments';
 import { useQuoteSubscription } from '@/hooks/useQuote';
 import type { Schema } from '@/services/api/types';
 import { useQuoteStore } from '@/stores/quotes';
@@ -33,6 +34,7 @@ export function useTicket({ instrument, initialDraft }: TicketProps) {
     useShallow(({ quotes }) => findFieldErrors(terms, instrument, quotes[token]?.ltp)),
   );
   const firstError = Object.values(errors)[0];
+  useCircuitLimitPolling(token, hasCircuitError(terms, instrument));
 
   useEffect(() => setParams({ draft }), [draft, setParams]);
 

@@ -108,3 +108,16 @@ test('Add to list puts the instrument in the chosen list', async () => {
 
   expect(getWatchlistSymbols()).toEqual(['RELIANCE']);
 });
+
+test('fetches the circuit limits again when the price passes one', async () => {
+  const { api } = await renderQuote(RELIANCE);
+  api.replies[`GET /instruments/${RELIANCE.token}`] = {
+    ...RELIANCE,
+    ...DETAIL,
+    circuitHigh: '1610.00',
+  };
+
+  publishQuote(RELIANCE.token, 1540);
+
+  expect(await screen.findByLabelText('Upper circuit: 1,610.00')).toBeVisible();
+});

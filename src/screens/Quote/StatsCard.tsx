@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Card } from '@/components/common/Card';
 import { Stat } from '@/components/common/LabelledValue';
 import { Column, Row } from '@/components/common/Stack';
-import { type DecimalValue, toFloat } from '@/domain/decimal';
+import { type DecimalValue, parseDecimal, toFloat } from '@/domain/decimal';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import {
   formatCompactQuantity,
@@ -14,7 +14,7 @@ import {
 } from '@/domain/numberFormat';
 import type { Quote } from '@/domain/quote';
 import { formatDate } from '@/domain/time';
-import type { Instrument } from '@/hooks/queries/instruments';
+import { type Instrument, useCircuitLimitPolling } from '@/hooks/queries/instruments';
 import { useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing } from '@/theme/themes';
 
@@ -27,8 +27,19 @@ interface StatsCardProps {
 
 type StatEntry = [label: string, value: string];
 
+function isOutsideLimits(price: number, limits: StatsCardProps['limits']): boolean {
+  return (
+    price < parseDecimal(limits?.circuitLow ?? price) ||
+    price > parseDecimal(limits?.circuitHigh ?? price)
+  );
+}
+
 export function StatsCard({ instrument, limits }: StatsCardProps) {
   const quote = useQuote(instrument.token);
+  useCircuitLimitPolling(
+    instrument.token,
+    quote !== undefined && isOutsideLimits(quote.ltp, limits),
+  );
   const color = quote?.isStale ? 'foregroundStale' : 'foreground';
   const format = (price: DecimalValue | null | undefined) =>
     formatInstrumentPrice(price, instrument);
