@@ -13,6 +13,7 @@ TASK_MODULES = (
     "sauda.tasks.scans",
 )
 JOB_POLL_SECONDS = 2
+MAX_WORKER_KIBIBYTES = 300 * 1024
 
 
 def register_celery(app: Flask, config: Config) -> None:
@@ -31,6 +32,9 @@ def register_celery(app: Flask, config: Config) -> None:
         },
         # Without the emulation, a killed worker loses its unstarted tasks, so it holds few.
         worker_prefetch_multiplier=1,
+        # Each failed task leaves memory in a traceback cycle, which Python seldom collects. A child
+        # past this size is replaced between tasks.
+        worker_max_memory_per_child=MAX_WORKER_KIBIBYTES,
         task_ignore_result=True,
         beat_schedule={"run_due_jobs": {"task": "run_due_jobs", "schedule": JOB_POLL_SECONDS}},
     )
