@@ -12,7 +12,7 @@ import {
 import { lockSession } from '@/stores/session';
 
 import { CLIENT, SESSION } from '../test/accountData';
-import { refuse, StubReply, type StubReplies } from '../test/apiStub';
+import { NO_REPLY, refuse, StubReply, type StubReplies } from '../test/apiStub';
 import { buildTransfer, FUNDS } from '../test/portfolioData';
 import { setUpDevice } from '../test/render';
 import { App } from './App';
@@ -172,6 +172,27 @@ test('returns to the payment after a PIN lock during the UPI hand-off', async ()
   await enterDigits('PIN', '2580');
 
   expect(await screen.findByText('Waiting for your bank')).toBeOnTheScreen();
+});
+
+test('repeats an unanswered withdrawal with the same ID after a PIN lock', async () => {
+  const { api } = await launchApp({ 'GET /funds': FUNDS, 'POST /funds/withdraw': NO_REPLY });
+  await openAccountTab();
+  await pressButton(/^Funds/);
+  await pressButton('Withdraw');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '5000');
+  await pressButton('Withdraw ₹5,000.00');
+  await pressButton('Confirm withdrawal');
+  await screen.findByText(/safe to try again/);
+  api.replies['POST /funds/withdraw'] = buildTransfer({ direction: 'out' });
+
+  act(lockSession);
+  await enterDigits('PIN', '2580');
+  await pressButton('Withdraw ₹5,000.00');
+  await pressButton('Confirm withdrawal');
+
+  await screen.findByText('Withdrawal requested');
+  const [first, second] = api.getRequests('POST /funds/withdraw');
+  expect(second?.body).toEqual(first?.body);
 });
 
 test('opens the watchlist on Retry after a screen failed to render', async () => {

@@ -10,6 +10,7 @@ import type { QuoteParams } from '@/screens/Quote/QuoteScreen';
 import type { ScanEditorParams } from '@/screens/ScanEditor/ScanEditorScreen';
 import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen';
 import type { StandingInstructionsParams } from '@/screens/StandingInstructions/StandingInstructionsScreen';
+import type { WithdrawParams } from '@/screens/Withdraw/WithdrawScreen';
 
 export type TabRoutes = {
   Watchlist: undefined;
@@ -45,7 +46,7 @@ export type SignedInRoutes = {
 
   Funds: undefined;
   AddFunds: AddFundsParams | undefined;
-  Withdraw: undefined;
+  Withdraw: WithdrawParams | undefined;
   Ledger: undefined;
   Reports: undefined;
 

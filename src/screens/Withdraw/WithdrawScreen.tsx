@@ -1,3 +1,4 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -16,21 +17,38 @@ import { formatRupees } from '@/domain/numberFormat';
 import { checkTransferAmount } from '@/domain/portfolio/transfers';
 import { useFunds, useWithdrawFunds } from '@/hooks/queries/funds';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
+import type { Schema } from '@/services/api/types';
 import { createRandomId } from '@/services/device/randomId';
+
+export type WithdrawParams = {
+  /** Sent, and not answered. It lives in the route, so that its retry outlasts a PIN lock. */
+  unansweredRequest?: Schema<'TransferRequest'>;
+};
 
 const TITLE = 'Withdraw';
 const UNCONFIRMED_MESSAGE =
   'We did not hear back. It is safe to try again: this request is paid only once.';
 
+function isUnanswered(error: Error | null): boolean {
+  return error instanceof ApiError && !error.isRefusal;
+}
+
 export function WithdrawScreen() {
+  const navigation = useNavigation();
+  const unansweredRequest =
+    useRoute<RouteProp<{ Withdraw: WithdrawParams | undefined }>>().params?.unansweredRequest;
   const fundsQuery = useFunds();
   const withdrawal = useWithdrawFunds();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(unansweredRequest?.amount ?? '');
   const [isConfirming, setIsConfirming] = useState(false);
   // Kept across retries, so that a request whose reply was lost is not paid twice.
-  const [clientTransferId, setClientTransferId] = useState(createRandomId);
+  const [clientTransferId, setClientTransferId] = useState(
+    () => unansweredRequest?.clientTransferId ?? createRandomId(),
+  );
 
-  const isUnconfirmed = withdrawal.error instanceof ApiError && !withdrawal.error.isRefusal;
+  const isUnconfirmed = withdrawal.isIdle
+    ? unansweredRequest !== undefined
+    : isUnanswered(withdrawal.error);
   const withdrawable = parseDecimal(fundsQuery.data?.withdrawableAmount ?? 0);
   // An unconfirmed request may already have lowered the limit, which must not block its retry.
   const maxAmount = isUnconfirmed || withdrawal.isPending ? Infinity : withdrawable;
@@ -38,10 +56,14 @@ export function WithdrawScreen() {
   const { amount, error } = checkTransferAmount(text, maxAmount, limitMessage);
 
   function sendRequest(requestedAmount: Scaled) {
-    withdrawal.mutate(
-      { clientTransferId, amount: toDecimalString(requestedAmount, 2) },
-      { onSettled: () => setIsConfirming(false) },
-    );
+    const request = { clientTransferId, amount: toDecimalString(requestedAmount, 2) };
+    navigation.setParams({ unansweredRequest: request });
+    withdrawal.mutate(request, {
+      onSettled: (_, failure) => {
+        if (!isUnanswered(failure)) navigation.setParams({ unansweredRequest: undefined });
+        setIsConfirming(false);
+      },
+    });
   }
 
   function startOver() {
@@ -60,7 +82,7 @@ export function WithdrawScreen() {
       footer={
         fundsQuery.data && (
           <>
-            {withdrawal.error && (
+            {(isUnconfirmed || withdrawal.error) && (
               <FieldError
                 message={isUnconfirmed ? UNCONFIRMED_MESSAGE : getErrorMessage(withdrawal.error)}
               />
