@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/common/Button';
 import { Note } from '@/components/common/Note';
 import { Row } from '@/components/common/Stack';
-import { SEGMENT_LABELS } from '@/domain/instrument';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatInstrumentPrice } from '@/domain/numberFormat';
-import { useClient } from '@/hooks/queries/client';
+import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import { useIsExpired } from '@/hooks/useIsExpired';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
+
+import { InactiveSegmentNote } from './InactiveSegmentNote';
 
 interface TradeButtonsProps {
   instrument: InstrumentSummary;
@@ -20,7 +21,7 @@ interface TradeButtonsProps {
 export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
-  const client = useClient().data;
+  const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const hasExpired = useIsExpired(instrument);
 
   if (instrument.instType === 'INDEX') return null;
@@ -31,13 +32,7 @@ export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
       </Note>
     );
   }
-  if (client && !client.segmentsEnabled.includes(instrument.segment)) {
-    return (
-      <Note icon="lock" color="warning">
-        {`${SEGMENT_LABELS[instrument.segment]} trading is not active on your account. Contact your broker to activate it.`}
-      </Note>
-    );
-  }
+  if (!isSegmentEnabled) return <InactiveSegmentNote segment={instrument.segment} />;
 
   const limitParams = limitPrice ? { orderType: 'LIMIT' as const, price: limitPrice } : undefined;
   const priceLabel = limitPrice ? ` at ${formatInstrumentPrice(limitPrice, instrument)}` : '';

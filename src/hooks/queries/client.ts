@@ -1,5 +1,6 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import type { Segment } from '@/domain/instrument';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { fetchClientAndSyncSettings } from '@/stores/settings';
@@ -14,6 +15,11 @@ const DEVICES_KEY = ['devices'];
 
 export function useClient() {
   return useQuery(clientQuery);
+}
+
+/** True until the client has loaded; the server checks every order in any case. */
+export function useIsSegmentEnabled(segment: Segment): boolean {
+  return useClient().data?.segmentsEnabled.includes(segment) ?? true;
 }
 
 export function useBroker() {

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { CLIENT } from '../../../test/accountData';
 import { NO_REPLY, refuse, type StubReplies, type StubRequest } from '../../../test/apiStub';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
 import { buildHolding, buildPosition } from '../../../test/portfolioData';
@@ -70,7 +71,7 @@ describe('positions', () => {
     fireEvent.press(screen.getByRole('radio', { name: part }));
     pressButton(buttonName);
 
-    await waitFor(() => expect(screen.queryByText('Square off INFY')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText('Square off INFY'));
     const [request] = api.getRequests('POST /positions/square-off');
     expect({ qty: undefined, ...(request?.body as object) }).toMatchObject({
       token: '1',
@@ -140,6 +141,17 @@ describe('positions', () => {
 });
 
 describe('holdings', () => {
+  it('hides Buy, and keeps Sell, when equity is not active on the account', async () => {
+    await renderPortfolio({ 'GET /client': { ...CLIENT, segmentsEnabled: ['COM'] } });
+    openHoldings();
+
+    fireEvent.press(await screen.findByTestId('holding-row'));
+
+    expect(await screen.findByText(/^Equity trading is not active/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Buy' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Sell' })).toBeEnabled();
+  });
+
   it('opens a CNC sell ticket for the unpledged shares', async () => {
     const { onNavigate } = await renderPortfolio();
     openHoldings();

@@ -6,9 +6,11 @@ import { ValueRow } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
 import { Sheet } from '@/components/common/Sheet';
 import { Column, Row } from '@/components/common/Stack';
+import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { formatInstrumentPrice, formatQuantity } from '@/domain/numberFormat';
 import type { Side } from '@/domain/orders/terms';
 import { type HoldingPrice, valueHolding } from '@/domain/portfolio/holdings';
+import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import type { Holding } from '@/hooks/queries/holdings';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useQuote } from '@/hooks/useQuote';
@@ -25,6 +27,7 @@ export function HoldingSheet({ holding, snapshotPrice, onClose }: HoldingSheetPr
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
   const { token, instrument, qty, t1Qty, collateralQty } = holding;
+  const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const quote = useQuote(token);
   const price = quote ?? snapshotPrice;
   const unpledgedQty = qty - collateralQty;
@@ -50,7 +53,8 @@ export function HoldingSheet({ holding, snapshotPrice, onClose }: HoldingSheetPr
       footer={
         <Row gap="sm" align="stretch">
           <Button grow variant="secondary" label="Quote" onPress={openQuote} />
-          <Button grow label="Buy" onPress={() => openTicket('BUY')} />
+          {/* The server accepts exits in an inactive segment, so Sell stays. */}
+          {isSegmentEnabled && <Button grow label="Buy" onPress={() => openTicket('BUY')} />}
           <Button
             grow
             variant="danger"
@@ -81,6 +85,7 @@ export function HoldingSheet({ holding, snapshotPrice, onClose }: HoldingSheetPr
           {`Pledged: ${formatQuantity(collateralQty)}. Ask support to release them before you sell.`}
         </Note>
       )}
+      {!isSegmentEnabled && <InactiveSegmentNote segment={instrument.segment} />}
     </Sheet>
   );
 }
