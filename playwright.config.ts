@@ -24,7 +24,7 @@ export default defineConfig<CaptureOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', ...SCENARIOS, use: { captureMode: 'screenshot' } },
-    { name: 'accessibility', ...SCENARIOS, use: { captureMode: 'axe' } },
+    { name: 'screenshots', ...SCENARIOS, use: { savesImages: true } },
+    { name: 'accessibility', ...SCENARIOS },
   ],
 });

@@ -47,9 +47,11 @@ export async function getChartPoint(page: Page, xFraction: number, yFraction: nu
 }
 
 export async function showCrosshair(page: Page, xFraction: number, yFraction: number) {
-  await page.mouse.click(...(await getChartPoint(page, xFraction, yFraction)), {
-    delay: LONG_PRESS_MS,
-  });
+  await page.mouse.move(...(await getChartPoint(page, xFraction, yFraction)));
+  await page.mouse.down();
+  // Timed in the page: a busy page would otherwise get the release before the gesture's own timeout.
+  await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), LONG_PRESS_MS);
+  await page.mouse.up();
 }
 
 /** Creates a share with one candle, from 98 to 104, that closes at 100. */

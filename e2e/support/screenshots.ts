@@ -7,6 +7,7 @@ import { expect, test as base } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_MS = 300;
+const CAPTURE_TIMEOUT_MS = 30_000;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 const themes = (['dark', 'light'] as const).filter(
@@ -18,14 +19,19 @@ const viewports = [
 ].filter(({ width }) => width === Number(process.env.WIDTH ?? width));
 
 export interface CaptureOptions {
-  captureMode: 'screenshot' | 'axe';
+  savesImages: boolean;
 }
 
 async function listViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The preview has no frames, so axe needs no second page to merge their results in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     // These concern the preview's web page and keyboard, which a phone does not have.
     .disableRules(['scrollable-region-focusable', 'meta-viewport', 'aria-hidden-focus'])
+    // A sheet under another is out of reach, and react-native-web takes its role away.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(-160)}`),
@@ -33,23 +39,22 @@ async function listViolations(page: Page): Promise<string[]> {
 }
 
 /**
- * `capture(name)` records the screen as it is, in each theme and width, under
- * screenshots/<scenario file>/. The accessibility project runs axe on it instead.
+ * `capture(name)` runs axe on the screen as it is, in each theme. With `savesImages` it also
+ * records the screen in each theme and width, under screenshots/<scenario file>/.
  */
 export const test = base.extend<CaptureOptions & { capture: (name: string) => Promise<void> }>({
-  captureMode: ['screenshot', { option: true }],
+  savesImages: [false, { option: true }],
 
-  capture: async ({ page, captureMode, viewport, colorScheme }, use, testInfo) => {
+  capture: async ({ page, savesImages, viewport, colorScheme }, use, testInfo) => {
     const directory = path.join(OUTPUT_DIRECTORY, path.parse(testInfo.file).name);
     await use(async (name) => {
+      // A scenario's time grows with its number of captures.
+      testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
       for (const theme of themes) {
         await page.emulateMedia({ colorScheme: theme });
-        if (captureMode === 'axe') {
-          await page.waitForTimeout(SETTLE_MS);
-          expect.soft(await listViolations(page), `${name} in ${theme}`).toEqual([]);
-          continue;
-        }
-        for (const size of viewports) {
+        await page.waitForTimeout(SETTLE_MS);
+        expect.soft(await listViolations(page), `${name} in ${theme}`).toEqual([]);
+        for (const size of savesImages ? viewports : []) {
           await page.setViewportSize(size);
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path: `${directory}/${name}-${theme}-${size.width}.png` });
