@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { DevServer } from './support/devServer';
+import { type DevServer, PIN } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { addFromSearch, dragBy, getSearchField } from './support/markets';
 import type { PreviewApp } from './support/previewApp';
@@ -173,4 +173,23 @@ test('leaving the scan editor with changes asks first', async ({ app, page, serv
   await app.pressButton('Back');
   await app.pressButton('Discard');
   await expect(page.getByText('My scans')).toBeVisible();
+});
+
+test('keeps an unsaved scan across a new sign-in', async ({ app, page, server }) => {
+  const client = await server.createClient({ segments: ['EQ'] });
+  await app.signIn(client);
+  await app.openTab('Markets');
+  await page.getByRole('radio', { name: 'Scanner' }).click();
+  await app.pressButton(/^New scan/);
+  await page.getByLabel('Scan name').fill('Unsaved');
+  await page.getByLabel('Value 1', { exact: true }).fill('2.5');
+
+  await client.request('POST', '/auth/sign-out');
+  await app.submitClientIdAndCode(client.clientId);
+  await page.getByLabel('PIN', { exact: true }).fill(PIN);
+
+  await expect(page.getByLabel('Scan name')).toHaveValue('Unsaved');
+  await expect(page.getByLabel('Value 1', { exact: true })).toHaveValue('2.5');
+  await app.pressButton('Back');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { Note } from '@/components/common/Note';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -20,6 +19,7 @@ import {
 import { useSaveInstruction } from '@/hooks/queries/standingInstructions';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useQuote } from '@/hooks/useQuote';
+import { useResumableState } from '@/hooks/useResumableState';
 import { getErrorMessage } from '@/services/api/errors';
 import { pushToast } from '@/stores/toasts';
 
@@ -63,7 +63,7 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
   const guard = useOrderActionGuard();
   const mutation = useSaveInstruction(instrument.token, id);
   const ltp = useQuote(instrument.token)?.ltp;
-  const [draft, setDraft] = useState(() => createInstructionDraft(terms, instrument));
+  const [draft, setDraft] = useResumableState(() => createInstructionDraft(terms, instrument));
 
   const errors = ltp === undefined ? {} : findInstructionErrors(draft, instrument, ltp);
   const blockerMessage =

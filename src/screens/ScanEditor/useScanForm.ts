@@ -6,13 +6,18 @@ import {
   type ScanDefinition,
   trimDecimal,
 } from '@/domain/scans';
-import { DEFAULT_UNIVERSE } from '@/domain/universe';
+import { DEFAULT_UNIVERSE, type Universe } from '@/domain/universe';
+import { useResumableState } from '@/hooks/useResumableState';
 import { pushToast } from '@/stores/toasts';
 
 /** A condition whose `value` is the text as typed. */
 export interface ConditionDraft extends ScanCondition {
   key: number;
   error?: string;
+}
+
+interface ScanForm extends ScanDefinition {
+  conditions: ConditionDraft[];
 }
 
 const NEW_CONDITION: ScanCondition = { field: 'changePct', op: 'gt', value: '' };
@@ -24,19 +29,25 @@ function serializeForm({ name, universe, conditions }: ScanDefinition): string {
   return JSON.stringify([name, universe.exchange, universe.segment, universe.contractType, rows]);
 }
 
-export function useScanForm(scan: ScanDefinition | undefined) {
-  const [name, setName] = useState(scan?.name ?? '');
-  const [nameError, setNameError] = useState<string>();
-  const [universe, setUniverse] = useState(scan?.universe ?? DEFAULT_UNIVERSE);
-  const [conditions, setConditions] = useState<ConditionDraft[]>(() =>
-    (scan?.conditions ?? [NEW_CONDITION]).map((condition, key) => ({
+function createForm(scan: ScanDefinition | undefined): ScanForm {
+  return {
+    name: scan?.name ?? '',
+    universe: scan?.universe ?? DEFAULT_UNIVERSE,
+    conditions: (scan?.conditions ?? [NEW_CONDITION]).map((condition, key) => ({
       ...condition,
       key,
       value: trimDecimal(condition.value),
     })),
-  );
-  const serializedForm = serializeForm({ name, universe, conditions });
-  const [initialForm] = useState(serializedForm);
+  };
+}
+
+export function useScanForm(scan: ScanDefinition | undefined) {
+  const [form, setForm] = useResumableState(() => createForm(scan));
+  const [nameError, setNameError] = useState<string>();
+  const { name, universe, conditions } = form;
+  const changeForm = (change: Partial<ScanForm>) =>
+    setForm((current) => ({ ...current, ...change }));
+  const setConditions = (rows: ConditionDraft[]) => changeForm({ conditions: rows });
 
   /** Returns the scan, or shows what is wrong beside each field and returns null. */
   function validateDraft({ requiresName }: { requiresName: boolean }): ScanDefinition | null {
@@ -65,12 +76,12 @@ export function useScanForm(scan: ScanDefinition | undefined) {
     nameError,
     universe,
     conditions,
-    isDirty: serializedForm !== initialForm,
+    isDirty: serializeForm(form) !== serializeForm(createForm(scan)),
     setNameError,
-    setUniverse,
+    setUniverse: (selection: Universe) => changeForm({ universe: selection }),
     validateDraft,
     changeName(text: string) {
-      setName(text);
+      changeForm({ name: text });
       setNameError(undefined);
     },
     addCondition() {
