@@ -33,7 +33,7 @@ export function ValueRow({ label, value, color, emphasis, accessory, testID }: V
         weight={emphasis ? 'semibold' : 'regular'}
         color={color}
         align="right"
-        style={{ flexShrink: 0, maxWidth: '65%' }}
+        style={{ flexShrink: 0, maxWidth: '72%' }}
       >
         {value}
       </Text>

@@ -1,7 +1,7 @@
 import { getInstrumentTitle, type InstrumentIdentity } from '../instrument';
-import { formatInstrumentPrice, formatQuantity } from '../numberFormat';
+import { formatCount, formatInstrumentPrice, formatQuantity } from '../numberFormat';
 import { isLeg, isWorking, type OrderState } from './status';
-import { getProductLabel, ORDER_TYPE_LABELS, type Side, SIDE_LABELS } from './terms';
+import { type Contract, getProductLabel, ORDER_TYPE_LABELS, type Side, SIDE_LABELS } from './terms';
 
 export interface OrderNotice {
   message: string;
@@ -9,6 +9,12 @@ export interface OrderNotice {
 }
 
 const ROLE_LABELS = { stopLoss: 'stop-loss', target: 'target', exit: 'exit' };
+
+/** "130", or "2 lots" where the exchange counts in lots. */
+export function formatSize(qty: number, contract: Pick<Contract, 'instType' | 'lotSize'>): string {
+  const isCountedInLots = contract.instType === 'COM' || contract.instType === 'CUR';
+  return isCountedInLots ? formatCount(qty / contract.lotSize, 'lot') : formatQuantity(qty);
+}
 
 /** "Buy 10 RELIANCE" */
 export function describeOrder(order: { side: Side; qty: number; instrument: InstrumentIdentity }) {

@@ -11,7 +11,7 @@ export const ORDER_TYPE_HINTS: Record<OrderType, string> = {
 export function getProductHint(product: Product, squareOffTime?: string): string {
   const deadline = squareOffTime ? `at ${squareOffTime}` : 'near the close';
   return {
-    SIMPLE: 'No extra leverage, and no closing at the day’s end.',
+    SIMPLE: 'No extra leverage. You can keep it overnight.',
     CNC: 'Delivery. Pay in full and keep the shares.',
     NRML: 'Carry it up to expiry, on the exchange’s margin.',
     MIS: `Intraday. We close it for you if it is open ${deadline}.`,

@@ -1,5 +1,5 @@
 import { parseDecimal, type Scaled, toFloat } from '../decimal';
-import { formatCount, formatQuantity } from '../numberFormat';
+import { formatSize } from '../orders/descriptions';
 import { type Contract, getCarryProduct, type Product, type Side } from '../orders/terms';
 
 /** The fields of a position that its P&L depends on. Both costs are unsigned totals. */
@@ -90,8 +90,5 @@ export function getConversionProduct({ netQty, product, instrument }: PositionKi
 
 /** "130 long", or "2 lots short" where the exchange counts in lots. */
 export function describeNetQty({ netQty, instrument }: PositionKind): string {
-  const isCountedInLots = instrument.instType === 'COM' || instrument.instType === 'CUR';
-  const qty = Math.abs(netQty);
-  const size = isCountedInLots ? formatCount(qty / instrument.lotSize, 'lot') : formatQuantity(qty);
-  return `${size} ${netQty > 0 ? 'long' : 'short'}`;
+  return `${formatSize(Math.abs(netQty), instrument)} ${netQty > 0 ? 'long' : 'short'}`;
 }

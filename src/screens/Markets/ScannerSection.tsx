@@ -94,7 +94,10 @@ function TemplateGroup({ group }: { group: Schema<'TemplateGroup'> }) {
             title={name}
             subtitle={description}
             onPress={() =>
-              navigation.navigate('ScanResults', { scan: { name, universe, conditions } })
+              navigation.navigate('ScanResults', {
+                scan: { name, universe, conditions },
+                description,
+              })
             }
           />
         ))}

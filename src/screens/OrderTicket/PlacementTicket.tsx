@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { getPricePlaces } from '@/domain/decimal';
-import { formatQuantity, formatRupees } from '@/domain/numberFormat';
-import { describeOrder } from '@/domain/orders/descriptions';
+import { formatRupees } from '@/domain/numberFormat';
+import { describeOrder, formatSize } from '@/domain/orders/descriptions';
 import { changeProduct } from '@/domain/orders/draft';
 import { useOrderPreview } from '@/hooks/queries/orderPreview';
 import { placeOrder } from '@/hooks/queries/orders';
@@ -11,6 +11,7 @@ import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
 
 import { AddToBasketButton } from './AddToBasketButton';
+import { CostLine } from './CostLine';
 import { PreviewCard } from './PreviewCard';
 import { TicketChoices } from './TicketChoices';
 import { TicketFields } from './TicketFields';
@@ -24,7 +25,7 @@ function getConfirmLabel({ terms, instrument, firstError }: Ticket): string {
   if (firstError) return action;
   const places = getPricePlaces(instrument.tickSize);
   const price = terms.price ? formatRupees(terms.price, places) : 'market';
-  return `${action} · ${formatQuantity(terms.qty)} at ${price}`;
+  return `${action} · ${formatSize(terms.qty, instrument)} at ${price}`;
 }
 
 export function PlacementTicket({
@@ -69,14 +70,19 @@ export function PlacementTicket({
       ticket={ticket}
       actions={<AddToBasketButton ticket={ticket} />}
       footer={
-        <ConfirmBar
-          label={getConfirmLabel(ticket)}
-          variant={ticket.draft.side === 'BUY' ? 'primary' : 'danger'}
-          blocker={blocker}
-          isReady={previewState.isCurrent}
-          isSubmitting={isSubmitting}
-          onConfirm={confirmOrder}
-        />
+        <>
+          {!blocker && (
+            <CostLine preview={previewState.preview} isCurrent={previewState.isCurrent} />
+          )}
+          <ConfirmBar
+            label={getConfirmLabel(ticket)}
+            variant={ticket.draft.side === 'BUY' ? 'primary' : 'danger'}
+            blocker={blocker}
+            isReady={previewState.isCurrent}
+            isSubmitting={isSubmitting}
+            onConfirm={confirmOrder}
+          />
+        </>
       }
     >
       <TicketChoices ticket={ticket} />

@@ -22,7 +22,7 @@ function listPreviewNotes(preview: OrderPreview, pricePlaces: number): string[] 
   const { protectionLimit, sliceCount, exitQty } = preview;
   return [
     protectionLimit &&
-      `Price protection: ${formatRupees(protectionLimit, pricePlaces)} or better. The rest waits there.`,
+      `Price protection: it fills at ${formatRupees(protectionLimit, pricePlaces)} or better. An unfilled part stays open at that price.`,
     sliceCount > 1 &&
       `Above the exchange’s freeze limit, so it goes as ${sliceCount} orders. The charges cover all of them.`,
     exitQty > 0 && `No margin is needed to exit the ${formatQuantity(exitQty)} that you have.`,

@@ -125,7 +125,7 @@ interface DepthRowProps {
 function DepthRow({ cells, priceColor = 'foregroundMuted', isMuted }: DepthRowProps) {
   const [price, orders, qty] = cells;
   return (
-    <Row gap="xs" style={{ minHeight: 22, paddingHorizontal: spacing.xs }}>
+    <Row style={{ minHeight: 22, paddingHorizontal: spacing.xs }}>
       <Cell color={priceColor} style={{ flexGrow: 1, flexShrink: 0 }}>
         {price}
       </Cell>
@@ -133,7 +133,7 @@ function DepthRow({ cells, priceColor = 'foregroundMuted', isMuted }: DepthRowPr
       <Cell
         align="right"
         color={isMuted ? 'foregroundMuted' : 'foreground'}
-        style={{ minWidth: '30%', flexShrink: 0 }}
+        style={{ minWidth: '35%', flexShrink: 0, paddingLeft: spacing.sm }}
       >
         {qty}
       </Cell>

@@ -20,11 +20,16 @@ import { spacing } from '@/theme/themes';
 
 import { ScanMatchRow } from './ScanMatchRow';
 
-/** `isDraft` marks a trial run from the editor, which is one step back. */
-export type ScanResultsParams = { scan: ScanDefinition; isDraft?: boolean };
+export type ScanResultsParams = {
+  scan: ScanDefinition;
+  /** A template's own wording, shown instead of its conditions. */
+  description?: string;
+  /** Marks a trial run from the editor, which is one step back. */
+  isDraft?: boolean;
+};
 
 export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams>) {
-  const { scan, isDraft } = route.params;
+  const { scan, description, isDraft } = route.params;
   const navigation = useNavigation();
   const fields = useScanCatalog().data?.fields ?? [];
   const query = useScanResults(scan);
@@ -53,7 +58,8 @@ export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams
         onChange={(universe) => navigation.setParams({ scan: { ...scan, universe } })}
       />
       <Note icon="filter-list" color="brand">
-        {scan.conditions.map((condition) => formatCondition(condition, fields)).join(' and ')}
+        {description ??
+          scan.conditions.map((condition) => formatCondition(condition, fields)).join(' and ')}
       </Note>
       <QueryState
         query={query}

@@ -58,7 +58,7 @@ export function HoldingsView() {
           <StateMessage
             icon="pie-chart"
             title="No holdings yet"
-            message="Shares that you buy with CNC move here after the market closes."
+            message="Shares that you buy with Simple or CNC move here from Positions after the market closes."
             action={{ label: 'Find a share', onPress: () => navigation.navigate('Search') }}
           />
         }
