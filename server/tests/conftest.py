@@ -1,6 +1,7 @@
 """Each test gets the real app on an emptied PostgreSQL database and Redis prefix of its own."""
 
 import os
+import subprocess
 from dataclasses import replace
 
 import pytest
@@ -80,3 +81,13 @@ def app_context(server):
     """For calling services directly. Requests inside it share its database session."""
     with server.app.app_context():
         yield
+
+
+@pytest.fixture
+def certificate_path(tmp_path):
+    """A self-signed certificate for 127.0.0.1, with its key."""
+    path = tmp_path / "loopback.pem"
+    command = "openssl req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=test"
+    options = ["-addext", "subjectAltName=IP:127.0.0.1", "-keyout", path, "-out", path]
+    subprocess.run([*command.split(), *options], check=True, capture_output=True)
+    return path

@@ -1,4 +1,5 @@
 import socket
+import ssl
 import threading
 from dataclasses import replace
 from email import message_from_bytes
@@ -10,6 +11,7 @@ from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
 from dev.server.app import create_dev_app
+from sauda.adapters import smtp_mail
 from sauda.adapters.http_sms import HttpSmsSender
 from sauda.adapters.smtp_mail import SmtpMailSender
 
@@ -24,10 +26,14 @@ class Inbox:
 
 
 @pytest.fixture
-def smtp_server():
+def smtp_server(certificate_path):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=port, ready_timeout=30)
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    tls_context.load_cert_chain(certificate_path)
+    controller = Controller(
+        Inbox(), hostname="127.0.0.1", port=port, ready_timeout=30, tls_context=tls_context
+    )
     controller.start()
     yield controller
     controller.stop()
@@ -48,19 +54,40 @@ def sms_gateway():
     gateway.shutdown()
 
 
-def test_mail_reaches_an_smtp_server(config, smtp_server):
+def send_code_by_mail(config, port):
     mail_settings = {
         "MAIL_SERVER": "127.0.0.1",
-        "MAIL_PORT": smtp_server.port,
+        "MAIL_PORT": port,
+        "MAIL_USE_TLS": True,
         "MAIL_DEFAULT_SENDER": "codes@sauda.example",
     }
-
     with create_dev_app(replace(config, flask_settings=mail_settings)).app_context():
         SmtpMailSender().send_mail("asha@sauda.example", "Your code", "123456")
+
+
+def test_mail_reaches_an_smtp_server(config, smtp_server, certificate_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    send_code_by_mail(config, smtp_server.port)
 
     (envelope,) = smtp_server.handler.envelopes
     assert envelope.rcpt_tos == ["asha@sauda.example"]
     assert message_from_bytes(envelope.content).get_payload().strip() == "123456"
+
+
+def test_mail_is_not_sent_to_a_server_with_an_untrusted_certificate(config, smtp_server):
+    with pytest.raises(ssl.SSLCertVerificationError):
+        send_code_by_mail(config, smtp_server.port)
+
+
+def test_mail_to_a_silent_server_times_out(config, monkeypatch):
+    monkeypatch.setattr(smtp_mail, "TIMEOUT_SECONDS", 0.1)
+
+    with (
+        socket.create_server(("127.0.0.1", 0)) as listener,
+        pytest.raises(OSError, match="timed out"),
+    ):
+        send_code_by_mail(config, listener.getsockname()[1])
 
 
 def test_sms_carries_the_dlt_template_id(sms_gateway):

@@ -1,5 +1,4 @@
 import ssl
-import subprocess
 
 import pytest
 
@@ -218,15 +217,6 @@ def test_logout_is_answered(session, peer):
 
     assert "End of day" in read_logout_text(peer)
     assert session.store.next_inbound == 3
-
-
-@pytest.fixture
-def certificate_path(tmp_path):
-    path = tmp_path / "loopback.pem"
-    command = "openssl req -x509 -nodes -newkey ec -pkeyopt ec_paramgen_curve:P-256 -subj /CN=test"
-    options = ["-addext", "subjectAltName=IP:127.0.0.1", "-keyout", path, "-out", path]
-    subprocess.run([*command.split(), *options], check=True, capture_output=True)
-    return path
 
 
 def accept_tls_connection(peer, certificate_path):
