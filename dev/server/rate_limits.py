@@ -1,7 +1,6 @@
 """Rate limits expire by Redis's clock, which the dev clock does not move."""
 
 from datetime import timedelta
-from typing import cast
 
 from sauda.services.context import build_redis_key, get_redis
 
@@ -10,5 +9,5 @@ def age_rate_limits(duration: timedelta) -> None:
     """Shorten each window by `duration`. Redis deletes a key whose lifetime is not positive."""
     redis = get_redis()
     for key in redis.scan_iter(build_redis_key("limits:*"), count=10_000):
-        remaining = timedelta(milliseconds=cast(int, redis.pttl(key)))
+        remaining = timedelta(milliseconds=redis.pttl(key))
         redis.pexpire(key, remaining - duration)

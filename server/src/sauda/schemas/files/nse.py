@@ -144,7 +144,8 @@ class BandCell(fields.Field[Decimal | None]):
     def _deserialize(self, value: str, *args: Any, **kwargs: Any) -> Decimal | None:
         if value.lower().split() == ["no", "band"]:
             return None
-        return PercentCell(validate=POSITIVE).deserialize(value)
+        percent: Decimal = PercentCell(validate=POSITIVE).deserialize(value)
+        return percent
 
 
 class PriceBandRowSchema(NseRowSchema):
