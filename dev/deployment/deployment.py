@@ -53,13 +53,21 @@ class Deployment:
         self.seeding_app = create_dev_app(config)
 
     def create_client(self, cash: int = 1_000_000) -> Credentials:
-        client_id = self._post("/dev/clients", {"plan": "flat", "cash": str(cash)})["clientId"]
-        return Credentials(client_id, self._post("/dev/sessions", {"clientId": client_id})["token"])
+        client_id = self._post_control_request("/dev/clients", {"plan": "flat", "cash": str(cash)})[
+            "clientId"
+        ]
+        return Credentials(
+            client_id, self._post_control_request("/dev/sessions", {"clientId": client_id})["token"]
+        )
 
     def create_instrument(self, symbol: str, ltp: int) -> str:
         """List a share on both sides and return its token. Call it before a gateway starts."""
         self.counterparty.publish_trade(symbol, ltp)
-        return str(self._post("/dev/instruments", {"symbol": symbol, "ltp": str(ltp)})["token"])
+        return str(
+            self._post_control_request("/dev/instruments", {"symbol": symbol, "ltp": str(ltp)})[
+                "token"
+            ]
+        )
 
     def start_processes(self, *roles: str) -> list[ServerProcess]:
         """Start one process for each of `roles`, and return them once all are ready."""
@@ -91,7 +99,7 @@ class Deployment:
         with self.seeding_app.app_context():
             db.engine.dispose()
 
-    def _post(self, path: str, body: dict[str, str]) -> Any:
+    def _post_control_request(self, path: str, body: dict[str, str]) -> Any:
         response = self.seeding_app.test_client().post(path, json=body)
         if response.status_code != 201:
             raise RuntimeError(f"POST {path} gave {response.status_code}: {response.text}")

@@ -10,7 +10,7 @@ from dev.deployment.process import ChildProcess, find_free_port
 from dev.deployment.waiting import wait_until
 
 
-def _succeeds(*command: str | Path) -> bool:
+def _try_command(*command: str | Path) -> bool:
     return subprocess.run(command, capture_output=True).returncode == 0
 
 
@@ -51,7 +51,7 @@ class TemporaryPostgres:
 
     def _is_ready(self) -> bool:
         self._process.check_running()
-        return _succeeds(self._programs / "pg_isready", "-h", "127.0.0.1", "-p", self._port)
+        return _try_command(self._programs / "pg_isready", "-h", "127.0.0.1", "-p", self._port)
 
 
 class TemporaryRedis:
@@ -75,4 +75,4 @@ class TemporaryRedis:
 
     def _is_ready(self) -> bool:
         self._process.check_running()
-        return _succeeds("redis-cli", "-h", "127.0.0.1", "-p", self._port, "ping")
+        return _try_command("redis-cli", "-h", "127.0.0.1", "-p", self._port, "ping")

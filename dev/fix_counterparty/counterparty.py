@@ -72,12 +72,12 @@ class Counterparty:
                 if comp_id == FEED_COMP_ID:
                     self._request_ids_by_symbol.clear()
             elif comp_id == FEED_COMP_ID:
-                self._subscribe(request[tags.SYMBOL], request[tags.MD_REQ_ID])
+                self._add_subscription(request[tags.SYMBOL], request[tags.MD_REQ_ID])
             else:
                 self.order_requests.append(request)
                 self.book.handle_request(request)
 
-    def _subscribe(self, symbol: str, request_id: str) -> None:
+    def _add_subscription(self, symbol: str, request_id: str) -> None:
         if symbol in self.book.last_prices:
             self._request_ids_by_symbol[symbol] = request_id
             self._send_prices("W", symbol, _build_entries(self.book.last_prices[symbol], 1, None))

@@ -19,7 +19,7 @@ from dev.server.storage import (
 )
 from sauda.models.base import db
 from tests.support.database import read_rows, restore_rows
-from tests.support.server import START_TIME, Server
+from tests.support.server import START_TIME, HttpCaller, Server
 
 
 @pytest.fixture(scope="session")
@@ -74,6 +74,11 @@ def server(app):
 def client(server):
     """A signed-in client on the zero plan with Rs 1,00,000."""
     return server.create_client(cash="100000")
+
+
+@pytest.fixture
+def back_office(server, config):
+    return HttpCaller(server.app, headers={"X-Api-Key": config.back_office_api_key})
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from pathlib import Path
 
 import pytest
 
-from tests.support.orders import build_order, place_order
+from tests.support.orders import build_leg, place_order
 from tests.support.server import HttpCaller, expect_success
 from tests.support.sign_in import sign_in_with_code
 
@@ -63,8 +63,7 @@ def create_records(client, instrument):
 
 
 def build_valid_bodies(instrument):
-    leg = build_order(instrument, "BUY", 1, price=90)
-    del leg["clientOrderId"]
+    leg = build_leg(instrument, "BUY", 1, price=90)
     return {
         ("PUT", "/orders/{id}"): {"version": 2, "qty": 5},
         ("POST", "/orders/{id}/exit"): {"clientOrderId": str(uuid.uuid4())},

@@ -5,7 +5,7 @@ import pytest
 
 from sauda.services.orders import account
 from tests.support.orders import (
-    build_order,
+    build_leg,
     get_funds,
     list_orders,
     list_trades,
@@ -28,12 +28,6 @@ def other_share(server):
 @pytest.fixture
 def basket_path(client):
     return f"/baskets/{expect_success(client.post('/baskets', {'name': 'Pair'}))['id']}"
-
-
-def build_leg(*arguments, **fields):
-    leg = build_order(*arguments, **fields)
-    del leg["clientOrderId"]
-    return leg
 
 
 def preview_basket(client, *legs):

@@ -8,8 +8,8 @@ from sauda.domain.enums import Segment
 from sauda.models.base import db
 from sauda.models.calendar import Holiday, SpecialSession
 from sauda.services.reference_cache import clear_reference_cache
-from tests.support.candles import build_rising_rows, decode_candles, parse_ist, store_candles
-from tests.support.server import expect_success
+from tests.support.candles import build_rising_rows, decode_candles, store_candles
+from tests.support.server import expect_success, parse_ist
 
 SESSION_MINUTES = 375
 

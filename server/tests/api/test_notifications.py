@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.orders import build_order, place_order
+from tests.support.orders import build_leg, place_order
 
 
 @pytest.fixture
@@ -31,8 +31,7 @@ def test_message_is_mailed(server, client, share):
 
 
 def test_basket_preview_announces_no_rejection(server, client, share):
-    leg = build_order(share, "BUY", 5000, product="CNC")
-    del leg["clientOrderId"]
+    leg = build_leg(share, "BUY", 5000, product="CNC")
 
     assert client.post("/baskets/preview", {"legs": [leg]}).status_code == 200
 

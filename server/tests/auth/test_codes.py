@@ -10,7 +10,7 @@ from tests.support.server import run_in_parallel
 from tests.support.sign_in import build_wrong_code, request_code, sign_in_with_code, submit_code
 
 
-def spend_all_tries(server, client_id):
+def exhaust_attempts(server, client_id):
     code = request_code(server, client_id)
     return code, [submit_code(server, client_id, build_wrong_code(code)) for _ in range(3)]
 
@@ -74,7 +74,7 @@ def test_code_is_stored_hashed(server, client, app_context):
 
 
 def test_wrong_code_counts_down_the_tries(server, client):
-    _, responses = spend_all_tries(server, client.id)
+    _, responses = exhaust_attempts(server, client.id)
 
     assert [response.json["message"] for response in responses[:2]] == [
         "That code is not right. 2 tries left.",
@@ -83,7 +83,7 @@ def test_wrong_code_counts_down_the_tries(server, client):
 
 
 def test_three_wrong_codes_lock_out_the_right_one_for_a_minute(server, client):
-    code, _ = spend_all_tries(server, client.id)
+    code, _ = exhaust_attempts(server, client.id)
 
     response = submit_code(server, client.id, code)
 
@@ -92,13 +92,13 @@ def test_three_wrong_codes_lock_out_the_right_one_for_a_minute(server, client):
 
 
 def test_new_code_does_not_end_the_lockout(server, client):
-    spend_all_tries(server, client.id)
+    exhaust_attempts(server, client.id)
 
     assert server.post("/auth/code", {"clientId": client.id}).status_code == 429
 
 
 def test_code_with_no_tries_left_stays_dead_after_the_lockout(server, client):
-    code, _ = spend_all_tries(server, client.id)
+    code, _ = exhaust_attempts(server, client.id)
     limiter.limiter.clear(LOCKOUT_LIMIT, client.id)
 
     assert submit_code(server, client.id, code).status_code == 422

@@ -1,4 +1,3 @@
-import socket
 import ssl
 import threading
 from dataclasses import replace
@@ -10,6 +9,7 @@ from aiosmtpd.controller import Controller
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
+from dev.deployment.process import find_free_port
 from dev.server.app import create_dev_app
 from sauda.adapters import smtp_mail
 from sauda.adapters.http_sms import HttpSmsSender
@@ -27,8 +27,7 @@ class Inbox:
 
 @pytest.fixture
 def smtp_server(certificate_path):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+    port = find_free_port()
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     tls_context.load_cert_chain(certificate_path)
     controller = Controller(

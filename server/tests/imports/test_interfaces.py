@@ -43,14 +43,10 @@ def test_command_fails_with_each_bad_row(run_command):
     assert "line 2, column ClsPric: Must be a number" in result.output
 
 
-def test_upload_is_imported(server, config, upload):
+def test_upload_is_imported(back_office, upload):
     job_id = upload("cash-bhavcopy", build_csv(SHARE_ROW)).json["id"]
 
-    job = server.send_request(
-        "GET",
-        f"/back-office/import-jobs/{job_id}",
-        headers={"X-Api-Key": config.back_office_api_key},
-    ).json
+    job = back_office.get(f"/back-office/import-jobs/{job_id}").json
 
     assert (job["status"], job["rowCount"]) == ("succeeded", 1)
 

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.orders import get_funds, get_position, place_order
-from tests.support.portfolio import convert_position, list_ledger_amounts, list_positions, trade_at
+from tests.support.orders import get_funds, get_position, list_positions, place_order
+from tests.support.portfolio import convert_position, list_ledger_amounts, trade_at
 
 
 @pytest.fixture

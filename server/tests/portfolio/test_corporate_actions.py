@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -99,11 +99,11 @@ def test_action_is_applied_once(server, share):
 def trade_before_a_late_action(server, client, share, side, qty):
     """Trade on the ex-date while the scheduler is down, and let it catch up after the close."""
     server.advance_clock("2027-01-11 18:00")
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T10:00+05:30"))
+    server.set_clock("2027-01-12 10:00")
     client.sign_in()
     server.publish_trade(share["token"], "306")
     place_order(client, share, side, qty, product="CNC")
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T16:00+05:30"))
+    server.set_clock("2027-01-12 16:00")
     with server.app.app_context():
         run_due_jobs()
 

@@ -36,7 +36,7 @@ def copy_first_row(model, changes):
     insert_rows(model, [row | change for change in changes], names)
 
 
-def grow_portfolio(server):
+def insert_large_portfolio(server):
     """Add holdings of 10 shares that cost 100 and trade at 110, and trades that each gain 2."""
     with server.app.app_context():
         terms = {
@@ -92,13 +92,13 @@ def read_all_pages(client, path):
 def test_query_counts_do_not_grow_with_the_portfolio(server, client):
     small_counts = {path: count_queries(client, path) for path in PATHS}
 
-    grow_portfolio(server)
+    insert_large_portfolio(server)
 
     assert {path: count_queries(client, path) for path in PATHS} == small_counts
 
 
 def test_pages_and_totals_cover_every_holding_and_trade(server, client):
-    grow_portfolio(server)
+    insert_large_portfolio(server)
 
     holdings = read_all_pages(client, "/holdings?limit=200")
     prices = {row["token"]: row["ltp"] for row in client.get("/holdings/prices").json["items"]}

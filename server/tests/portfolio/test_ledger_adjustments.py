@@ -4,11 +4,10 @@ from tests.support.orders import get_funds
 
 
 @pytest.fixture
-def post_adjustment(server, config, client):
+def post_adjustment(back_office, client):
     def post(**fields):
         body = {"clientId": client.id, "reference": "A1", "amount": "-12.50", "description": "Fee"}
-        headers = {"X-Api-Key": config.back_office_api_key}
-        return server.send_request("POST", "/back-office/adjustments", body | fields, headers)
+        return back_office.post("/back-office/adjustments", body | fields)
 
     return post
 

@@ -27,7 +27,7 @@ SHARE = build_instrument("NSE", "EQ", "EQ")
 FUTURE = build_instrument("NSE", "FO", "FUT")
 
 
-def calculate(instrument, value, **overrides):
+def calculate_test_charges(instrument, value, **overrides):
     defaults = {
         "plan_id": "zero",
         "product": Product.NRML,
@@ -40,7 +40,7 @@ def calculate(instrument, value, **overrides):
 
 
 def test_delivery_buy_pays_every_statutory_line():
-    assert calculate(SHARE, 100_000, product=Product.CNC, side=Side.BUY) == Charges(
+    assert calculate_test_charges(SHARE, 100_000, product=Product.CNC, side=Side.BUY) == Charges(
         stt=Decimal(100),
         exchange_charge=Decimal("3.07"),
         sebi_fee=Decimal("0.10"),
@@ -50,7 +50,7 @@ def test_delivery_buy_pays_every_statutory_line():
 
 
 def test_intraday_buy_pays_no_stt():
-    assert calculate(SHARE, 100_000, product=Product.MIS, side=Side.BUY).stt == 0
+    assert calculate_test_charges(SHARE, 100_000, product=Product.MIS, side=Side.BUY).stt == 0
 
 
 @pytest.mark.parametrize(
@@ -65,15 +65,15 @@ def test_intraday_buy_pays_no_stt():
     ],
 )
 def test_brokerage_follows_the_plan(plan_id, instrument, value, expected):
-    assert calculate(instrument, value, plan_id=plan_id).brokerage == Decimal(expected)
+    assert calculate_test_charges(instrument, value, plan_id=plan_id).brokerage == Decimal(expected)
 
 
 def test_order_without_fills_pays_nothing():
-    assert calculate(FUTURE, 0, plan_id="flat").total == 0
+    assert calculate_test_charges(FUTURE, 0, plan_id="flat").total == 0
 
 
 def test_depository_charge_includes_its_gst():
-    charges = calculate(SHARE, 1000, product=Product.CNC, has_depository_charge=True)
+    charges = calculate_test_charges(SHARE, 1000, product=Product.CNC, has_depository_charge=True)
 
     assert charges.depository_charge == Decimal("15.34")
 
@@ -82,38 +82,40 @@ def test_depository_charge_includes_its_gst():
     ("trade_date", "expected"), [(date(2026, 3, 31), 200), (date(2026, 4, 1), 500)]
 )
 def test_rate_is_the_one_in_force_on_the_trade_date(trade_date, expected):
-    assert calculate(FUTURE, 1_000_000, trade_date=trade_date).stt == expected
+    assert calculate_test_charges(FUTURE, 1_000_000, trade_date=trade_date).stt == expected
 
 
 @pytest.mark.parametrize(("symbol", "expected"), [("SENSEX", "35.50"), ("ACME", "5.00")])
 def test_rate_for_a_symbol_overrides_the_exchange_rate(symbol, expected):
     option = build_instrument("BSE", "FO", "OPT", symbol)
 
-    assert calculate(option, 100_000).exchange_charge == Decimal(expected)
+    assert calculate_test_charges(option, 100_000).exchange_charge == Decimal(expected)
 
 
 def test_ctt_keeps_its_paise():
-    assert calculate(build_instrument("MCX", "COM", "COM"), 252_000).stt == Decimal("25.20")
+    assert calculate_test_charges(build_instrument("MCX", "COM", "COM"), 252_000).stt == Decimal(
+        "25.20"
+    )
 
 
 def test_market_without_a_fee_rule_is_refused():
     with pytest.raises(ChargesUnavailableError):
-        calculate(build_instrument("BSE", "CDS", "CUR"), 1000)
+        calculate_test_charges(build_instrument("BSE", "CDS", "CUR"), 1000)
 
 
 def test_plan_added_after_the_cache_was_filled_is_found():
-    calculate(FUTURE, 1000)
+    calculate_test_charges(FUTURE, 1000)
     rule = FeeRule(exchange=Exchange.NSE, segment=Segment.FO, kind=FeeKind.FLAT, amount=Decimal(20))
     db.session.add(Plan(id="new", name="New", depository_charge=Decimal(0), fee_rules=[rule]))
     db.session.commit()
 
-    assert calculate(FUTURE, 1000, plan_id="new").brokerage == 20
+    assert calculate_test_charges(FUTURE, 1000, plan_id="new").brokerage == 20
 
 
 def test_repeated_calculation_runs_no_query(app):
-    calculate(FUTURE, 1000)
+    calculate_test_charges(FUTURE, 1000)
 
     with record_statements(app) as statements:
-        calculate(SHARE, 2000, plan_id="flat")
+        calculate_test_charges(SHARE, 2000, plan_id="flat")
 
     assert statements == []

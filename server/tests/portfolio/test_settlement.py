@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -9,13 +9,12 @@ from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.services.calendar import get_calendar
 from sauda.services.day_end.settlement import settle_session
-from tests.support.orders import get_funds, get_position, place_order, sum_charges
+from tests.support.orders import get_funds, get_position, list_positions, place_order, sum_charges
 from tests.support.portfolio import (
     advance_clock,
     convert_position,
     list_holdings,
     list_ledger_amounts,
-    list_positions,
     trade_at,
 )
 
@@ -127,7 +126,7 @@ def test_option_expires_at_its_intrinsic_value(server, client, index):
 def test_expiry_that_a_later_session_settles_uses_the_expiry_days_price(server, client, index):
     place_order(client, create_expiring_option(server, index), "BUY", 65, product="NRML")
     server.publish_trade(index["token"], "25080")
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T15:00+05:30"))
+    server.set_clock("2027-01-12 15:00")
     server.publish_trade(index["token"], "26000")
 
     with server.app.app_context():

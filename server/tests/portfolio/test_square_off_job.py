@@ -1,5 +1,4 @@
 import logging
-from datetime import datetime
 from decimal import Decimal
 
 import pytest
@@ -127,7 +126,7 @@ def test_remainder_is_closed_at_the_next_open_with_its_loss_posted_once(server, 
 def test_square_off_that_was_missed_sends_no_order_after_the_close(server, client, share):
     place_order(client, share, "BUY", 10)
     server.advance_clock("2027-01-11 12:00")
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-11T18:00+05:30"))
+    server.set_clock("2027-01-11 18:00")
 
     with server.app.app_context():
         run_due_jobs()
@@ -147,7 +146,7 @@ def test_open_order_lapses_at_the_close_and_frees_its_funds(server, client, shar
 
 def test_amo_waits_through_a_weekend_and_a_holiday_and_is_sent_once(server, client, share):
     # Monday 22 March 2027 is a holiday.
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-03-19T18:00+05:30"))
+    server.set_clock("2027-03-19 18:00")
     client.sign_in()
     order = place_order(client, share, "BUY", 10, 100, "AMO")
 

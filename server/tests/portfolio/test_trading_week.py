@@ -9,8 +9,8 @@ from sqlalchemy import update
 from sauda.models.base import db
 from sauda.models.scheduler import SchedulerCheckpoint
 from sauda.services.jobs.scheduler import run_due_jobs
-from tests.support.orders import get_funds
-from tests.support.portfolio import list_holdings, list_positions, trade_at
+from tests.support.orders import get_funds, list_positions
+from tests.support.portfolio import list_holdings, trade_at
 
 OPENING_CASH = Decimal(1_000_000)
 START_TIME = datetime.fromisoformat("2027-01-21T10:00+05:30")
@@ -84,7 +84,7 @@ class TradingWeek:
 
     def set_clock(self, day, time):
         """Move the clock without running any job."""
-        self.server.stand_ins.clock.set_now(datetime.fromisoformat(f"{day}T{time}+05:30"))
+        self.server.set_clock(f"{day} {time}")
         self.client.sign_in()
 
     def run_jobs(self, *, from_start=False):

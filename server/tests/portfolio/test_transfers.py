@@ -169,28 +169,23 @@ def test_payout_of_another_amount_is_refused(server, client, withdrawal):
     assert get_transfer(client, withdrawal)["status"] == "processing"
 
 
-def send_back_office_request(server, config, method, path, body=None):
-    headers = {"X-Api-Key": config.back_office_api_key}
-    return server.send_request(method, f"/back-office/withdrawals{path}", body, headers)
-
-
 def test_back_office_lists_a_withdrawal_until_it_records_the_payout(
-    server, config, client, withdrawal, pay_in
+    back_office, client, withdrawal, pay_in
 ):
-    (pending,) = send_back_office_request(server, config, "GET", "").json["items"]
+    (pending,) = back_office.get("/back-office/withdrawals").json["items"]
     outcome = {"ref": pending["ref"], "status": "success", "bankReference": "UTR1"}
 
-    send_back_office_request(server, config, "POST", "/outcomes", outcome)
+    back_office.post("/back-office/withdrawals/outcomes", outcome)
 
     assert pending["clientId"] == client.id
     assert get_transfer(client, withdrawal)["bankReference"] == "UTR1"
-    assert send_back_office_request(server, config, "GET", "").json["items"] == []
+    assert back_office.get("/back-office/withdrawals").json["items"] == []
 
 
-def test_back_office_cannot_credit_a_pay_in(server, config, pay_in):
+def test_back_office_cannot_credit_a_pay_in(back_office, pay_in):
     outcome = {"ref": pay_in["ref"], "status": "success", "amount": "5000"}
 
-    assert send_back_office_request(server, config, "POST", "/outcomes", outcome).status_code == 404
+    assert back_office.post("/back-office/withdrawals/outcomes", outcome).status_code == 404
 
 
 def test_transfers_are_paged_newest_first(client, pay_in, withdrawal):

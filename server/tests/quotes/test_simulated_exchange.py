@@ -27,7 +27,7 @@ def place_order(exchange, key, side, qty, price, trigger=None, request_id="1"):
         CommandKind.NEW, request_id, None, "C1", key, side, qty, Decimal(price), trigger
     )
     exchange.send_command(command)
-    take_reports(exchange)
+    drain_reports(exchange)
     return command
 
 
@@ -37,16 +37,16 @@ def amend_order(exchange, command, kind, **changes):
     )
 
 
-def take_reports(exchange):
+def drain_reports(exchange):
     reports = []
     exchange.deliver_reports(reports.append)
     return reports
 
 
-def take_summaries(exchange):
+def drain_report_summaries(exchange):
     return [
         (report.request_id, report.kind.value, report.fill_qty, report.fill_price)
-        for report in take_reports(exchange)
+        for report in drain_reports(exchange)
     ]
 
 
@@ -55,7 +55,10 @@ def test_marketable_order_fills_in_full_at_the_last_price(exchange, key):
         ExchangeCommand(CommandKind.NEW, "1", None, "C1", key, Side.BUY, 10**6, Decimal(101), None)
     )
 
-    assert take_summaries(exchange) == [("1", "accepted", 0, None), ("1", "fill", 10**6, 100)]
+    assert drain_report_summaries(exchange) == [
+        ("1", "accepted", 0, None),
+        ("1", "fill", 10**6, 100),
+    ]
 
 
 def test_trade_fills_the_best_priced_orders_up_to_its_qty(exchange, key):
@@ -65,7 +68,10 @@ def test_trade_fills_the_best_priced_orders_up_to_its_qty(exchange, key):
 
     exchange.publish_trade(key.token, Decimal(97), 14)
 
-    assert sorted(take_summaries(exchange)) == [("high", "fill", 10, 97), ("low", "fill", 4, 97)]
+    assert sorted(drain_report_summaries(exchange)) == [
+        ("high", "fill", 10, 97),
+        ("low", "fill", 4, 97),
+    ]
 
 
 def test_stop_waits_for_its_trigger(exchange, key):
@@ -74,7 +80,7 @@ def test_stop_waits_for_its_trigger(exchange, key):
     exchange.publish_trade(key.token, Decimal(96), None)
     exchange.publish_trade(key.token, Decimal(95), None)
 
-    assert take_summaries(exchange) == [("1", "triggered", 0, None), ("1", "fill", 10, 95)]
+    assert drain_report_summaries(exchange) == [("1", "triggered", 0, None), ("1", "fill", 10, 95)]
 
 
 def test_triggered_stop_never_tests_its_trigger_again(exchange, key):
@@ -83,7 +89,7 @@ def test_triggered_stop_never_tests_its_trigger_again(exchange, key):
 
     exchange.publish_trade(key.token, Decimal(97), None)
 
-    assert take_summaries(exchange) == [("1", "triggered", 0, None), ("1", "fill", 10, 97)]
+    assert drain_report_summaries(exchange) == [("1", "triggered", 0, None), ("1", "fill", 10, 97)]
 
 
 def test_replace_turns_a_stop_into_a_live_order(exchange, key):
@@ -91,7 +97,7 @@ def test_replace_turns_a_stop_into_a_live_order(exchange, key):
 
     amend_order(exchange, command, CommandKind.REPLACE, price=Decimal(100), trigger=None)
 
-    assert take_summaries(exchange) == [("2", "replaced", 0, None), ("2", "fill", 10, 100)]
+    assert drain_report_summaries(exchange) == [("2", "replaced", 0, None), ("2", "fill", 10, 100)]
 
 
 def test_cancelled_order_does_not_fill(exchange, key):
@@ -99,23 +105,23 @@ def test_cancelled_order_does_not_fill(exchange, key):
 
     exchange.publish_trade(key.token, Decimal(98), None)
 
-    assert take_summaries(exchange) == [("2", "cancelled", 0, None)]
+    assert drain_report_summaries(exchange) == [("2", "cancelled", 0, None)]
 
 
 def test_filled_order_refuses_a_cancel(exchange, key):
     amend_order(exchange, place_order(exchange, key, Side.BUY, 10, 100), CommandKind.CANCEL)
 
-    assert take_summaries(exchange) == [("2", "cancelRejected", 0, None)]
+    assert drain_report_summaries(exchange) == [("2", "cancelRejected", 0, None)]
 
 
 def test_repeated_command_repeats_its_reports_without_a_second_order(exchange, key):
     command = place_order(exchange, key, Side.BUY, 10, 99)
     exchange.publish_trade(key.token, Decimal(99), None)
-    (fill,) = take_reports(exchange)
+    (fill,) = drain_reports(exchange)
 
     exchange.send_command(command)
 
-    assert [report for report in take_reports(exchange) if report.fill_qty] == [fill]
+    assert [report for report in drain_reports(exchange) if report.fill_qty] == [fill]
 
 
 def test_status_of_an_unsent_order_is_unknown(exchange, key):
@@ -123,7 +129,7 @@ def test_status_of_an_unsent_order_is_unknown(exchange, key):
         ExchangeCommand(CommandKind.STATUS, "9", "9", "C1", key, Side.BUY, 1, Decimal(99), None)
     )
 
-    assert take_summaries(exchange) == [("9", "unknownOrder", 0, None)]
+    assert drain_report_summaries(exchange) == [("9", "unknownOrder", 0, None)]
 
 
 def test_resting_order_survives_a_restart(server, exchange, key):
@@ -133,7 +139,7 @@ def test_resting_order_survives_a_restart(server, exchange, key):
     restarted_exchange = SimulatedExchange(server.stand_ins.clock)
     restarted_exchange.publish_trade(key.token, Decimal(98), None)
 
-    assert take_summaries(restarted_exchange) == [("1", "fill", 6, 98)]
+    assert drain_report_summaries(restarted_exchange) == [("1", "fill", 6, 98)]
 
 
 def test_order_does_not_fill_after_its_session(server, exchange, key):
@@ -142,7 +148,7 @@ def test_order_does_not_fill_after_its_session(server, exchange, key):
 
     exchange.publish_trade(key.token, Decimal(98), None)
 
-    assert take_reports(exchange) == []
+    assert drain_reports(exchange) == []
 
 
 def test_scripted_instrument_has_no_random_walk(exchange):

@@ -1,27 +1,17 @@
 """Real WebSocket clients against a dev server in another process."""
 
-import os
-import re
-import sys
-from contextlib import ExitStack, closing, suppress
-from datetime import datetime, timedelta
-from pathlib import Path
+from contextlib import ExitStack
 
 import pytest
-import requests
 import socketio
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from dev.deployment.event_socket import EventSocket
-from dev.deployment.process import ChildProcess, find_free_port
-from dev.deployment.waiting import wait_until
 from sauda.sockets.handlers import MAX_SOCKETS_PER_CLIENT
 from tests.support.orders import build_order
 from tests.support.quote_decoder import QuoteDecoder
+from tests.support.remote_server import TIMEOUT_SECONDS, run_remote_server
 from tests.support.server import START_TIME
-
-TIMEOUT_SECONDS = 60
 
 json_values = st.recursive(
     st.none()
@@ -37,56 +27,11 @@ json_values = st.recursive(
 )
 
 
-class RemoteServer:
-    def __init__(self, url, process):
-        self.url = url
-        self.process = process
-
-    def is_ready(self):
-        self.process.check_running()
-        with suppress(requests.ConnectionError):
-            return requests.get(f"{self.url}/health", timeout=TIMEOUT_SECONDS).ok
-
-    def send_request(self, method, path, body=None, token=""):
-        headers = {"Authorization": f"Bearer {token}"}
-        response = requests.request(
-            method, self.url + path, json=body, headers=headers, timeout=TIMEOUT_SECONDS
-        )
-        assert response.ok, response.text
-        return response.json() if response.content else None
-
-    def post(self, path, body=None, token=""):
-        return self.send_request("POST", path, body, token)
-
-    def create_client(self, **fields):
-        return self.post("/dev/clients", {"cash": "100000", **fields})["clientId"]
-
-    def create_session(self, client_id=None):
-        return self.post("/dev/sessions", {"clientId": client_id or self.create_client()})["token"]
-
-    def expire_sessions(self):
-        now = datetime.fromisoformat(self.send_request("GET", "/dev/clock")["now"])
-        self.post("/dev/clock", {"now": (now + timedelta(days=7)).isoformat()})
-
-    def open_socket(self, session_token, tokens=()):
-        return closing(EventSocket(self.url, session_token, tokens, TIMEOUT_SECONDS))
-
-
 @pytest.fixture(scope="module")
 def remote(tmp_path_factory):
-    port = find_free_port()
-    options = ["--temporary", "--no-seed", "--host=127.0.0.1", f"--port={port}"]
-    process = ChildProcess(
-        [sys.executable, "-m", "dev.server", *options, f"--start-time={START_TIME.isoformat()}"],
-        tmp_path_factory.mktemp("sockets") / "server.log",
-        {**os.environ, "PYTHONPATH": str(Path(__file__).parents[3])},
-    )
-    remote = RemoteServer(f"http://127.0.0.1:{port}", process)
-    wait_until(remote.is_ready)
-    yield remote
-    log_text = process.log_path.read_text()
-    process.stop()
-    assert "Traceback" not in log_text, log_text
+    options = ["--no-seed", f"--start-time={START_TIME.isoformat()}"]
+    with run_remote_server(tmp_path_factory.mktemp("sockets"), *options) as remote:
+        yield remote
 
 
 @pytest.fixture(scope="module")
@@ -118,7 +63,7 @@ def read_client_event(socket):
     return next(arguments for name, *arguments in socket.read_events() if name == "event")
 
 
-def is_disconnected_soon(socket):
+def wait_for_disconnect(socket):
     """The limit is a count of heartbeats, about a minute's worth."""
     return sum(1 for _ in zip(range(30), socket.read_events(), strict=False)) < 30
 
@@ -133,7 +78,7 @@ def test_a_socket_past_the_limit_for_a_client_replaces_the_oldest(remote):
         instrument = remote.post("/dev/instruments", {"ltp": "100"})
         remote.post("/orders", build_order(instrument, "BUY", 1, 90), session_token)
 
-        assert is_disconnected_soon(oldest)
+        assert wait_for_disconnect(oldest)
         assert {read_client_event(socket)[0] for socket in others} == {"order"}
 
 
@@ -190,11 +135,7 @@ def test_socket_refuses_a_missing_or_forged_token(remote, session_token):
 
 
 def test_socket_refuses_a_token_before_the_pin(remote):
-    client_id = remote.create_client()
-    remote.post("/auth/code", {"clientId": client_id})
-    message = remote.send_request("GET", f"/dev/messages?clientId={client_id}")["items"][0]
-    code = re.search(r"\d{6}", message["body"])[0]
-    session_token = remote.post("/auth/verify", {"clientId": client_id, "code": code})["token"]
+    session_token = remote.sign_in_with_code(remote.create_client())
 
     with pytest.raises(ConnectionRefusedError, match="PIN_REQUIRED"):
         remote.open_socket(session_token)
@@ -213,7 +154,7 @@ def test_sign_out_drops_that_devices_socket_and_refuses_its_token(remote):
     with remote.open_socket(session_token) as socket, remote.open_socket(other_token) as other:
         remote.post("/auth/sign-out", token=session_token)
 
-        assert is_disconnected_soon(socket)
+        assert wait_for_disconnect(socket)
         assert len(list(zip(range(2), other.read_events(), strict=False))) == 2
     with pytest.raises(ConnectionRefusedError, match="SESSION_ENDED"):
         remote.open_socket(session_token)
@@ -224,7 +165,7 @@ def test_expiry_drops_the_socket_and_refuses_its_token(remote):
     with remote.open_socket(session_token) as socket:
         remote.expire_sessions()
 
-        assert is_disconnected_soon(socket)
+        assert wait_for_disconnect(socket)
     with pytest.raises(ConnectionRefusedError, match="SESSION_ENDED"):
         remote.open_socket(session_token)
 

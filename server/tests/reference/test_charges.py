@@ -1,15 +1,14 @@
 """Compares the default rates with round trips that a broker's calculator priced."""
 
 import csv
-import os
 from datetime import date
 from decimal import Decimal
-from pathlib import Path
 
 from sauda.domain.charges import calculate_charges
 from sauda.domain.enums import Exchange, InstrumentType, Product, Segment, Side
 from sauda.models.instrument import Instrument
 from sauda.services.charges import get_statutory_rates
+from tests.support.reference_data import DATA_DIRECTORY
 
 PRICING_DATE = date(2026, 11, 23)
 # The calculator rounds once for the round trip, and the server once for each order.
@@ -44,7 +43,7 @@ def calculate_round_trip(row):
 
 
 def test_every_round_trip_matches_within_the_tolerance(app_context):
-    path = Path(os.environ["REFERENCE_DATA_DIRECTORY"]) / "reference" / "charges.csv"
+    path = DATA_DIRECTORY / "reference" / "charges.csv"
     rows = list(csv.DictReader(path.read_text().splitlines()))
 
     mismatches = [

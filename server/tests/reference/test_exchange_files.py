@@ -1,10 +1,8 @@
 """Imports the real files. The expected values are read from the files' own rows."""
 
 import csv
-import os
 from datetime import date
 from decimal import Decimal
-from pathlib import Path
 
 import pytest
 from sqlalchemy import func, select, text
@@ -17,9 +15,8 @@ from sauda.models.instrument import Instrument
 from sauda.services.imports.importers import import_file
 from sauda.services.quotes.store import get_quote
 from tests.support.database import record_statements
+from tests.support.reference_data import DATA_DIRECTORY, EXCHANGE_DIRECTORY
 
-DATA_DIRECTORY = Path(os.environ["REFERENCE_DATA_DIRECTORY"])
-EXCHANGE_DIRECTORY = DATA_DIRECTORY / "exchange"
 INDEX_SYMBOLS = {"NIFTY 50": "NIFTY", "NIFTY BANK": "BANKNIFTY"}
 
 pytestmark = pytest.mark.usefixtures("app_context")

@@ -1,14 +1,13 @@
 """Compares the served candles with a plain aggregation of real NIFTY minutes."""
 
 import csv
-import os
 from datetime import timedelta
 from decimal import Decimal
 from itertools import groupby
-from pathlib import Path
 
-from tests.support.candles import decode_candles, parse_ist, store_candles
-from tests.support.server import expect_success
+from tests.support.candles import decode_candles, store_candles
+from tests.support.reference_data import DATA_DIRECTORY
+from tests.support.server import expect_success, parse_ist
 
 
 def get_hour_start(row):
@@ -17,7 +16,7 @@ def get_hour_start(row):
 
 
 def test_hourly_candles_match_a_plain_aggregation(server, client):
-    path = Path(os.environ["REFERENCE_DATA_DIRECTORY"], "candles", "nifty-1m.csv")
+    path = DATA_DIRECTORY / "candles" / "nifty-1m.csv"
     _, *lines = csv.reader(path.read_text().splitlines())
     rows = [(parse_ist(time), *map(Decimal, prices), 0) for time, *prices in lines]
     token = server.create_instrument(ltp="23000")["token"]

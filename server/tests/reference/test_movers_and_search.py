@@ -2,18 +2,15 @@
 
 import csv
 import io
-import os
 import zipfile
-from datetime import datetime
 from decimal import Decimal
-from pathlib import Path
 
 import pytest
 
 from sauda.services.imports.importers import import_file
+from tests.support.reference_data import EXCHANGE_DIRECTORY
 from tests.support.server import expect_success
 
-EXCHANGE_DIRECTORY = Path(os.environ["REFERENCE_DATA_DIRECTORY"], "exchange")
 CASH_BHAVCOPY = EXCHANGE_DIRECTORY / "BhavCopy_NSE_CM_0_0_0_20261008_F_0000.csv.zip"
 FO_BHAVCOPY = EXCHANGE_DIRECTORY / "BhavCopy_NSE_FO_0_0_0_20261008_F_0000.csv.zip"
 # The cash file also lists bonds and government securities.
@@ -23,7 +20,7 @@ SHARE_SERIES = {"EQ", "BE", "BZ", "SM", "ST", "SZ", "RR", "IV"}
 @pytest.fixture
 def evening_client(server):
     """A client on the evening of the files' date, when their closes are the current quotes."""
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2026-10-08T18:00+05:30"))
+    server.set_clock("2026-10-08 18:00")
     with server.app.app_context():
         import_file("cash-bhavcopy", CASH_BHAVCOPY)
         import_file("fo-bhavcopy", FO_BHAVCOPY)

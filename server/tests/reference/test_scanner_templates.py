@@ -2,11 +2,9 @@
 
 import csv
 import json
-import os
 from collections import Counter, defaultdict
 from datetime import date, time, timedelta
 from decimal import Decimal
-from pathlib import Path
 from statistics import fmean
 from typing import NamedTuple
 
@@ -18,8 +16,8 @@ from sauda.models.candle import Candle
 from sauda.services.bulk_writes import upsert_rows
 from sauda.services.daily_values import refresh_daily_values
 from tests.support.markets import NSE_EQUITY, insert_instrument, list_symbols, save_quote
+from tests.support.reference_data import DATA_DIRECTORY
 
-DATA_DIRECTORY = Path(os.environ["REFERENCE_DATA_DIRECTORY"])
 REPLAYED_SESSION_COUNT = 15
 PRICE_NAMES = ("open", "high", "low", "close")
 # Daily candles of shares carry neither circuit limits nor open interest.

@@ -7,12 +7,9 @@ from sqlalchemy import insert
 from sauda.domain.time import IST
 from sauda.models.base import db
 from sauda.models.candle import Candle
+from tests.support.server import parse_ist
 
 CANDLE_FIELDS = ("start_time", "open", "high", "low", "close", "volume", "oi")
-
-
-def parse_ist(text):
-    return datetime.fromisoformat(text).replace(tzinfo=IST)
 
 
 def store_candles(server, token, interval, rows):

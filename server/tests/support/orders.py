@@ -31,6 +31,12 @@ def build_order(instrument, side, qty, price=None, product="MIS", **fields):
     } | fields
 
 
+def build_leg(*arguments, **fields):
+    leg = build_order(*arguments, **fields)
+    del leg["clientOrderId"]
+    return leg
+
+
 def place_order(client, *arguments, **fields):
     """Take the arguments of `build_order`, and return the order after the exchange's answer."""
     order = expect_success(client.post("/orders", build_order(*arguments, **fields)))
@@ -67,10 +73,14 @@ def square_off(client, instrument, product="MIS", **fields):
     return expect_success(client.post("/positions/square-off", body | fields))["items"]
 
 
+def list_positions(client):
+    return expect_success(client.get("/positions"))["items"]
+
+
 def get_position(client, instrument, product=None):
     (position,) = (
         position
-        for position in expect_success(client.get("/positions"))["items"]
+        for position in list_positions(client)
         if position["token"] == instrument["token"] and product in (None, position["product"])
     )
     return position

@@ -20,10 +20,6 @@ def trade_at(server, client, instrument, side, qty, price, product):
     return order
 
 
-def list_positions(client):
-    return expect_success(client.get("/positions"))["items"]
-
-
 def list_holdings(client):
     return expect_success(client.get("/holdings"))["items"]
 

@@ -4,21 +4,28 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 
 from dev.server.stand_ins import EXTENSION_NAME
+from sauda.domain.time import IST
 
-START_TIME = datetime.fromisoformat("2027-01-11T11:00+05:30")  # A Monday.
+
+def parse_ist(text):
+    return datetime.fromisoformat(text).replace(tzinfo=IST)
+
+
+START_TIME = parse_ist("2027-01-11 11:00")  # A Monday.
 
 
 class HttpCaller:
-    def __init__(self, app, token=None):
+    def __init__(self, app, token=None, headers=None):
         self.app = app
         self.token = token
+        self.headers = headers or {}
 
     def send_request(self, method, path, body=None, headers=None, **options):
         authorization = {"Authorization": f"Bearer {self.token}"} if self.token else {}
         if body is not None:
             options["json"] = body
         return self.app.test_client().open(
-            path, method=method, headers=authorization | (headers or {}), **options
+            path, method=method, headers=authorization | self.headers | (headers or {}), **options
         )
 
     def get(self, path, **query):
@@ -68,6 +75,10 @@ class Server(HttpCaller):
     def advance_clock(self, ist_time):
         """Move to `ist_time`, such as "2027-01-11 18:00". Sessions may expire: sign in again."""
         expect_success(self.post("/dev/clock", {"now": f"{ist_time}+05:30"}))
+
+    def set_clock(self, ist_time):
+        """Move to `ist_time` and run no job, as if the scheduler were down."""
+        self.stand_ins.clock.set_now(parse_ist(ist_time))
 
     def list_messages(self, client_id):
         return expect_success(self.get("/dev/messages", clientId=client_id))["items"]

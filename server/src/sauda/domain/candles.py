@@ -9,8 +9,7 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from sauda.domain.enums import CandleInterval
-
-PRICE_SCALE = 10_000
+from sauda.domain.money import PRICE_SCALE
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,8 @@ from decimal import ROUND_HALF_UP, Decimal
 
 ZERO = Decimal(0)
 PAISA = Decimal("0.01")
+# Candles and quotes travel as whole multiples of 0.0001 rupee.
+PRICE_SCALE = 10_000
 
 
 def round_to_paisa(amount: Decimal) -> Decimal:

@@ -5,10 +5,10 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from sauda.domain.enums import Segment
+from sauda.domain.money import PRICE_SCALE
 from sauda.domain.quotes import Depth, Quote
 from sauda.domain.varint import encode_signed, encode_unsigned
 
-PRICE_SCALE = 10_000
 SCALED_PAISA = PRICE_SCALE // 100
 
 # The bits of a delta's field mask. The frequent ones are lowest, so they fit one character.
@@ -40,8 +40,10 @@ class QuoteFrame(NamedTuple):
 
 def build_frame(quote: Quote) -> QuoteFrame:
     day_prices = (quote.open, quote.high, quote.low, quote.close)
-    open_, high, low, close = (None if price is None else _scale(price) for price in day_prices)
-    ltp, seconds = _scale(quote.ltp), int(quote.ts.timestamp())
+    open_, high, low, close = (
+        None if price is None else _scale_price(price) for price in day_prices
+    )
+    ltp, seconds = _scale_price(quote.ltp), int(quote.ts.timestamp())
     return QuoteFrame(
         quote.token, quote.segment, ltp, open_, high, low, close, quote.volume, quote.oi, seconds
     )
@@ -89,7 +91,7 @@ def encode_delta(previous: QuoteFrame, current: QuoteFrame) -> str | None:
 def encode_depth(token: int, depth: Depth) -> str:
     """Encode the token, both level counts, then each level's price step, quantity and orders."""
     levels = (*depth.bids, *depth.asks)
-    prices = [_scale(level.price) for level in levels]
+    prices = [_scale_price(level.price) for level in levels]
     values: list[int] = []
     for level, price, previous_price in zip(levels, prices, [0, *prices], strict=False):
         values += (price - previous_price, level.qty, level.orders)
@@ -101,5 +103,5 @@ def _get_snapshot_only_fields(frame: QuoteFrame) -> tuple[object, ...]:
     return frame.open, frame.close, frame.high is None, frame.low is None, frame.oi is None
 
 
-def _scale(price: Decimal) -> int:
+def _scale_price(price: Decimal) -> int:
     return round(price * PRICE_SCALE)

@@ -6,22 +6,26 @@ from sauda.domain.enums import CandleInterval
 from sauda.schemas.base import BaseSchema, DecimalString, Timestamp, Token
 
 
-def describe(description: str) -> dict[str, Any]:
+def build_description(description: str) -> dict[str, Any]:
     return {"metadata": {"description": description}}
 
 
 def create_column(description: str) -> fields.List[int]:
-    return fields.List(fields.Integer(), required=True, **describe(description))
+    return fields.List(fields.Integer(), required=True, **build_description(description))
 
 
 class CandleQuerySchema(BaseSchema):
     token = Token(required=True)
     interval = fields.Enum(CandleInterval, by_value=True, required=True)
     is_data_saver = fields.Boolean(
-        data_key="dataSaver", load_default=False, **describe("Fewer and longer candles.")
+        data_key="dataSaver", load_default=False, **build_description("Fewer and longer candles.")
     )
-    before = Timestamp(**describe("The start of the oldest candle held: pages back from it."))
-    since = Timestamp(**describe("The start of a candle held: omits the candles before it."))
+    before = Timestamp(
+        **build_description("The start of the oldest candle held: pages back from it.")
+    )
+    since = Timestamp(
+        **build_description("The start of a candle held: omits the candles before it.")
+    )
 
 
 class CandleColumnsSchema(BaseSchema):
@@ -39,8 +43,9 @@ class CandleColumnsSchema(BaseSchema):
 
 class CandlePageSchema(BaseSchema):
     candles = fields.Nested(CandleColumnsSchema, required=True)
-    span_minutes = fields.Integer(required=True, **describe("The length of one candle."))
+    span_minutes = fields.Integer(required=True, **build_description("The length of one candle."))
     aligned_to = Timestamp(
-        required=True, **describe("New candles start a whole number of spans after this time.")
+        required=True,
+        **build_description("New candles start a whole number of spans after this time."),
     )
     has_older = fields.Boolean(required=True)

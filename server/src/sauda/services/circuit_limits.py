@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping
 from decimal import Decimal
 
-from sqlalchemy import ARRAY, Integer, any_, func, literal, select, update
+from sqlalchemy import func, select, update
 
 from sauda.domain.enums import InstrumentType, Segment
 from sauda.domain.instrument_defaults import compute_circuit_limits
@@ -11,6 +11,7 @@ from sauda.domain.quotes import roll_over
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.stored_quote import StoredQuote
+from sauda.services.array_filter import build_array_filter
 from sauda.services.bulk_writes import update_rows
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
@@ -59,7 +60,7 @@ def widen_moving_bands(tokens: Collection[int]) -> None:
     """
     ltp, tick_size = StoredQuote.ltp, Instrument.tick_size
     statement = update(Instrument).where(
-        Instrument.token == any_(literal(list(tokens), ARRAY(Integer))),
+        build_array_filter(Instrument.token, tokens),
         Instrument.token == StoredQuote.token,
         Instrument.has_moving_band,
     )

@@ -38,7 +38,7 @@ def transaction() -> Iterator[None]:
 
 
 @contextmanager
-def dry_run() -> Iterator[None]:
+def discard_writes() -> Iterator[None]:
     """Inside a transaction, undo the block's writes and drop its after-commit callbacks."""
     session = db.session()
     earlier_callbacks = list(session.info[CALLBACKS_KEY])

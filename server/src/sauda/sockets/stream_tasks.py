@@ -44,7 +44,11 @@ class StreamTasks:
     def start_tasks(self) -> None:
         """Return once client events are being received, so that a new socket misses none."""
         if not self._tasks:
-            for step in (self._broadcast, self._forward_client_events, self._check_sessions):
+            for step in (
+                self._broadcast_quotes,
+                self._forward_client_events,
+                self._check_sessions,
+            ):
                 self._tasks.spawn(self._repeat_step, step)
         if not self._listening.wait(LISTEN_TIMEOUT_SECONDS):
             raise ApiError(503, "STREAM_UNAVAILABLE", "Live prices are unavailable. Try again.")
@@ -65,7 +69,7 @@ class StreamTasks:
                 logger.exception("Stream task %s failed and will run again", step.__name__)
                 gevent.sleep(RETRY_SECONDS)
 
-    def _broadcast(self) -> None:
+    def _broadcast_quotes(self) -> None:
         # Waiting for at least the delay lets the sockets write even when every cycle overruns.
         gevent.sleep(UPDATE_DELAY_SECONDS)
         self._update_requested.wait(max(self._next_cycle_time - time.monotonic(), 0))

@@ -45,7 +45,7 @@ class FixMarketFeed:
                 self._instruments[instrument.token] = instrument
                 self._unrequested.append(instrument)
 
-    def forget_tokens(self, tokens: Iterable[int]) -> None:
+    def remove_tokens(self, tokens: Iterable[int]) -> None:
         for token in tokens:
             del self._instruments[token]
             self._books.pop(token, None)

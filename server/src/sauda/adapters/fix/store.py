@@ -86,23 +86,25 @@ class DatabaseSessionStore(SessionStore):
     def reset_sequences(self, now: datetime) -> None:
         deletion = sa.delete(FixSentMessage).filter_by(session_id=self._session_id)
         update = _UPDATE_STATE.values(next_outbound=1, next_inbound=1, started_at=now)
-        self._execute(update.add_cte(deletion.cte()))
+        self._execute_statement(update.add_cte(deletion.cte()))
         super().reset_sequences(now)
 
     def record_outbound(self, message: SentMessage | None) -> None:
         next_number = self.next_outbound + 1
         if message is None:
-            self._execute(_SET_OUTBOUND, next_number=next_number)
+            self._execute_statement(_SET_OUTBOUND, next_number=next_number)
         else:
-            self._execute(_SET_OUTBOUND_AND_STORE, next_number=next_number, **vars(message))
+            self._execute_statement(
+                _SET_OUTBOUND_AND_STORE, next_number=next_number, **vars(message)
+            )
         super().record_outbound(message)
 
     def record_inbound(self, next_inbound: int) -> None:
-        self._execute(_SET_INBOUND, next_number=next_inbound)
+        self._execute_statement(_SET_INBOUND, next_number=next_inbound)
         super().record_inbound(next_inbound)
 
     def has_sent(self, request_id: str) -> bool:
-        return self._execute(_FIND_REQUEST, request_id=request_id).first() is not None
+        return self._execute_statement(_FIND_REQUEST, request_id=request_id).first() is not None
 
     def iterate_sent_messages(self, first: int, last: int) -> Iterator[SentMessage]:
         for start in range(first, last + 1, _RESEND_PAGE_SIZE):
@@ -119,5 +121,7 @@ class DatabaseSessionStore(SessionStore):
             ).all()
             yield from (SentMessage(*row) for row in rows)
 
-    def _execute(self, statement: sa.Executable, **parameters: object) -> sa.CursorResult[Any]:
+    def _execute_statement(
+        self, statement: sa.Executable, **parameters: object
+    ) -> sa.CursorResult[Any]:
         return self._connection.execute(statement, {"key": self._session_id, **parameters})

@@ -53,7 +53,7 @@ class ScanField:
         return None if value is None else round(value, _DECIMAL_PLACES)
 
 
-def _divide(numerator: float | None, denominator: float | None) -> float | None:
+def _compute_ratio(numerator: float | None, denominator: float | None) -> float | None:
     return numerator / denominator if numerator is not None and denominator else None
 
 
@@ -107,14 +107,14 @@ SCAN_FIELDS = (
         "Volume vs average",
         "Volume as a multiple of its 20-day average",
         FieldUnit.RATIO,
-        lambda s: _divide(s.volume, s.baseline.average_volume),
+        lambda s: _compute_ratio(s.volume, s.baseline.average_volume),
     ),
     ScanField(
         "tradedValueCr",
         "Traded value",
         "Value traded today, in crores",
         FieldUnit.CRORE,
-        lambda s: _divide(s.traded_value, _RUPEES_PER_CRORE),
+        lambda s: _compute_ratio(s.traded_value, _RUPEES_PER_CRORE),
         supports_crossing=False,
     ),
     ScanField("rsi", "RSI(14)", "Daily RSI, from 0 to 100", FieldUnit.POINTS, _compute_live_rsi),
@@ -200,14 +200,14 @@ SCAN_FIELDS = (
         "Range vs last 3 days",
         "Below 1 is the narrowest range in 4 days",
         FieldUnit.RATIO,
-        lambda s: _divide(s.high - s.low, s.baseline.min_range_3),
+        lambda s: _compute_ratio(s.high - s.low, s.baseline.min_range_3),
     ),
     ScanField(
         "range7Ratio",
         "Range vs last 6 days",
         "Below 1 is the narrowest range in 7 days",
         FieldUnit.RATIO,
-        lambda s: _divide(s.high - s.low, s.baseline.min_range_6),
+        lambda s: _compute_ratio(s.high - s.low, s.baseline.min_range_6),
     ),
     ScanField(
         "upperCircuitPct",

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 
 import jwt
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, literal, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from sauda.domain.enums import ClientStatus
 from sauda.domain.session_expiry import compute_session_expiry
@@ -12,6 +12,7 @@ from sauda.errors import ApiError, NotFoundError
 from sauda.models.base import db
 from sauda.models.client import Client
 from sauda.models.client_session import ClientSession, SignInCode
+from sauda.services.array_filter import build_array_filter
 from sauda.services.client_events import SESSION_ENDED_EVENT, publish_client_event
 from sauda.services.context import get_config, get_now
 from sauda.services.transactions import transaction
@@ -87,7 +88,7 @@ def find_live_session_ids(session_ids: Sequence[uuid.UUID]) -> set[uuid.UUID]:
     return set(
         db.session.scalars(
             select(ClientSession.id).where(
-                ClientSession.id == any_(literal(session_ids, ARRAY(Uuid))),
+                build_array_filter(ClientSession.id, session_ids),
                 ClientSession.expires_at > get_now(),
                 ClientSession.client.has(Client.status == ClientStatus.ACTIVE),
             )

@@ -19,7 +19,7 @@ from sauda.services.orders.idempotency import find_request_orders
 from sauda.services.orders.placement import store_order
 from sauda.services.orders.refusals import Refusal, find_refusal
 from sauda.services.orders.valuation import get_funds_summary
-from sauda.services.transactions import dry_run
+from sauda.services.transactions import discard_writes
 
 Leg = tuple[int, OrderTerms]
 
@@ -50,7 +50,7 @@ def preview_basket(client_id: str, legs: list[Leg]) -> BasketPreview:
     """Place the legs and roll back, so that each sees the funds and exits left by the others."""
     with lock_account(client_id) as account:
         available = get_funds_summary(account).available
-        with dry_run():
+        with discard_writes():
             # The orders of a second Account are not announced when the lock's block ends.
             outcomes = _add_legs(Account(account.funds), uuid.uuid4(), legs)
     return BasketPreview(

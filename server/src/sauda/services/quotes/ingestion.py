@@ -5,13 +5,14 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from decimal import Decimal
 
-from sqlalchemy import ARRAY, Integer, any_, literal, select
+from sqlalchemy import select
 
 from sauda.domain.enums import Segment
 from sauda.domain.quotes import Quote, Tick, apply_tick, roll_over
 from sauda.domain.time import get_ist_date
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
+from sauda.services.array_filter import build_array_filter
 from sauda.services.circuit_limits import widen_moving_bands
 from sauda.services.context import get_app_state, get_dependencies, get_now, get_today
 from sauda.services.quotes import cache
@@ -109,7 +110,7 @@ def _load_contract_terms(state: IngestionState, tokens: set[int]) -> None:
     if missing_tokens := list(tokens - state.contract_terms.keys()):
         rows = db.session.execute(
             select(Instrument.token, Instrument.segment, Instrument.price_multiplier).where(
-                Instrument.token == any_(literal(missing_tokens, ARRAY(Integer)))
+                build_array_filter(Instrument.token, missing_tokens)
             )
         )
         for token, segment, price_multiplier in rows:

@@ -4,12 +4,13 @@ from collections.abc import Iterable, Sequence
 from dataclasses import fields
 from datetime import date
 
-from sqlalchemy import ARRAY, Integer, any_, literal, select
+from sqlalchemy import select
 
 from sauda.domain.enums import Segment
 from sauda.domain.quotes import Quote, roll_over
 from sauda.models.base import db
 from sauda.models.stored_quote import StoredQuote
+from sauda.services.array_filter import build_array_filter
 from sauda.services.bulk_writes import upsert_rows
 from sauda.services.calendar import get_calendar
 from sauda.services.context import get_now
@@ -62,6 +63,5 @@ def write_stored_quotes(quotes: Iterable[Quote]) -> None:
 
 def load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:
     columns = [getattr(StoredQuote, name) for name in QUOTE_FIELD_NAMES]
-    # One array parameter, because PostgreSQL accepts at most 65,535 parameters.
-    is_requested = StoredQuote.token == any_(literal(tokens, ARRAY(Integer)))
+    is_requested = build_array_filter(StoredQuote.token, tokens)
     return [Quote(*row) for row in db.session.execute(select(*columns).where(is_requested))]

@@ -5,7 +5,7 @@ from dataclasses import fields
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ARRAY, Double, Integer, any_, cast, literal, select, true
+from sqlalchemy import Double, cast, select, true
 
 from sauda.domain.quotes import Quote
 from sauda.domain.scanner.baseline import Baseline
@@ -15,6 +15,7 @@ from sauda.domain.universe import Universe
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.scan import DailyValues
+from sauda.services.array_filter import build_array_filter
 from sauda.services.context import get_now
 from sauda.services.instruments import get_instruments
 from sauda.services.quotes.store import get_trading_date
@@ -75,7 +76,7 @@ def _load_history(
             previous_session,
         )
         .outerjoin(previous_session, true())
-        .where(Instrument.token == any_(literal(tokens, ARRAY(Integer))))
+        .where(build_array_filter(Instrument.token, tokens))
     ).all()
 
 
