@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addIndicator,
   createTradedShare,
@@ -11,6 +9,7 @@ import {
   signInToChart,
 } from './support/charts';
 import { expect, test } from './support/fixtures';
+import { placeOrder } from './support/orders';
 
 test('Acceptance check 10: Chart layout', async ({ app, page, server }) => {
   await createTradedShare(server, 'LAYOUT');
@@ -49,8 +48,7 @@ test("tapping an order's line opens Modify", async ({ app, page, server }) => {
   const token = await createTradedShare(server, 'ORDERLINE');
   const client = await server.createClient();
   // Far below the candle, so that its label is at the bottom edge of the price pane.
-  const order = { token, side: 'BUY', product: 'CNC', orderType: 'LIMIT', qty: 7, price: '80' };
-  await client.request('POST', '/orders', { clientOrderId: randomUUID(), ...order });
+  await placeOrder(client, token, { product: 'CNC', qty: 7, price: '80' });
   await signInToChart(app, page, client, 'ORDERLINE');
   const priceField = page.getByRole('textbox', { name: /^Price/ });
 

@@ -4,6 +4,7 @@ import { type DevServer, PIN } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { addFromSearch, dragBy, getSearchField } from './support/markets';
 import type { PreviewApp } from './support/previewApp';
+import { storeWatchlist } from './support/watchlist';
 
 const getRows = (page: Page) => page.getByTestId('watchlist-row');
 
@@ -103,14 +104,9 @@ test('only the rows in view of a full list are subscribed', async ({ app, page, 
     instruments.push(await server.createInstrument({ symbol: `ROW${number}`, ltp: '100' }));
   }
   const client = await server.createClient();
-  await app.signIn(client);
-  const data = { activeId: '1', watchlists: [{ id: '1', name: 'Full', instruments }] };
-  await page.evaluate(([key, record]) => localStorage.setItem(key, record), [
-    `sauda/${client.clientId}/watchlists`,
-    JSON.stringify({ version: 1, data }),
-  ] as const);
+  await storeWatchlist(page, client, instruments);
   const subscribedTokens = trackSubscriptions(page);
-  await app.relaunch();
+  await app.signIn(client);
   await expect(getRows(page).first()).toContainText('100.00');
 
   await getRows(page).first().hover();

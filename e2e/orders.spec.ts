@@ -211,7 +211,7 @@ test('builds a basket and shows each outcome', async ({ app, page, server, scree
   const client = await server.createClient();
   await createBasket(client, 'Spread', [{ token: sold.token, side: 'SELL', qty: 65 }]);
   await app.signIn(client);
-  await screens.openTool('Baskets');
+  await app.openOrderTool('Baskets');
   await app.pressButton(/^Spread/);
 
   await app.pressButton('Add an order');
@@ -235,7 +235,7 @@ test('the kill switch blocks an entry and stays on today', async ({
 }) => {
   const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
   await app.signIn(await server.createClient());
-  await screens.openTool('Risk limits');
+  await app.openOrderTool('Risk limits');
   const killSwitch = page.getByRole('switch');
 
   await killSwitch.click();

@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { openStandingInstructions, pickInstrument } from './support/standingInstructions';
+import { pickInstrument } from './support/standingInstructions';
 
 test('a GTT places its order when the price trades', async ({ app, page, server }) => {
   const { token } = await server.createInstrument({ symbol: 'GTTSHARE', ltp: '100' });
   await app.signIn(await server.createClient({ cash: '10000' }));
-  await openStandingInstructions(app);
+  await app.openOrderTool('GTT and alerts');
   await app.pressButton('New GTT');
   await pickInstrument(page, 'GTTSHARE');
   await page.getByRole('textbox', { name: 'Trigger' }).fill('95');
@@ -20,7 +20,7 @@ test('a GTT places its order when the price trades', async ({ app, page, server 
 test('an alert that fires shows in the inbox', async ({ app, page, server }) => {
   const { token } = await server.createInstrument({ symbol: 'ALERTSHARE', ltp: '100' });
   await app.signIn(await server.createClient());
-  await openStandingInstructions(app);
+  await app.openOrderTool('GTT and alerts');
   await page.getByRole('radio', { name: 'Alerts' }).click();
   await app.pressButton('New alert');
   await pickInstrument(page, 'ALERTSHARE');

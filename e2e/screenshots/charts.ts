@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addIndicator,
   findToken,
@@ -11,6 +9,7 @@ import {
   signInToChart,
 } from '../support/charts';
 import { TRADING_DAY } from '../support/devServer';
+import { placeOrder } from '../support/orders';
 import { expect, test } from '../support/screenshots';
 
 test.describe('with the market open', () => {
@@ -20,20 +19,13 @@ test.describe('with the market open', () => {
     test.slow();
     const client = await server.createClient();
     const token = await findToken(client, 'RELIANCE');
-    const placeOrder = (fields: object) =>
-      client.request<{ id: string }>('POST', '/orders', {
-        clientOrderId: randomUUID(),
-        token,
-        product: 'MIS',
-        qty: 50,
-        ...fields,
-      });
-    const { id } = await placeOrder({ side: 'BUY', orderType: 'MARKET' });
+    const { id } = await placeOrder(client, token, { side: 'BUY', qty: 50, orderType: 'MARKET' });
     const getFillPrice = async () =>
       Number((await client.request<{ avgPrice: string | null }>('GET', `/orders/${id}`)).avgPrice);
     await expect.poll(getFillPrice).toBeGreaterThan(0);
-    await placeOrder({
+    await placeOrder(client, token, {
       side: 'SELL',
+      qty: 50,
       orderType: 'SLM',
       trigger: String(Math.round((await getFillPrice()) * 0.994)),
     });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type DevServer, PIN, TRADING_DAY } from '../support/devServer';
 import { addFromSearch, getSearchField } from '../support/markets';
-import { createBasket, OrderScreens } from '../support/orders';
+import { createBasket } from '../support/orders';
 import { expect, test } from '../support/screenshots';
 
 const WATCHED_QUERIES = [
@@ -94,7 +94,7 @@ test.describe('seeded market', () => {
     const client = await server.createClient();
     await createBasket(client, 'Hedge', []);
     await app.signIn(client);
-    await new OrderScreens(page, app).openTool('Baskets');
+    await app.openOrderTool('Baskets');
     await app.pressButton(/^Hedge/);
     await app.pressButton('Add an order');
     await getSearchField(page).fill('nifty');

@@ -147,7 +147,7 @@ test('empty, loading and unconfirmed', async ({ app, page, server, screens, capt
   await expect(page.getByText('No trades today')).toBeVisible();
   await capture('trades-empty');
   await app.pressButton('Back');
-  await screens.openTool('Baskets');
+  await app.openOrderTool('Baskets');
   await expect(page.getByText('No baskets yet')).toBeVisible();
   await capture('baskets-empty');
   await app.pressButton('Back');
@@ -222,7 +222,7 @@ test('baskets and risk limits', async ({ app, page, server, screens, capture }) 
 
   await server.printTrade(legs[2]!.token, '92');
   await client.request('PUT', '/risk-limits', { dailyLossLimit: '5000', isKillSwitchOn: false });
-  await screens.openTool('Risk limits');
+  await app.openOrderTool('Risk limits');
   await expect(page.getByText('limit used')).toBeVisible();
   await capture('risk-limits');
   await screens.fillFields({ 'Block new positions after a loss of': '8000' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { test } from '../support/screenshots';
-import { openStandingInstructions, pickInstrument } from '../support/standingInstructions';
+import { pickInstrument } from '../support/standingInstructions';
 
 test.use({ serverOptions: { isolated: true } });
 
@@ -21,7 +21,7 @@ test('GTT, alerts and inbox', async ({ app, page, server, capture }) => {
   await capture('inbox-empty');
 
   await app.pressButton('Back');
-  await openStandingInstructions(app);
+  await app.openOrderTool('GTT and alerts');
   await page.getByText('No GTT orders').waitFor();
   await capture('gtt-empty');
 

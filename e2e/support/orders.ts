@@ -5,6 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Schema } from '@/services/api/types';
 
 import type { DevServer, TestClient } from './devServer';
+import { getSearchField } from './markets';
 import type { PreviewApp } from './previewApp';
 
 type Order = Schema<'Order'>;
@@ -58,17 +59,11 @@ export class OrderScreens {
   }
 
   async searchInstrument(symbol: string): Promise<void> {
-    await this.page.getByRole('textbox', { name: 'Search instruments' }).fill(symbol);
+    await getSearchField(this.page).fill(symbol);
     await this.page
       .getByRole('button', { name: new RegExp(`^${symbol}`) })
       .first()
       .click();
-  }
-
-  async openTool(name: 'Baskets' | 'Risk limits'): Promise<void> {
-    await this.app.openTab('Orders');
-    await this.app.pressButton('Order tools');
-    await this.app.pressButton(new RegExp(`^${name}`));
   }
 
   getChoice(name: string | RegExp): Locator {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DevServer, TestClient } from './devServer';
+import { placeOrder } from './orders';
 
 /** Places a market order, and resolves once the exchange has filled it. */
 export async function fillOrder(
@@ -10,12 +11,7 @@ export async function fillOrder(
   qty: number,
   product = 'MIS',
 ): Promise<void> {
-  const body = { clientOrderId: randomUUID(), token, side, qty, product, orderType: 'MARKET' };
-  let order = await client.request<{ id: string; status: string; rejectReason: string | null }>(
-    'POST',
-    '/orders',
-    body,
-  );
+  let order = await placeOrder(client, token, { side, qty, product, orderType: 'MARKET' });
   while (order.status !== 'filled') {
     if (order.rejectReason) throw new Error(`Order was not filled: ${order.rejectReason}`);
     order = await client.request('GET', `/orders/${order.id}`);

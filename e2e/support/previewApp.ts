@@ -64,6 +64,12 @@ export class PreviewApp {
     await this.pressButton(/^Settings/);
   }
 
+  async openOrderTool(name: 'Baskets' | 'Risk limits' | 'GTT and alerts'): Promise<void> {
+    await this.openTab('Orders');
+    await this.pressButton('Order tools');
+    await this.pressButton(new RegExp(`^${name}`));
+  }
+
   /** Presses the button with exactly this name, or whose name matches the pattern. */
   async pressButton(name: string | RegExp): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).click();
