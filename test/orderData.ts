@@ -1,18 +1,9 @@
 import type { Schema } from '@/services/api/types';
 
+import { buildInstrument } from './instruments';
+
 export const SHARE: Schema<'InstrumentDetail'> = {
-  token: '101',
-  symbol: 'RELIANCE',
-  name: 'Reliance Industries',
-  exchange: 'NSE',
-  segment: 'EQ',
-  instType: 'EQ',
-  expiry: null,
-  strike: null,
-  optType: null,
-  lotSize: 1,
-  tickSize: '0.05',
-  priceMultiplier: '1',
+  ...buildInstrument(101, 'RELIANCE', { name: 'Reliance Industries' }),
   underlyingToken: null,
   maxOrderQty: null,
   maxLeverage: 60,

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { cleanup, configure, render } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/layout/AppProviders';
@@ -16,6 +17,11 @@ import { startApiStub, type StubReplies } from './apiStub';
 
 // Replies come over real HTTP, and a loaded machine must not fail a `findBy` query.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Replies and FlashList's frames arrive between a test's steps, where React expects `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
 
 let closeApiStub: (() => void) | undefined;
 

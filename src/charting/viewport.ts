@@ -1,7 +1,7 @@
 'worklet';
 
 export const DEFAULT_BAR_WIDTH = 7;
-export const MIN_BAR_WIDTH = 1.5;
+const MIN_BAR_WIDTH = 1.5;
 export const MAX_BAR_WIDTH = 48;
 const RIGHT_MARGIN = 10;
 // How much of the plot may be empty when scrolled to either end of the bars.

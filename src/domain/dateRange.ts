@@ -27,12 +27,17 @@ export function getFinancialYearStart(date: IsoDate): IsoDate {
   return getMonthStart(date, -((month - FINANCIAL_YEAR_START_MONTH + 12) % 12));
 }
 
+/** Returns the `dayCount` days that end with `today`. */
+export function getRecentRange(today: IsoDate, dayCount: number): DateRange {
+  return { from: addDays(today, 1 - dayCount), to: today };
+}
+
 export function listDateRangePresets(today: IsoDate): DateRangePreset[] {
   const yearStart = getFinancialYearStart(today);
   return [
-    { label: 'Today', range: { from: today, to: today } },
-    { label: '7 days', range: { from: addDays(today, -6), to: today } },
-    { label: '30 days', range: { from: addDays(today, -29), to: today } },
+    { label: 'Today', range: getRecentRange(today, 1) },
+    { label: '7 days', range: getRecentRange(today, 7) },
+    { label: '30 days', range: getRecentRange(today, 30) },
     { label: 'This FY', range: { from: yearStart, to: today } },
     {
       label: 'Last FY',

@@ -4,7 +4,7 @@ export type Scaled = number;
 /** A decimal string from the API, or a scaled integer. Never a float in rupees. */
 export type DecimalValue = string | Scaled;
 
-export const SCALE_PLACES = 4;
+const SCALE_PLACES = 4;
 export const SCALE = 10 ** SCALE_PLACES;
 
 const PAISA_PLACES = 2;

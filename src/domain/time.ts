@@ -21,7 +21,6 @@ export const DAY_MS = 24 * HOUR_MS;
 export const IST_OFFSET_MS = 330 * MINUTE_MS;
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 
 /** An IsoDate parses as midnight UTC, which is 05:30 on the same date in IST. */
 export function toEpochMs(instant: Instant): number {
@@ -78,11 +77,6 @@ export function formatShortTime(instant: Instant): string {
 /** "Jan" */
 export function formatMonth(instant: Instant): string {
   return MONTH_NAMES[shiftToIst(instant).getUTCMonth()] ?? '';
-}
-
-/** "Tue" */
-export function formatWeekday(instant: Instant): string {
-  return WEEKDAY_NAMES[shiftToIst(instant).getUTCDay()] ?? '';
 }
 
 /** "12 Jan" */

@@ -9,7 +9,7 @@ import { useHasUnresolvedRequest } from '@/stores/pendingOrders';
 import { useClientEvent, useReconnect } from './useClientEvent';
 import { useConnection } from './useConnection';
 
-export const LOOKUP_INTERVAL_MS = 2 * SECOND_MS;
+const LOOKUP_INTERVAL_MS = 2 * SECOND_MS;
 
 function refetchOrderDetails(): void {
   void queryClient.invalidateQueries({ queryKey: ['orderDetail'] });

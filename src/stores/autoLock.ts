@@ -15,7 +15,7 @@ function readClocks() {
 
 type Clocks = ReturnType<typeof readClocks>;
 
-function mustLock(left: Clocks, returned: Clocks): boolean {
+function shouldLock(left: Clocks, returned: Clocks): boolean {
   const wallMs = returned.wall - left.wall;
   const monotonicMs = returned.monotonic - left.monotonic;
   const wasClockSetBack = wallMs < monotonicMs - CLOCK_DRIFT_TOLERANCE_MS;
@@ -36,7 +36,7 @@ export function startAutoLock(): () => void {
     if (state !== 'active' || !left) return;
 
     const returned = readClocks();
-    if (mustLock(left, returned)) lockSession();
+    if (shouldLock(left, returned)) lockSession();
     const isUnlocked = useSessionStore.getState().status === 'active';
     uncheckedAbsence = isUnlocked ? { left, returned } : null;
     left = null;

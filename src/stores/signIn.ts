@@ -13,7 +13,7 @@ import { getDeviceServices } from '@/services/device/deviceServices';
 
 import { endSession, startSession, unlockSession, updateSession, useSessionStore } from './session';
 
-export const MAX_PIN_TRIES = 5;
+const MAX_PIN_TRIES = 5;
 const TOO_MANY_PINS_NOTICE = 'Too many wrong PINs. Sign in again with a new code.';
 
 /** Why the client is back at the start of sign-in, when it is to continue as the same client. */

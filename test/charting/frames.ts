@@ -18,7 +18,7 @@ export const FRAME_OPTIONS: FrameOptions = {
   profiles: [],
 };
 
-export const estimateTextWidth: TextMeasurer = (text) => text.length * 6;
+const estimateTextWidth: TextMeasurer = (text) => text.length * 6;
 
 export function createModel(indicatorIds: string[] = [], changes: Partial<ChartLayout> = {}) {
   const indicators = indicatorIds.map((id) => ({ id, params: {} }));

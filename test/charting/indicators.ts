@@ -3,7 +3,7 @@ import { findIndicator } from '@/charting/indicators/catalogue';
 import { IndicatorSeries } from '@/charting/indicators/IndicatorSeries';
 import { resolveParameters, type ParameterValues } from '@/charting/indicators/parameters';
 
-export function createIndicatorSeries(
+function createIndicatorSeries(
   id: string,
   values: ParameterValues = {},
   interval: CandleInterval = '5m',

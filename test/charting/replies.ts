@@ -1,21 +1,6 @@
 import { MINUTE_MS } from '@/domain/time';
 import type { Schema } from '@/services/api/types';
 
-export const SHARE: Schema<'InstrumentSummary'> = {
-  token: '1',
-  symbol: 'RELIANCE',
-  name: 'Reliance Industries',
-  exchange: 'NSE',
-  segment: 'EQ',
-  instType: 'EQ',
-  expiry: null,
-  strike: null,
-  optType: null,
-  lotSize: 1,
-  tickSize: '0.05',
-  priceMultiplier: '1',
-};
-
 /** Returns consecutive flat 5-minute candles at `prices`, in whole rupees, with a volume of 10. */
 export function createCandlePage(
   startTime: number,

@@ -5,10 +5,16 @@ import {
   type OrderState,
   type OrderStatus,
 } from '@/domain/orders/status';
-import type { Side } from '@/domain/orders/terms';
+import { type Side, SIDE_LABELS, SIDES } from '@/domain/orders/terms';
 import type { ColorName } from '@/theme/themes';
 
 export const SIDE_COLORS: Record<Side, ColorName> = { BUY: 'brand', SELL: 'loss' };
+
+export const SIDE_OPTIONS = SIDES.map((side) => ({
+  value: side,
+  label: SIDE_LABELS[side],
+  color: SIDE_COLORS[side],
+}));
 
 export const STATUS_COLORS: Record<OrderStatus, ColorName> = {
   pending: 'warning',

@@ -3,8 +3,9 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Stack';
 import { formatInstrumentPrice, formatQuantity, formatRupees } from '@/domain/numberFormat';
 import { isWorking } from '@/domain/orders/status';
-import { useQuote } from '@/hooks/useQuote';
 import type { Order } from '@/stores/orderUpdates';
+
+import { LastPriceStat } from './LastPriceStat';
 
 function getPriceStat(order: Order) {
   const { instrument, trigger, price, avgPrice } = order;
@@ -15,18 +16,6 @@ function getPriceStat(order: Order) {
     return { label: 'Trigger', value: formatInstrumentPrice(trigger, instrument) };
   }
   return { label: 'Price', value: price ? formatInstrumentPrice(price, instrument) : 'Market' };
-}
-
-function LastPriceStat({ instrument }: Pick<Order, 'instrument'>) {
-  const quote = useQuote(instrument.token);
-  return (
-    <Stat
-      label="LTP"
-      align="right"
-      value={formatInstrumentPrice(quote?.ltp, instrument)}
-      color={quote?.isStale ? 'foregroundStale' : undefined}
-    />
-  );
 }
 
 /** The filled quantity, the price that matters now, and the LTP or the final charges. */

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { Chip } from '@/components/common/Chip';
 import { DateRangeSheet } from '@/components/common/DateRangeSheet';
-import { addDays, type DateRange, formatDateRange, getIstDate } from '@/domain/time';
+import { getRecentRange } from '@/domain/dateRange';
+import { type DateRange, formatDateRange, getIstDate } from '@/domain/time';
 import { MAX_REPORT_DAY_COUNT } from '@/hooks/queries/reports';
 import { getServerTime } from '@/services/realtime/serverTime';
 
 export function getLast30Days(): DateRange {
-  const today = getIstDate(getServerTime());
-  return { from: addDays(today, -29), to: today };
+  return getRecentRange(getIstDate(getServerTime()), 30);
 }
 
 interface DateRangeChipProps {

@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { Universe } from '@/domain/universe';
 import { api } from '@/services/api/client';
 
-export const MOVERS_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+const MOVERS_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 export type MoverKind = 'gainers' | 'losers' | 'value';
 

@@ -3,14 +3,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
 
 import { NO_REPLY, type StubReplies } from '../../../test/apiStub';
-import { createCandlePage, SHARE } from '../../../test/charting/replies';
+import { createCandlePage } from '../../../test/charting/replies';
+import { RELIANCE } from '../../../test/instruments';
 import { goLive, SERVER_TIME } from '../../../test/market';
 import { renderScreen } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { ChartScreen } from './ChartScreen';
 
 async function renderChart(replies: StubReplies = {}) {
-  const result = await renderScreen(<ChartScreen route={{ params: { token: SHARE.token } }} />, {
-    [`GET /instruments/${SHARE.token}`]: SHARE,
+  const result = await renderScreen(<ChartScreen route={{ params: { token: RELIANCE.token } }} />, {
+    [`GET /instruments/${RELIANCE.token}`]: RELIANCE,
     'GET /candles': createCandlePage(SERVER_TIME - 5 * MINUTE_MS, [100, 101]),
     'GET /orders': { items: [] },
     'GET /positions': { items: [] },
@@ -19,10 +21,6 @@ async function renderChart(replies: StubReplies = {}) {
   });
   goLive();
   return result;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function addIndicator(name: string) {

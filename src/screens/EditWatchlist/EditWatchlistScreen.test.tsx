@@ -1,9 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { INFY, RELIANCE } from '../../../test/instruments';
 import { renderScreen } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { fillWatchlist, getWatchlistSymbols } from '../../../test/watchlists';
 import { EditWatchlistScreen } from './EditWatchlistScreen';
+
+// Reanimated follows a scroll view by its native tag, which React Native's mock lacks.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 test.each([
   ['Move INFY up', ['INFY', 'RELIANCE']],
@@ -13,7 +17,7 @@ test.each([
   await renderScreen(<EditWatchlistScreen />);
   await fillWatchlist([RELIANCE, INFY]);
 
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 
   expect(getWatchlistSymbols()).toEqual(expected);
 });

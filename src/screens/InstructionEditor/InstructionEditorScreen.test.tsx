@@ -1,25 +1,13 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { NO_REPLY } from '../../../test/apiStub';
+import { buildInstrument } from '../../../test/instruments';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
 import { renderScreen } from '../../../test/render';
 import { InstructionEditorScreen } from './InstructionEditorScreen';
 
 const ROUTE = 'POST /standing-instructions';
-const SHARE = {
-  token: '7',
-  symbol: 'ACME',
-  name: 'Acme Limited',
-  exchange: 'NSE',
-  segment: 'EQ',
-  instType: 'EQ',
-  expiry: null,
-  strike: null,
-  optType: null,
-  lotSize: 1,
-  tickSize: '0.05',
-  priceMultiplier: '1.00',
-} as const;
+const SHARE = buildInstrument(7, 'ACME');
 
 async function renderAlertAt(trigger: string) {
   const params = { instrument: SHARE, terms: { kind: 'alert' as const } };

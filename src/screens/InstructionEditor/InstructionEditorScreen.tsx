@@ -5,10 +5,10 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { QuoteLine } from '@/components/market/QuoteLine';
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
-import { SIDE_COLORS } from '@/components/orders/OrderPills';
+import { SIDE_OPTIONS } from '@/components/orders/OrderPills';
 import { getInstrumentTitle } from '@/domain/instrument';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
-import { getCarryProduct, SIDE_LABELS, SIDES } from '@/domain/orders/terms';
+import { getCarryProduct } from '@/domain/orders/terms';
 import {
   createInstructionDraft,
   findInstructionErrors,
@@ -37,11 +37,6 @@ const KIND_OPTIONS = [
   { value: 'single', label: 'GTT' },
   { value: 'oco', label: 'GTT OCO' },
 ] as const;
-const SIDE_OPTIONS = SIDES.map((side) => ({
-  value: side,
-  label: SIDE_LABELS[side],
-  color: SIDE_COLORS[side],
-}));
 const ORDER_TYPE_OPTIONS = [
   { value: 'MARKET', label: 'Market' },
   { value: 'LIMIT', label: 'Limit' },

@@ -4,7 +4,7 @@ import type { Schema } from '@/services/api/types';
 import * as subscriptions from '@/stores/subscriptions';
 
 import type { StubRequest } from '../../../test/apiStub';
-import { SHARE } from '../../../test/charting/replies';
+import { RELIANCE } from '../../../test/instruments';
 import { goLive, publishQuote } from '../../../test/market';
 import { renderScreen } from '../../../test/render';
 import { OptionChainScreen } from './OptionChainScreen';
@@ -21,9 +21,9 @@ function createChain({ query: { expiry = EXPIRIES[0]! } }: StubRequest): Schema<
   return {
     expiries: EXPIRIES,
     chain: {
-      ...{ expiry, expiresAt: `${expiry}T15:30:00+05:30`, rows, underlying: SHARE },
+      ...{ expiry, expiresAt: `${expiry}T15:30:00+05:30`, rows, underlying: RELIANCE },
       ...{ spotPrice: '1025', forwardPrice: '1025', putCallRatio: '0.94' },
-      sampleOption: { ...SHARE, segment: 'FO', instType: 'OPT', expiry, lotSize: 500 },
+      sampleOption: { ...RELIANCE, segment: 'FO', instType: 'OPT', expiry, lotSize: 500 },
     },
   };
 }

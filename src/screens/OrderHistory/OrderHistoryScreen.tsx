@@ -9,8 +9,9 @@ import { Screen } from '@/components/layout/Screen';
 import { PagedCardList } from '@/components/orders/CardList';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { getRecentRange } from '@/domain/dateRange';
 import { GROUP_LABELS } from '@/domain/orders/status';
-import { addDays, type DateRange, formatDateRange, getIstDate } from '@/domain/time';
+import { type DateRange, formatDateRange, getIstDate } from '@/domain/time';
 import { useOrderHistory } from '@/hooks/queries/orders';
 import { getServerTime } from '@/services/realtime/serverTime';
 
@@ -23,8 +24,7 @@ const FILTER_OPTIONS = [
 ] as const;
 
 function getDefaultRange(): DateRange {
-  const today = getIstDate(getServerTime());
-  return { from: addDays(today, 1 - DEFAULT_DAY_COUNT), to: today };
+  return getRecentRange(getIstDate(getServerTime()), DEFAULT_DAY_COUNT);
 }
 
 export function OrderHistoryScreen() {

@@ -2,7 +2,7 @@ import { Note } from '@/components/common/Note';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SegmentedControl, type SegmentOption } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
-import { SIDE_COLORS } from '@/components/orders/OrderPills';
+import { SIDE_COLORS, SIDE_OPTIONS } from '@/components/orders/OrderPills';
 import { changeOrderType, changeProduct, toPriceText } from '@/domain/orders/draft';
 import { getProductHint, ORDER_TYPE_HINTS } from '@/domain/orders/hints';
 import {
@@ -14,8 +14,6 @@ import {
   ORDER_TYPES,
   type Product,
   PRODUCTS,
-  SIDE_LABELS,
-  SIDES,
 } from '@/domain/orders/terms';
 import { formatShortTime } from '@/domain/time';
 import { useMarketState } from '@/hooks/useMarketState';
@@ -23,12 +21,6 @@ import { useUpcomingSession } from '@/hooks/useUpcomingSession';
 import { useSettings } from '@/stores/settings';
 
 import type { Ticket } from './useTicket';
-
-const SIDE_OPTIONS = SIDES.map((side) => ({
-  value: side,
-  label: SIDE_LABELS[side],
-  color: SIDE_COLORS[side],
-}));
 
 interface ChoiceProps<Value> {
   label: string;

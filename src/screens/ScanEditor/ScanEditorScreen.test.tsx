@@ -5,6 +5,7 @@ import type { ScanDefinition } from '@/domain/scans';
 import { NO_REPLY, StubReply } from '../../../test/apiStub';
 import { renderScreen } from '../../../test/render';
 import { SAVED_SCAN, SCAN_CATALOG } from '../../../test/scans';
+import { pressButton } from '../../../test/userActions';
 import { ScanEditorScreen } from './ScanEditorScreen';
 
 async function renderEditor(scan?: ScanDefinition, replies = {}) {
@@ -16,9 +17,6 @@ async function renderEditor(scan?: ScanDefinition, replies = {}) {
   await screen.findByLabelText('Scan name');
   return result;
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function chooseOption(buttonName: RegExp, optionName: RegExp) {
   await pressButton(buttonName);

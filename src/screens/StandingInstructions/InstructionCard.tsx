@@ -6,12 +6,12 @@ import { Stat } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Stack';
+import { LastPriceStat } from '@/components/orders/LastPriceStat';
 import { OrderHeading } from '@/components/orders/OrderHeading';
 import { formatInstrumentPrice, formatQuantity } from '@/domain/numberFormat';
 import { listInstructionFields } from '@/domain/standingInstructions';
 import { formatDate, formatTimestamp } from '@/domain/time';
 import type { StandingInstruction } from '@/hooks/queries/standingInstructions';
-import { useQuote } from '@/hooks/useQuote';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { type ColorName, spacing } from '@/theme/themes';
 
@@ -48,18 +48,6 @@ function listDetails({ kind, qty, status, expiresOn, updatedAt }: StandingInstru
       ? `Until ${formatDate(expiresOn)}`
       : formatTimestamp(updatedAt, getServerTime());
   return qty ? [`${kind === 'oco' ? 'OCO · ' : ''}Qty ${formatQuantity(qty)}`, time] : [time];
-}
-
-function LastPriceStat({ instrument }: Pick<StandingInstruction, 'instrument'>) {
-  const quote = useQuote(instrument.token);
-  return (
-    <Stat
-      align="right"
-      label="LTP"
-      value={formatInstrumentPrice(quote?.ltp, instrument)}
-      color={quote?.isStale ? 'foregroundStale' : 'foreground'}
-    />
-  );
 }
 
 interface InstructionCardProps {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession, startSession } from '@/stores/session';
 import { createWatchlist, useWatchlistStore } from '@/stores/watchlists';
@@ -7,6 +7,7 @@ import { SESSION } from '../../../test/accountData';
 import { INFY, NIFTY, NIFTY_FUTURE, RELIANCE } from '../../../test/instruments';
 import { goLive, publishQuote } from '../../../test/market';
 import { renderScreen } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { fillWatchlist, getWatchlistSymbols } from '../../../test/watchlists';
 import { WatchlistScreen } from './WatchlistScreen';
 
@@ -22,9 +23,6 @@ async function renderWatchlist(instruments = [RELIANCE, INFY], replies = {}) {
   if (instruments.length > 0) await screen.findByText('NIFTY 50');
   return result;
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function switchClient(clientId: string) {
   act(() => {

@@ -4,7 +4,7 @@ import { ApiError } from './errors';
 import { EtagCache } from './etagCache';
 import type { ApiPath, HttpMethod, RequestArguments, ResponseBody } from './types';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 export interface ApiSettings {
   baseUrl: string;

@@ -2,9 +2,9 @@ import { getReconnectDelayMs } from './backoff';
 import { recordServerTime } from './serverTime';
 import { StreamConnection, type StreamListener, type Subscription } from './StreamConnection';
 
-export const STALE_AFTER_MS = 5000;
+const STALE_AFTER_MS = 5000;
 // A stalled 2G link often recovers, and waiting for it costs less than a new handshake.
-export const RECONNECT_AFTER_MS = 12_000;
+const RECONNECT_AFTER_MS = 12_000;
 
 /** `connecting` lasts from the start until the first heartbeat, failure or 5 s of silence. */
 export type ConnectionStatus = 'connecting' | 'live' | 'offline';

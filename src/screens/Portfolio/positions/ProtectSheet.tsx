@@ -7,9 +7,10 @@ import { Sheet } from '@/components/common/Sheet';
 import { Column, Row } from '@/components/common/Stack';
 import { FieldError, TextField } from '@/components/common/TextField';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
-import { parseDecimalInput, type Scaled, toDecimalString } from '@/domain/decimal';
+import { type Scaled, toDecimalString } from '@/domain/decimal';
 import { getInstrumentTitle } from '@/domain/instrument';
 import { formatInstrumentPrice, formatSignedRupees } from '@/domain/numberFormat';
+import { parsePrice } from '@/domain/orders/draft';
 import { calculatePositionPnl, describeNetQty } from '@/domain/portfolio/positions';
 import { checkProtection, type ProtectionLevels } from '@/domain/portfolio/protection';
 import { type Position, useProtectPosition } from '@/hooks/queries/positions';
@@ -19,11 +20,7 @@ import { pushToast } from '@/stores/toasts';
 
 import { usePositionPnl } from './usePositionPnl';
 
-function parseLevel(text: string): Scaled | undefined {
-  return text.trim() === '' ? undefined : (parseDecimalInput(text) ?? NaN);
-}
-
-function serialiseLevel(level: Scaled | undefined): string | null {
+function serializeLevel(level: Scaled | undefined): string | null {
   return level === undefined ? null : toDecimalString(level);
 }
 
@@ -38,9 +35,9 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
     trailStep: protection?.trailStep ?? '',
   });
   const levels = {
-    stopLoss: parseLevel(texts.stopLoss),
-    target: parseLevel(texts.target),
-    trailStep: parseLevel(texts.trailStep),
+    stopLoss: parsePrice(texts.stopLoss),
+    target: parsePrice(texts.target),
+    trailStep: parsePrice(texts.trailStep),
   };
   const errors = checkProtection(levels, position, ltp ?? undefined);
   const hasLevel = levels.stopLoss !== undefined || levels.target !== undefined;
@@ -49,9 +46,9 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
     const body = {
       token,
       product,
-      stopLoss: serialiseLevel(stopLoss),
-      target: serialiseLevel(target),
-      trailStep: serialiseLevel(trailStep),
+      stopLoss: serializeLevel(stopLoss),
+      target: serializeLevel(target),
+      trailStep: serializeLevel(trailStep),
     };
     const onSuccess = () => {
       pushToast({ message, tone: 'success' });
