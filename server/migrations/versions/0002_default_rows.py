@@ -1,5 +1,6 @@
 """Default plans, market hours, holidays and statutory rates. The back office can replace them."""
 
+from collections.abc import Sequence
 from datetime import date, time
 from decimal import Decimal
 
@@ -88,7 +89,7 @@ EXCHANGE_CHARGES = {
 }
 
 
-def insert_rows(table_name: str, column_names: str, rows: list[tuple[object, ...]]) -> None:
+def insert_rows(table_name: str, column_names: str, rows: Sequence[tuple[object, ...]]) -> None:
     names = column_names.split()
     table = sa.table(table_name, *map(sa.column, names))
     op.bulk_insert(table, [dict(zip(names, row, strict=True)) for row in rows])

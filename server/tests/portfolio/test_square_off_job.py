@@ -160,7 +160,7 @@ def test_amo_waits_through_a_weekend_and_a_holiday_and_is_sent_once(server, clie
 def test_amo_that_commits_just_after_the_release_is_still_sent(server, client, share):
     advance_clock(server, client, "2027-01-12 09:15")
     # The API's clock is behind the scheduler's.
-    server.stand_ins.clock.set_now(datetime.fromisoformat("2027-01-12T09:14+05:30"))
+    server.set_clock("2027-01-12 09:14")
     order = place_order(client, share, "BUY", 10, 100, "AMO")
 
     server.advance_clock("2027-01-12 09:16")
