@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -18,10 +17,13 @@ import { startApiStub, type StubReplies } from './apiStub';
 // Replies come over real HTTP, and a loaded machine must not fail a `findBy` query.
 configure({ asyncUtilTimeout: 15_000 });
 
-// Replies and FlashList's frames arrive between a test's steps, where React expects `act`.
-notifyManager.setNotifyFunction((notify) => act(notify));
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
+// React Query, FlashList and debounces update state from real timers. Those fire between a test's
+// steps, where React expects `act`.
+const startTimer = globalThis.setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (callback: (...values: unknown[]) => void, delayMs?: number, ...values: unknown[]) =>
+    startTimer(() => act(() => void callback(...values)), delayMs),
+});
 
 let closeApiStub: (() => void) | undefined;
 
@@ -85,5 +87,7 @@ export async function renderScreen(element: ReactElement, replies: StubReplies =
       </NavigationContainer>
     </AppProviders>,
   );
+  // Lets the client's stores load from storage.
+  await act(async () => {});
   return { ...device, onNavigate };
 }

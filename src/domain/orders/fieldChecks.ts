@@ -41,7 +41,7 @@ export function checkTicks(value: Scaled | undefined, { tickSize }: Contract, la
   return `${label} must be a multiple of ${formatLimit(tickSize)}`;
 }
 
-export function checkPrice(price: Scaled | undefined, contract: Contract, label: string) {
+function checkPrice(price: Scaled | undefined, contract: Contract, label: string) {
   const error = checkTicks(price, contract, label);
   if (error || price === undefined) return error;
   const { circuitLow, circuitHigh } = contract;

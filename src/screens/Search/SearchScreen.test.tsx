@@ -9,9 +9,6 @@ import { renderScreen } from '../../../test/render';
 import { fillWatchlist, getWatchlistSymbols } from '../../../test/watchlists';
 import { SearchScreen } from './SearchScreen';
 
-// A real timer would fire at any point of a test. The hook has a test of its own.
-jest.mock('@/hooks/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
-
 async function renderSearch(searchReply: object, element = <SearchScreen />) {
   const result = await renderScreen(element, {
     'GET /instruments/master': buildMaster([RELIANCE, INFY]),
