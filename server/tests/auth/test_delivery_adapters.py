@@ -1,3 +1,4 @@
+import socket
 import ssl
 import threading
 from dataclasses import replace
