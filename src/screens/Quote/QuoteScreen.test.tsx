@@ -89,7 +89,7 @@ test('an index has no Buy or Sell', async () => {
 test('a segment that is not enabled shows a note in place of Buy and Sell', async () => {
   await renderQuote(NIFTY_FUTURE, { 'GET /client': { ...CLIENT, segmentsEnabled: ['EQ'] } });
 
-  expect(await screen.findByText(/F&O trading is not active.*Contact your broker/)).toBeVisible();
+  expect(await screen.findByText(/F&O trading is not active.*contact us/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /Buy|Sell/ })).toBeNull();
 });
 
