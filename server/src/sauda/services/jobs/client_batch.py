@@ -3,12 +3,17 @@
 import logging
 from collections.abc import Callable
 
-from sqlalchemy import CompoundSelect, Select
+from sqlalchemy import CompoundSelect, Select, text
 
 from sauda.models.base import db
 from sauda.services.transactions import transaction
 
 logger = logging.getLogger(__name__)
+
+# The outbox is nearly always empty, so PostgreSQL's cached plans scan all of it. A job can queue
+# commands faster than the gateway sends them, and fresh statistics make every process plan again.
+ANALYZE_OUTBOX = text("ANALYZE (SKIP_LOCKED) outbox_commands")
+CLIENTS_PER_ANALYZE = 200
 
 
 class IncompleteJobError(Exception):
@@ -21,12 +26,15 @@ def run_for_clients(
     """Call `action` in a transaction of its own for each distinct ID that the query selects."""
     client_ids = sorted(set(db.session.scalars(client_id_query)))
     failure_count = 0
-    for client_id in client_ids:
+    for count, client_id in enumerate(client_ids, start=1):
         try:
             with transaction():
                 action(client_id)
         except Exception:
             logger.exception("Job step failed for client_id=%s", client_id)
             failure_count += 1
+        if count % CLIENTS_PER_ANALYZE == 0:
+            with transaction():
+                db.session.execute(ANALYZE_OUTBOX)
     if failure_count:
         raise IncompleteJobError(f"failed for {failure_count} of {len(client_ids)} clients")
