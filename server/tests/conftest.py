@@ -3,6 +3,7 @@
 import os
 import subprocess
 from dataclasses import replace
+from unittest.mock import patch
 
 import pytest
 from flask import current_app, request
@@ -40,6 +41,13 @@ def migrated_rows(config):
         rows = read_rows()
         db.engine.dispose()
     return rows
+
+
+@pytest.fixture(scope="session", autouse=True)
+def extend_feed_timeout():
+    """The gateway cycles only after a write here, so a slow test would read as a feed outage."""
+    with patch("sauda.services.quotes.feed_state.LIVE_SEGMENTS_TTL_SECONDS", 3600):
+        yield
 
 
 def drain_gateway_after_write(response):
