@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { api } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
@@ -65,10 +66,12 @@ export async function fetchClientAndSyncSettings(): Promise<Schema<'Client'>> {
 
   const { theme, dataSaver, hintsOn } = client;
   const mayPredateUpload = hadUnsentChanges || lastUpload !== uploadBeforeRequest;
+  const serverSettings = { theme, dataSaver, hintsOn, hasUnsentChanges: false };
+  // An equal copy would render every screen that reads the settings.
   await settingsStore.updateData((settings) =>
-    settings.hasUnsentChanges || mayPredateUpload
+    settings.hasUnsentChanges || mayPredateUpload || shallow(settings, serverSettings)
       ? settings
-      : { theme, dataSaver, hintsOn, hasUnsentChanges: false },
+      : serverSettings,
   );
   void queueUpload();
   return client;
