@@ -12,7 +12,7 @@ import {
 import { lockSession } from '@/stores/session';
 
 import { CLIENT, SESSION } from '../test/accountData';
-import { NO_REPLY, refuse, StubReply, type StubReplies } from '../test/apiStub';
+import { buildErrorReply, NO_REPLY, StubReply, type StubReplies } from '../test/apiStub';
 import { buildTransfer, FUNDS } from '../test/portfolioData';
 import { setUpDevice } from '../test/render';
 import { App } from './App';
@@ -80,7 +80,7 @@ test('accepts a client ID in lower case and a code pasted with a space', async (
 
 test('counts down a code lockout', async () => {
   await launchApp({
-    'POST /auth/verify': refuse(429, 'CODE_LOCKED', 'Too many.', { 'Retry-After': '60' }),
+    'POST /auth/verify': buildErrorReply(429, 'CODE_LOCKED', 'Too many.', { 'Retry-After': '60' }),
   });
   await submitCode();
 
@@ -88,7 +88,7 @@ test('counts down a code lockout', async () => {
 });
 
 test("shows a blocked client the broker's contacts", async () => {
-  await launchApp({ 'POST /auth/verify': refuse(403, 'ACCOUNT_BLOCKED', 'Blocked.') });
+  await launchApp({ 'POST /auth/verify': buildErrorReply(403, 'ACCOUNT_BLOCKED', 'Blocked.') });
   await submitCode();
 
   expect(await screen.findByText('Your account is blocked')).toBeOnTheScreen();
@@ -106,7 +106,9 @@ test('sets no PIN when the two entries differ', async () => {
 });
 
 test('reports a failed request by its route and status only', async () => {
-  const { services } = await launchApp({ 'POST /auth/verify': refuse(500, 'ERROR', 'Our fault.') });
+  const { services } = await launchApp({
+    'POST /auth/verify': buildErrorReply(500, 'ERROR', 'Our fault.'),
+  });
   await submitCode();
   await screen.findByText('Our fault.');
 

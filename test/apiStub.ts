@@ -23,7 +23,12 @@ export class StubReply {
 /** Drops the connection without a reply, as a lost signal does. */
 export const NO_REPLY = new StubReply(0);
 
-export function refuse(status: number, code: string, message: string, headers = {}): StubReply {
+export function buildErrorReply(
+  status: number,
+  code: string,
+  message: string,
+  headers = {},
+): StubReply {
   return new StubReply(status, { code, message }, headers);
 }
 
@@ -45,7 +50,8 @@ export async function startApiStub(replies: StubReplies) {
     };
     requests.push(request);
 
-    const entry = replies[request.route] ?? refuse(404, 'NOT_FOUND', `No stub: ${request.route}`);
+    const entry =
+      replies[request.route] ?? buildErrorReply(404, 'NOT_FOUND', `No stub: ${request.route}`);
     const result = typeof entry === 'function' ? await entry(request) : entry;
     if (result === NO_REPLY) return void response.destroy();
     const reply = result instanceof StubReply ? result : new StubReply(200, result);

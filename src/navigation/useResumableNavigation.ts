@@ -22,10 +22,10 @@ export function useResumableNavigation() {
   );
   return {
     initialState,
-    onStateChange: (state: NavigationState | undefined) => rememberVisit(clientId, state),
+    onStateChange: (state: NavigationState | undefined) => saveNavigationState(clientId, state),
   };
 }
 
-function rememberVisit(clientId: string | null, state: NavigationState | undefined): void {
+function saveNavigationState(clientId: string | null, state: NavigationState | undefined): void {
   lastVisit = { clientId, state };
 }

@@ -5,7 +5,7 @@ import { api } from '@/services/api/client';
 import { recordServerTime } from '@/services/realtime/serverTime';
 
 import { SESSION } from '../../test/accountData';
-import { NO_REPLY, refuse, StubReply, type StubReplies } from '../../test/apiStub';
+import { buildErrorReply, NO_REPLY, StubReply, type StubReplies } from '../../test/apiStub';
 import { SERVER_TIME } from '../../test/market';
 import { buildOrder } from '../../test/orderData';
 import { setUpDevice } from '../../test/render';
@@ -73,8 +73,8 @@ it('resolves a lost reply after a restart without sending the order again', asyn
 });
 
 it.each([
-  ['a 401', refuse(401, 'SESSION_EXPIRED', 'Sign in again.')],
-  ['a 503', refuse(503, 'SERVICE_UNAVAILABLE', 'Try again.')],
+  ['a 401', buildErrorReply(401, 'SESSION_EXPIRED', 'Sign in again.')],
+  ['a 503', buildErrorReply(503, 'SERVICE_UNAVAILABLE', 'Try again.')],
   ["a proxy's 504", new StubReply(504)],
 ])('keeps the request for reconciliation after %s', async (_, reply) => {
   const { outcome } = await submitOrder({ 'POST /orders': reply });
@@ -86,7 +86,9 @@ it.each([
 });
 
 it('drops a request that the server refused', async () => {
-  const { outcome } = await submitOrder({ 'POST /orders': refuse(422, 'ORDER_EXPIRED', 'Late.') });
+  const { outcome } = await submitOrder({
+    'POST /orders': buildErrorReply(422, 'ORDER_EXPIRED', 'Late.'),
+  });
 
   expect(outcome.kind).toBe('refused');
   expect(getPendingRequests()).toEqual([]);

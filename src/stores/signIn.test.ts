@@ -5,7 +5,7 @@ import { installMarker, SAVED_SESSION_KEY } from '@/services/auth/savedSession';
 import { DEVICE_OWNER } from '@/services/storage/records';
 
 import { SESSION } from '../../test/accountData';
-import { NO_REPLY, refuse } from '../../test/apiStub';
+import { buildErrorReply, NO_REPLY } from '../../test/apiStub';
 import { setUpDevice } from '../../test/render';
 import { startSession, useSessionStore } from './session';
 import { enterPin, restoreSession, setFirstPin, signOut, useSignInStore } from './signIn';
@@ -96,7 +96,7 @@ describe('enterPin', () => {
 
   test("returns to sign-in with the server's reason when it locks PIN entry", async () => {
     const { api } = await setUpSavedSession();
-    api.replies[VERIFY_ROUTE] = refuse(429, 'PIN_LOCKED', 'Locked for 15 minutes.');
+    api.replies[VERIFY_ROUTE] = buildErrorReply(429, 'PIN_LOCKED', 'Locked for 15 minutes.');
     await restoreSession();
 
     await expect(enterPin('1111')).rejects.toThrow();
@@ -127,7 +127,9 @@ describe('setFirstPin', () => {
   });
 
   test('asks for the PIN when an earlier attempt had set it', async () => {
-    await setUpDevice({ 'POST /auth/pin': refuse(409, 'PIN_ALREADY_SET', 'You have a PIN.') });
+    await setUpDevice({
+      'POST /auth/pin': buildErrorReply(409, 'PIN_ALREADY_SET', 'You have a PIN.'),
+    });
     startSession({ ...SESSION, hasPin: false });
 
     await expect(setFirstPin('2580')).rejects.toThrow();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { CLIENT } from '../../../test/accountData';
-import { NO_REPLY, refuse, type StubReplies } from '../../../test/apiStub';
+import { buildErrorReply, NO_REPLY, type StubReplies } from '../../../test/apiStub';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
 import { buildOrder, FUTURE, PREVIEW, SHARE } from '../../../test/orderData';
 import { renderScreen } from '../../../test/render';
@@ -145,7 +145,9 @@ it('sends nothing while offline', async () => {
 });
 
 it('stays open with the reason when the server refuses the request', async () => {
-  const replies = { 'POST /orders': refuse(422, 'ORDER_EXPIRED', 'This order was too late.') };
+  const replies = {
+    'POST /orders': buildErrorReply(422, 'ORDER_EXPIRED', 'This order was too late.'),
+  };
   const { onNavigate } = await renderTicket({}, replies);
 
   fireEvent.press(await findEnabledConfirmButton());

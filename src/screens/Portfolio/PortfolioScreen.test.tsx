@@ -2,7 +2,12 @@ import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/r
 import { Modal } from 'react-native';
 
 import { CLIENT } from '../../../test/accountData';
-import { NO_REPLY, refuse, type StubReplies, type StubRequest } from '../../../test/apiStub';
+import {
+  buildErrorReply,
+  NO_REPLY,
+  type StubReplies,
+  type StubRequest,
+} from '../../../test/apiStub';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
 import { buildHolding, buildPosition } from '../../../test/portfolioData';
 import { renderScreen } from '../../../test/render';
@@ -112,7 +117,7 @@ describe('positions', () => {
   });
 
   it('shows why a conversion was refused', async () => {
-    const refusal = refuse(422, 'INSUFFICIENT_FUNDS', 'You need ₹1,240 more.');
+    const refusal = buildErrorReply(422, 'INSUFFICIENT_FUNDS', 'You need ₹1,240 more.');
     await renderPortfolio({ 'POST /positions/convert': refusal });
     await openPositionAction('Convert');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuse } from '../../../test/apiStub';
+import { buildErrorReply } from '../../../test/apiStub';
 import { renderScreen } from '../../../test/render';
 import { LIST_TIME, PRICED_RELIANCE, SAVED_SCAN, SCAN_CATALOG } from '../../../test/scans';
 import { ScanResultsScreen } from './ScanResultsScreen';
@@ -28,7 +28,7 @@ test('a scan without matches suggests the next step', async () => {
 });
 
 test('a busy scanner gives its reason and Retry', async () => {
-  await renderResults(refuse(429, 'TOO_MANY_REQUESTS', 'You have run many scans.'));
+  await renderResults(buildErrorReply(429, 'TOO_MANY_REQUESTS', 'You have run many scans.'));
 
   expect(await screen.findByText('You have run many scans.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
