@@ -267,7 +267,7 @@ class TradingMachine(RuleBasedStateMachine):
         assert trades.keys() == self.link.fills.keys()
         model = self.create_model()
         for execution_id in self.link.fills:
-            model.apply_trade(trades[execution_id])
+            model.apply_trade(trades[execution_id], is_exchange_order=True)
         with lock_account(self.client.id) as account:
             lapse_orders(account, account.list_orders(IS_WORKING))
         assert find_ledger_discrepancies() == []

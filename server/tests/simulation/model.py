@@ -29,14 +29,17 @@ class AccountModel:
         positions = self.positions.values()
         return HALF_PAISA * sum(position.inexact_exit_count for position in positions)
 
-    def apply_trade(self, trade):
+    def apply_trade(self, trade, is_exchange_order=False):
         position = self.positions[trade.token, trade.product]
         sign = 1 if trade.side == "BUY" else -1
         qty, price = trade.qty, Fraction(trade.price)
         multiplier = Fraction(self.instruments[trade.token]["priceMultiplier"])
         closed_qty = min(qty, max(-sign * position.net_qty, 0))
 
-        if trade.role != "regular":
+        # The server counts a CNC sale against the holding if its report overtakes an earlier
+        # buy's. In the exchange's order, the exit of that buy then reaches into the holding.
+        may_sell_holding = is_exchange_order and trade.product == "CNC" and sign < 0
+        if trade.role != "regular" and not may_sell_holding:
             assert closed_qty == qty, f"reduce-only {trade} opened or increased {position}"
         if trade.product in ("BO", "CO"):
             entry_id = trade.parent_id or trade.order_id
