@@ -1,10 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import type { InstructionTerms } from '@/domain/standingInstructions';
 import { api } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
-import { createRandomId } from '@/services/device/randomId';
 import { queryClient } from '@/services/query/queryClient';
 
 export type StandingInstruction = Schema<'StandingInstruction'>;
@@ -24,9 +22,7 @@ export function refetchStandingInstructions(): void {
 }
 
 /** Creates an instruction on `token`, or modifies the one with `id`. */
-export function useSaveInstruction(token: string, id?: string) {
-  // One ID for the life of the form, so that saving again after a lost reply adds no second one.
-  const [clientInstructionId] = useState(createRandomId);
+export function useSaveInstruction(token: string, clientInstructionId: string, id?: string) {
   return useMutation({
     mutationFn: (terms: InstructionTerms) =>
       id

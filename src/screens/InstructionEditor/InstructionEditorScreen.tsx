@@ -21,6 +21,7 @@ import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useQuote } from '@/hooks/useQuote';
 import { useResumableState } from '@/hooks/useResumableState';
 import { getErrorMessage } from '@/services/api/errors';
+import { createRandomId } from '@/services/device/randomId';
 import { pushToast } from '@/stores/toasts';
 
 import { InstructionFields } from './InstructionFields';
@@ -56,9 +57,13 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
   const { instrument, terms, id } = route.params;
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
-  const mutation = useSaveInstruction(instrument.token, id);
   const ltp = useQuote(instrument.token)?.ltp;
-  const [draft, setDraft] = useResumableState(() => createInstructionDraft(terms, instrument));
+  const [draft, setDraft] = useResumableState(() => ({
+    ...createInstructionDraft(terms, instrument),
+    // One ID for the life of the form, so that saving again after a lost reply adds no second one.
+    clientInstructionId: createRandomId(),
+  }));
+  const mutation = useSaveInstruction(instrument.token, draft.clientInstructionId, id);
 
   const errors = ltp === undefined ? {} : findInstructionErrors(draft, instrument, ltp);
   const blockerMessage =
