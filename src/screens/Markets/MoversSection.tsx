@@ -88,7 +88,7 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
                     variant="caption"
                     color={kind === 'value' ? 'highlight' : 'foregroundMuted'}
                   >
-                    {`· ${formatCompactRupees(tradedValue)}`}
+                    {formatCompactRupees(tradedValue)}
                   </Text>
                 }
                 trailing={<PriceColumn instrument={instrument} price={{ ltp, close, isStale }} />}
