@@ -1,19 +1,24 @@
-import { textVariants } from '@/theme/typography';
+import { getMaxFontScale, MAX_BUTTON_FONT_SCALE, textVariants } from '@/theme/typography';
 
 import { OrderScreens, placeOrder } from '../support/orders';
 import { fillOrder } from '../support/portfolio';
 import { expect, test } from '../support/screenshots';
 import { storeWatchlist } from '../support/watchlist';
 
-// A browser has no text size setting, so this applies the limits of the Text component. It cannot
+// A browser has no text size setting, so this applies the limits of Text and Button. It cannot
 // set `fontScale`: layouts that stack by it, such as market depth, stay side by side here.
 const LARGE_TEXT_CSS = Object.values(textVariants)
-  .map(({ fontSize, lineHeight }) => {
-    const scale = fontSize >= textVariants.heading.fontSize ? 1.3 : 2;
-    return `[style*="font-size: ${fontSize}px"][style*="font-family: Inter"] {
+  .flatMap(({ fontSize, lineHeight }) => {
+    const selector = `[style*="font-size: ${fontSize}px"][style*="font-family: Inter"]`;
+    const createRule = (target: string, scale: number) => `${target} {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
+      min-width: 0;
     }`;
+    return [
+      createRule(selector, getMaxFontScale(fontSize)),
+      createRule(`button > ${selector}[style*="text-align: center"]`, MAX_BUTTON_FONT_SCALE),
+    ];
   })
   .join('\n');
 

@@ -18,3 +18,12 @@ export const textVariants = {
 } satisfies Record<string, { fontSize: number; lineHeight: number; weight: FontWeight }>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Buttons share a row, so a label at 200% would not fit a narrow screen. */
+export const MAX_BUTTON_FONT_SCALE = 1.3;
+
+/** Text that is already large grows less with the phone's setting, so that figures stay whole. */
+export function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= textVariants.display.fontSize) return 1;
+  return fontSize >= textVariants.heading.fontSize ? 1.3 : 2;
+}

@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
 import { radii, sizes, spacing, type ColorName } from '@/theme/themes';
+import { MAX_BUTTON_FONT_SCALE } from '@/theme/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -71,6 +72,7 @@ export function Button({
         weight="semibold"
         color={colors.label}
         align="center"
+        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
       >
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ColorName } from '@/theme/themes';
+import { type ColorName, spacing } from '@/theme/themes';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -19,10 +19,17 @@ interface ValueRowProps extends LabelledValueProps {
   accessory?: ReactNode;
 }
 
-/** A label on the left and its value on the right. */
+/** A label on the left and its value on the right, or on the next line if both do not fit. */
 export function ValueRow({ label, value, color, emphasis, accessory, testID }: ValueRowProps) {
   return (
-    <Row accessible aria-label={`${label}: ${value}`} role="group" gap="sm" testID={testID}>
+    <Row
+      wrap
+      accessible
+      aria-label={`${label}: ${value}`}
+      role="group"
+      testID={testID}
+      style={{ columnGap: spacing.sm }}
+    >
       <Text color={emphasis ? 'foreground' : 'foregroundMuted'} style={{ flexGrow: 1 }}>
         {label}
       </Text>
@@ -33,7 +40,7 @@ export function ValueRow({ label, value, color, emphasis, accessory, testID }: V
         weight={emphasis ? 'semibold' : 'regular'}
         color={color}
         align="right"
-        style={{ flexShrink: 0, maxWidth: '72%' }}
+        style={{ marginLeft: 'auto' }}
       >
         {value}
       </Text>

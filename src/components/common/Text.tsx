@@ -2,7 +2,13 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '@/theme/themes';
-import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
+import {
+  fontFamilies,
+  getMaxFontScale,
+  textVariants,
+  type FontWeight,
+  type TextVariant,
+} from '@/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,9 +18,6 @@ export interface TextProps extends NativeTextProps {
   /** Uses tabular figures, so that a changing number keeps its width. */
   numeric?: boolean;
 }
-
-// Text of this size is already large; scaling it as far as body text would push figures off screen.
-const LARGE_FONT_SIZE = 21;
 
 export function Text({
   variant = 'label',
@@ -29,7 +32,7 @@ export function Text({
   const { fontSize, lineHeight } = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       {...props}
       style={[
         {

@@ -22,7 +22,7 @@ export function InstrumentLabel({ instrument, detail, marks }: InstrumentLabelPr
   const subtitle = getInstrumentSubtitle(instrument);
   return (
     <Column grow>
-      <Text variant="body" weight="semibold" numberOfLines={2}>
+      <Text variant="body" weight="semibold">
         {getInstrumentTitle(instrument)}
       </Text>
       <Row wrap style={{ columnGap: 6, minHeight: 18 }}>

@@ -24,9 +24,9 @@ interface OrderHeadingProps {
 export function OrderHeading({ side, instrument, details, trailing }: OrderHeadingProps) {
   return (
     <Column gap="xs">
-      <Row gap="sm">
+      <Row wrap gap="sm">
         {side && <SidePill side={side} />}
-        <Text variant="body" weight="semibold" style={{ flex: 1 }}>
+        <Text variant="body" weight="semibold" style={{ flexGrow: 1 }}>
           {getInstrumentTitle(instrument)}
         </Text>
         {trailing}
