@@ -15,6 +15,6 @@ control_blueprint.register_blueprint(market.blueprint)
 
 @control_blueprint.before_request
 def require_loopback_peer() -> None:
-    """Keep the local network out: these routes sign anyone in as any client."""
+    """Keep the local network out: these routes open sessions without a code."""
     if request.remote_addr is None or not ip_address(request.remote_addr).is_loopback:
         abort(404)
