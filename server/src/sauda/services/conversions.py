@@ -70,7 +70,7 @@ def _check_terms(source: Position, to_product: Product, qty: int) -> None:
     contract = source.instrument.contract
     if source.product in BRACKET_PRODUCTS:
         raise ConversionRefusedError("Bracket and cover positions cannot be converted.")
-    carry_product = Product.CNC if contract.is_equity else Product.NRML
+    carry_product = contract.carry_product
     allowed_product = carry_product if source.product is Product.MIS else Product.MIS
     if to_product is not allowed_product:
         raise InvalidFieldsError({"toProduct": f"This converts only to {allowed_product}."})

@@ -47,6 +47,11 @@ class Contract:
     def is_option(self) -> bool:
         return self.inst_type is InstrumentType.OPT
 
+    @property
+    def carry_product(self) -> Product:
+        """The product of a position that is kept overnight."""
+        return Product.CNC if self.is_equity else Product.NRML
+
     def calculate_value(self, qty: int, price: Decimal) -> Decimal:
         return round_to_paisa(qty * price * self.price_multiplier)
 
@@ -72,7 +77,7 @@ def get_position_product(terms: OrderTerms, contract: Contract) -> Product:
         return terms.product
     if terms.product is Product.AMO and terms.amo_product is not None:
         return terms.amo_product
-    return Product.CNC if contract.is_equity else Product.NRML
+    return contract.carry_product
 
 
 def drop_unused_prices(terms: OrderTerms) -> OrderTerms:

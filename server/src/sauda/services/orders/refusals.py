@@ -94,7 +94,7 @@ def _check_intraday_entry(account: Account, assessment: Assessment) -> Refusal |
     if assessment.position_product in INTRADAY_PRODUCTS and get_calendar().is_past_square_off(
         assessment.instrument.segment, account.now
     ):
-        product = Product.CNC if assessment.instrument.contract.is_equity else Product.NRML
+        product = assessment.instrument.contract.carry_product
         return Refusal(
             "PAST_SQUARE_OFF", f"Intraday orders have closed for today. Choose {product} instead."
         )

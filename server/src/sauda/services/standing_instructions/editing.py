@@ -21,7 +21,6 @@ from sauda.services.orders.allocation import get_closable_qty
 from sauda.services.orders.assessment import get_order_instrument
 from sauda.services.orders.prices import get_last_price
 from sauda.services.standing_instructions.ending import IS_ACTIVE, end_instruction
-from sauda.services.standing_instructions.firing import get_carry_product
 from sauda.services.triggers.store import TriggerLevel, arm_triggers
 
 MAX_ACTIVE_COUNT = 200
@@ -118,7 +117,7 @@ def _check_terms(account: Account, instrument: Instrument, terms: InstructionTer
     if instrument.segment not in account.client.segments_enabled:
         raise InvalidFieldsError({"token": "This segment is not active on your account"})
     if terms.kind is InstructionKind.OCO:
-        product = get_carry_product(instrument)
+        product = instrument.contract.carry_product
         closable_qty = get_closable_qty(account, instrument.token, product, terms.side)
         if terms.qty > closable_qty:
             message = f"An OCO only exits: you have {closable_qty} to {terms.side.lower()}"

@@ -9,7 +9,6 @@ from sauda.domain.orders.terms import OrderTerms
 from sauda.domain.standing_instructions import InstructionKind
 from sauda.errors import ApiError
 from sauda.models.base import db
-from sauda.models.instrument import Instrument
 from sauda.models.order import Order
 from sauda.models.price_trigger import PriceTrigger
 from sauda.models.standing_instruction import InstructionStatus, StandingInstruction
@@ -19,10 +18,6 @@ from sauda.services.orders.lifecycle import describe_terms
 from sauda.services.orders.placement import add_order
 from sauda.services.orders.square_off import square_off
 from sauda.services.standing_instructions.ending import EXPIRY_OUTCOME, end_and_notify
-
-
-def get_carry_product(instrument: Instrument) -> Product:
-    return Product.CNC if instrument.contract.is_equity else Product.NRML
 
 
 def handle_instruction_trigger(account: Account, trigger: PriceTrigger, price: Decimal) -> None:
@@ -63,7 +58,7 @@ def _place_order(
 ) -> Order | None:
     """Return the order or its first slice, or None if an OCO has nothing to exit."""
     instrument = instruction.instrument
-    product = get_carry_product(instrument)
+    product = instrument.contract.carry_product
     if instruction.kind is InstructionKind.OCO:
         closable_qty = get_closable_qty(account, instrument.token, product, side)
         qty = min(qty, closable_qty)
