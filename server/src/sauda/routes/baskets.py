@@ -2,7 +2,7 @@ from typing import Any
 
 from sauda.models.basket import Basket
 from sauda.routes.authentication import create_client_blueprint, get_current_client
-from sauda.schemas.base import IdString
+from sauda.routes.path_parameters import ID_PARAMETER, format_id_parameter
 from sauda.schemas.basket import (
     BasketLegRequestSchema,
     BasketListSchema,
@@ -17,8 +17,8 @@ from sauda.services.baskets import placement, saved
 from sauda.services.baskets.placement import BasketPreview, Leg
 from sauda.services.rate_limits import limiter
 
-BASKET_PATH = f"/baskets/<int(max={IdString.max_value}):id>"
-LEG_PATH = f"{BASKET_PATH}/legs/<int(max={IdString.max_value}):leg_id>"
+BASKET_PATH = f"/baskets/{ID_PARAMETER}"
+LEG_PATH = f"{BASKET_PATH}/legs/{format_id_parameter('leg_id')}"
 
 blueprint = create_client_blueprint("baskets")
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from sauda.domain.enums import Segment
 from sauda.routes.authentication import create_client_blueprint
-from sauda.schemas.base import MAX_TOKEN
+from sauda.routes.path_parameters import TOKEN_PARAMETER
 from sauda.schemas.instrument import (
     InstrumentDetailSchema,
     InstrumentListSchema,
@@ -46,7 +46,7 @@ def get_master() -> dict[str, Any]:
     }
 
 
-@blueprint.get(f"/instruments/<int(max={MAX_TOKEN}):token>")
+@blueprint.get(f"/instruments/{TOKEN_PARAMETER}")
 @blueprint.response(200, InstrumentDetailSchema)
 def get_instrument(token: int) -> dict[str, Any]:
     """Get one instrument, even an expired one."""

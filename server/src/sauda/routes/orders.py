@@ -5,6 +5,7 @@ from typing import Any
 from sauda.domain.orders.terms import OrderTerms
 from sauda.models.order import Order
 from sauda.routes.authentication import create_client_blueprint, get_current_client
+from sauda.routes.path_parameters import ID_PARAMETER
 from sauda.schemas.history import HistoryQuerySchema
 from sauda.schemas.order import (
     ExitRequestSchema,
@@ -21,7 +22,7 @@ from sauda.schemas.order import (
 from sauda.services.orders import modification, placement, preview, queries, square_off
 
 # The bound keeps an ID inside PostgreSQL's bigint; a larger one gets 404.
-ORDER_PATH = f"/orders/<int(max={2**63 - 1}):id>"
+ORDER_PATH = f"/orders/{ID_PARAMETER}"
 
 blueprint = create_client_blueprint("orders")
 

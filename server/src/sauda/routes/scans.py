@@ -6,7 +6,7 @@ from sauda.domain.scanner.fields import SCAN_FIELDS
 from sauda.domain.scanner.templates import TEMPLATE_GROUPS
 from sauda.models.scan import Scan
 from sauda.routes.authentication import create_client_blueprint, get_current_client
-from sauda.schemas.base import IdString
+from sauda.routes.path_parameters import ID_PARAMETER
 from sauda.schemas.scans import (
     ScanCatalogSchema,
     ScanInputSchema,
@@ -18,7 +18,7 @@ from sauda.schemas.scans import (
 from sauda.services.rate_limits import limiter
 from sauda.services.scans import runs, saved
 
-SCAN_PATH = f"/scans/<int(max={IdString.max_value}):id>"
+SCAN_PATH = f"/scans/{ID_PARAMETER}"
 
 blueprint = create_client_blueprint("scans")
 

@@ -4,7 +4,7 @@ from typing import Any
 from sauda.domain.standing_instructions import InstructionTerms
 from sauda.models.standing_instruction import StandingInstruction
 from sauda.routes.authentication import create_client_blueprint, get_current_client
-from sauda.schemas.base import IdString
+from sauda.routes.path_parameters import ID_PARAMETER
 from sauda.schemas.standing_instruction import (
     InstructionRequestSchema,
     InstructionTermsSchema,
@@ -13,7 +13,7 @@ from sauda.schemas.standing_instruction import (
 )
 from sauda.services.standing_instructions import editing
 
-INSTRUCTION_PATH = f"/standing-instructions/<int(max={IdString.max_value}):id>"
+INSTRUCTION_PATH = f"/standing-instructions/{ID_PARAMETER}"
 
 blueprint = create_client_blueprint("standing_instructions")
 

@@ -3,7 +3,7 @@ from typing import Any
 from sauda.domain.upi import UpiOutcome
 from sauda.models.fund_transfer import FundTransfer
 from sauda.routes.authentication import create_client_blueprint, get_current_client
-from sauda.schemas.base import IdString
+from sauda.routes.path_parameters import ID_PARAMETER
 from sauda.schemas.transfers import (
     FundTransferListSchema,
     FundTransferSchema,
@@ -16,8 +16,6 @@ from sauda.schemas.transfers import (
 from sauda.services.orders.queries import Overlay
 from sauda.services.rate_limits import limiter
 from sauda.services.transfers import pay_ins, records, withdrawals
-
-ID_PARAMETER = f"<int(max={IdString.max_value}):id>"
 
 blueprint = create_client_blueprint("transfers")
 
