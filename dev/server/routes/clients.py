@@ -5,6 +5,7 @@ from flask_smorest import Blueprint
 from marshmallow import fields, validate
 
 from dev.server.clients import OpeningHolding, create_client
+from dev.server.jobs import poll_mail
 from dev.server.stand_ins import get_stand_ins
 from sauda.domain.enums import ClientStatus, Segment
 from sauda.models.base import db
@@ -59,6 +60,7 @@ def add_session(client_id: str) -> tuple[dict[str, str], int]:
 @blueprint.get("/messages")
 @blueprint.arguments(ClientIdSchema, location="query", as_kwargs=True)
 def list_messages(client_id: str) -> dict[str, Any]:
+    poll_mail()
     client = db.session.get(Client, client_id)
     recipients = (client.phone_number, client.email) if client else ()
     return {

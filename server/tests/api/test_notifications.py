@@ -1,5 +1,9 @@
+from unittest.mock import patch
+
 import pytest
 
+from sauda.services.advisory_locks import try_advisory_lock
+from sauda.services.notification_mail import MAIL_LOCK_KEY
 from tests.support.orders import build_leg, place_order
 
 
@@ -28,6 +32,57 @@ def test_message_is_mailed(server, client, share):
     order = place_unaffordable_order(client, share)
 
     assert server.list_messages(client.id) == [{"channel": "email", "body": order["rejectReason"]}]
+
+
+def poll_mail_during_outage(server, client):
+    """Return the number of attempts."""
+    message_log = server.stand_ins.message_log
+    with patch.object(message_log, "send_mail", side_effect=ConnectionRefusedError) as send_mail:
+        server.list_messages(client.id)
+    return send_mail.call_count
+
+
+def test_message_is_mailed_once(server, client, share):
+    place_unaffordable_order(client, share)
+    server.list_messages(client.id)
+
+    server.advance_clock("2027-01-11 11:05")
+
+    assert len(server.list_messages(client.id)) == 1
+
+
+def test_failed_mail_is_sent_after_a_delay(server, client, share):
+    place_unaffordable_order(client, share)
+    poll_mail_during_outage(server, client)
+    assert server.list_messages(client.id) == []
+
+    server.advance_clock("2027-01-11 11:02")
+
+    assert len(server.list_messages(client.id)) == 1
+
+
+def test_failed_mail_does_not_block_later_mail(server, client, share):
+    place_unaffordable_order(client, share)
+    place_unaffordable_order(client, share)
+
+    assert poll_mail_during_outage(server, client) == 2
+
+
+def test_mail_that_fails_after_an_hour_is_abandoned(server, client, share):
+    place_unaffordable_order(client, share)
+    server.advance_clock("2027-01-11 12:05")
+    assert poll_mail_during_outage(server, client) == 1
+
+    server.advance_clock("2027-01-11 15:00")
+
+    assert server.list_messages(client.id) == []
+
+
+def test_one_process_sends_mail_at_a_time(server, client, share):
+    place_unaffordable_order(client, share)
+
+    with server.app.app_context(), try_advisory_lock(MAIL_LOCK_KEY):
+        assert server.list_messages(client.id) == []
 
 
 def test_basket_preview_announces_no_rejection(server, client, share):

@@ -1,29 +1,23 @@
-"""The inbox, and the e-mail that repeats each of its messages."""
+"""The inbox. `notification_mail` repeats each of its messages by e-mail."""
 
 from datetime import timedelta
 from typing import Any
 
-from limits import RateLimitItemPerHour
 from sqlalchemy import delete, func, select, update
 
 from sauda.models.base import db
-from sauda.models.client import Client
 from sauda.models.notification import Notification, NotificationKind
 from sauda.models.order import Order
 from sauda.schemas.notification import NotificationSchema
 from sauda.services.client_events import publish_client_event
-from sauda.services.context import get_dependencies, get_now
+from sauda.services.context import get_now
 from sauda.services.paging import build_page
-from sauda.services.rate_limits import limiter
-from sauda.services.task_queue import enqueue_task
 from sauda.services.transactions import transaction
 
 NOTIFICATION_EVENT = "notification"
 NOTIFICATION_SCHEMA = NotificationSchema()
 PAGE_SIZE = 30
 RETENTION = timedelta(days=90)
-# Counted for each kind, so that a burst of rejections cannot crowd out a square-off.
-MAIL_LIMIT = RateLimitItemPerHour(20, 1, "notification-mail")
 
 
 def notify_client(
@@ -35,6 +29,7 @@ def notify_client(
     order: Order | None = None,
 ) -> None:
     """Add a message in the enclosing transaction, so that it exists only if its cause does."""
+    now = get_now()
     notification = Notification(
         client_id=client_id,
         kind=kind,
@@ -42,21 +37,12 @@ def notify_client(
         title=title,
         body=body,
         order=order,
-        created_at=get_now(),
+        created_at=now,
+        mail_due_at=now,
     )
     db.session.add(notification)
     db.session.flush()
     publish_client_event(client_id, NOTIFICATION_EVENT, NOTIFICATION_SCHEMA.dump(notification))
-    enqueue_task("mail_notification", notification.id)
-
-
-def mail_notification(notification_id: int) -> None:
-    notification = db.session.get_one(Notification, notification_id)
-    address = db.session.get_one(Client, notification.client_id).email
-    limit_key = (notification.client_id, notification.kind)
-    if address and limiter.limiter.test(MAIL_LIMIT, *limit_key):
-        get_dependencies().mail_sender.send_mail(address, notification.title, notification.body)
-        limiter.limiter.hit(MAIL_LIMIT, *limit_key)
 
 
 def list_notifications(client_id: str, cursor: int | None = None) -> dict[str, Any]:

@@ -1,3 +1,4 @@
+import gc
 from typing import Any
 
 from celery import Celery, Task
@@ -12,7 +13,8 @@ TASK_MODULES = (
     "sauda.tasks.jobs",
     "sauda.tasks.scans",
 )
-JOB_POLL_SECONDS = 2
+POLLED_TASK_NAMES = ("run_due_jobs", "send_due_mail")
+POLL_SECONDS = 2
 MAX_WORKER_KIBIBYTES = 300 * 1024
 
 
@@ -21,6 +23,11 @@ def register_celery(app: Flask, config: Config) -> None:
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
                 return self.run(*args, **kwargs)
+
+        def on_failure(self, *_arguments: object, **_options: object) -> None:
+            # Celery copies each failure's traceback into a reference cycle of about 0.3 MB. Few of
+            # its objects count towards a full collection, so an outage would pile up hundreds.
+            gc.collect()
 
     celery = Celery(app.name, task_cls=FlaskTask, include=TASK_MODULES)
     celery.conf.update(
@@ -32,11 +39,12 @@ def register_celery(app: Flask, config: Config) -> None:
         },
         # Without the emulation, a killed worker loses its unstarted tasks, so it holds few.
         worker_prefetch_multiplier=1,
-        # Each failed task leaves memory in a traceback cycle, which Python seldom collects. A child
-        # past this size is replaced between tasks.
+        # Returns to the system the memory that a large import needed.
         worker_max_memory_per_child=MAX_WORKER_KIBIBYTES,
         task_ignore_result=True,
-        beat_schedule={"run_due_jobs": {"task": "run_due_jobs", "schedule": JOB_POLL_SECONDS}},
+        beat_schedule={
+            name: {"task": name, "schedule": POLL_SECONDS} for name in POLLED_TASK_NAMES
+        },
     )
     celery.conf.update(config.celery_settings)
     celery.set_default()

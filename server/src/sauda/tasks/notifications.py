@@ -1,8 +1,9 @@
 from celery import shared_task
 
-from sauda.services import notifications
+from sauda.services import notification_mail
 
 
-@shared_task(name="mail_notification", autoretry_for=(OSError,), retry_backoff=30, max_retries=5)
-def mail_notification(notification_id: int) -> None:
-    notifications.mail_notification(notification_id)
+# Expires before a poll of the jobs, so that a backlog of slow mail polls cannot displace those.
+@shared_task(name="send_due_mail", expires=5)
+def send_due_mail() -> None:
+    notification_mail.send_due_mail()

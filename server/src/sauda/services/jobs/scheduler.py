@@ -4,10 +4,11 @@ import logging
 from datetime import datetime, timedelta
 from itertools import groupby
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from sauda.models.base import db
 from sauda.models.scheduler import CHECKPOINT_ID, FailedJobRun, SchedulerCheckpoint
+from sauda.services.advisory_locks import try_advisory_lock
 from sauda.services.context import get_now
 from sauda.services.jobs.schedule import JobRun, list_job_runs
 from sauda.services.transactions import transaction
@@ -20,9 +21,8 @@ RETRY_DELAY = timedelta(minutes=1)
 
 def run_due_jobs() -> None:
     """Execute every run that is due. Return at once if another process is already doing so."""
-    # The lock has its own connection, because the jobs commit many times while it is held.
-    with db.engine.begin() as connection:
-        if connection.scalar(select(func.pg_try_advisory_xact_lock(SCHEDULER_LOCK_KEY))):
+    with try_advisory_lock(SCHEDULER_LOCK_KEY) as is_acquired:
+        if is_acquired:
             now = get_now()
             _retry_failed_runs(now)
             _execute_new_runs(now)
