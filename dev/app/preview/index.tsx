@@ -5,8 +5,10 @@ import { configureNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { StandInUpiApp } from '../StandInUpiApp';
 import { browserServices } from './browserServices';
+import { followBrowserFontSize } from './followBrowserFontSize';
 
 configureNetworkProbe(browserServices.apiUrl);
+followBrowserFontSize();
 
 // Skia's modules read CanvasKit when they are imported, so the app is imported after it has loaded.
 void LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(async () => {

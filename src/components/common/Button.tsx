@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, sizes, spacing, type ColorName } from '@/theme/themes';
 import { MAX_BUTTON_FONT_SCALE } from '@/theme/typography';
 
@@ -55,6 +56,8 @@ export function Button({
   const isGreyedOut = disabled && !loading && variantColors.background !== undefined;
   const colors = isGreyedOut ? DISABLED_COLORS : variantColors;
   const isSmall = size === 'small';
+  // A button that shares a row needs all of its width for a large label.
+  const showsIcon = !(useIsLargeText() && grow) && !loading;
   return (
     <Frame
       aria-label={label}
@@ -66,7 +69,7 @@ export function Button({
       $height={isSmall ? sizes.touchTarget : sizes.control}
     >
       {loading && <ActivityIndicator aria-hidden color={theme.colors[colors.label]} />}
-      {icon && !loading && <Icon name={icon} size={20} color={colors.label} />}
+      {icon && showsIcon && <Icon name={icon} size={20} color={colors.label} />}
       <Text
         variant={isSmall ? 'label' : 'body'}
         weight="semibold"

@@ -17,6 +17,8 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Uses tabular figures, so that a changing number keeps its width. */
   numeric?: boolean;
+  /** Keeps a symbol or an amount on one line, and shrinks it if the line is too short. */
+  fit?: boolean;
 }
 
 export function Text({
@@ -25,6 +27,7 @@ export function Text({
   weight = textVariants[variant].weight,
   align,
   numeric = false,
+  fit = false,
   style,
   ...props
 }: TextProps) {
@@ -33,6 +36,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      {...(fit && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}
       style={[
         {

@@ -41,8 +41,8 @@ export function TextField({
   return (
     <Column grow={grow} style={{ gap: 6 }}>
       {!hideLabel && (
-        <Row justify="space-between" gap="xs">
-          <Text variant="caption" color="foregroundMuted" style={{ flexShrink: 0 }}>
+        <Row wrap justify="space-between" style={{ columnGap: spacing.xs }}>
+          <Text variant="caption" color="foregroundMuted">
             {label}
           </Text>
           {hint !== undefined && (

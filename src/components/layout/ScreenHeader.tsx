@@ -44,7 +44,7 @@ export function ScreenHeader({
           {titleAccessory}
         </Row>
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+          <Text variant="caption" color="foregroundMuted">
             {subtitle}
           </Text>
         ) : (

@@ -7,6 +7,8 @@ import { Text } from '@/components/common/Text';
 import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { spacing } from '@/theme/themes';
 
 import { LivePrice } from './PriceColumn';
 
@@ -19,14 +21,17 @@ interface InstrumentLabelProps {
 }
 
 export function InstrumentLabel({ instrument, detail, marks }: InstrumentLabelProps) {
+  const title = getInstrumentTitle(instrument);
   const subtitle = getInstrumentSubtitle(instrument);
+  const isLargeText = useIsLargeText();
   return (
     <Column grow>
-      <Text variant="body" weight="semibold">
-        {getInstrumentTitle(instrument)}
+      {/* A contract's title wraps between its words; a lone symbol would break inside one. */}
+      <Text variant="body" weight="semibold" fit={!title.includes(' ')}>
+        {title}
       </Text>
       <Row wrap style={{ columnGap: 6, minHeight: 18 }}>
-        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={isLargeText ? 3 : 1}>
           {detail ? `${subtitle} · ${detail}` : subtitle}
         </Text>
         {marks}
@@ -53,15 +58,21 @@ export function InstrumentRow({
   ...props
 }: InstrumentRowProps) {
   const navigation = useNavigation();
+  const isStacked = useIsLargeText();
   return (
     <Touchable
       onPress={() => navigation.navigate('Quote', { token: instrument.token, instrument })}
       {...props}
-      style={[ROW_STYLE, footer !== undefined && { flexWrap: 'wrap', rowGap: 6 }, style]}
+      style={[ROW_STYLE, style]}
     >
-      <InstrumentLabel instrument={instrument} detail={detail} marks={marks} />
-      {trailing}
-      {footer && <Column style={{ width: '100%' }}>{footer}</Column>}
+      <Column grow style={{ gap: 6 }}>
+        <Row style={{ columnGap: spacing.md }}>
+          <InstrumentLabel instrument={instrument} detail={detail} marks={marks} />
+          {!isStacked && trailing}
+        </Row>
+        {isStacked && trailing && <Row>{trailing}</Row>}
+        {footer}
+      </Column>
     </Touchable>
   );
 }

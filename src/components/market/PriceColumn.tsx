@@ -7,13 +7,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { type DecimalValue, parseDecimal } from '@/domain/decimal';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatChange, formatInstrumentPrice, MISSING_VALUE } from '@/domain/numberFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuote } from '@/hooks/useQuote';
-import type { ColorName } from '@/theme/themes';
+import { type ColorName, spacing } from '@/theme/themes';
 
 const FLASH_OPACITY = 0.24;
 const FLASH_DURATION_MS = 450;
@@ -40,17 +41,24 @@ interface PriceColumnProps {
   price: Price | undefined;
 }
 
-/** The last price above its change, at the end of a row. */
+/** The last price above its change at the end of a row, or beside it with large text. */
 export function PriceColumn({ instrument, price }: PriceColumnProps) {
-  return (
-    <Column align="flex-end" style={{ flexShrink: 1 }}>
+  const figures = (
+    <>
       <Text numeric variant="body" weight="semibold" color={getLtpColor(price)}>
         {formatInstrumentPrice(price?.ltp, instrument)}
       </Text>
-      <Text numeric variant="caption" align="right" color={getChangeColor(price)}>
+      <Text numeric variant="caption" color={getChangeColor(price)}>
         {price ? formatChange(price.ltp, price.close, instrument) : MISSING_VALUE}
       </Text>
-    </Column>
+    </>
+  );
+  return useIsLargeText() ? (
+    <Row wrap align="baseline" style={{ flexShrink: 1, columnGap: spacing.md }}>
+      {figures}
+    </Row>
+  ) : (
+    <Column align="flex-end">{figures}</Column>
   );
 }
 
@@ -58,7 +66,7 @@ export function PriceColumn({ instrument, price }: PriceColumnProps) {
 export function LivePrice({ instrument }: { instrument: InstrumentSummary }) {
   const quote = useQuote(instrument.token);
   return (
-    <Column style={{ maxWidth: '60%' }}>
+    <Column style={{ flexShrink: 1 }}>
       {/* The key resets the flash when a recycled row gets another instrument. */}
       <TickFlash key={instrument.token} ltp={quote?.isStale ? undefined : quote?.ltp} />
       <PriceColumn instrument={instrument} price={quote} />

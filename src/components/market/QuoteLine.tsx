@@ -11,16 +11,11 @@ interface QuoteLineProps {
   variant?: TextVariant;
 }
 
-/** The live price and its change on one line: "1,412.60 +18.40 (+1.32%)". */
+/** The live price and its change as one text: "1,412.60 +18.40 (+1.32%)". */
 export function QuoteLine({ instrument, variant = 'caption' }: QuoteLineProps) {
   const quote = useQuote(instrument.token);
   return (
-    <Text
-      numeric
-      variant={variant}
-      numberOfLines={1}
-      color={quote?.isStale ? 'foregroundStale' : 'foreground'}
-    >
+    <Text numeric variant={variant} color={quote?.isStale ? 'foregroundStale' : 'foreground'}>
       {formatInstrumentPrice(quote?.ltp, instrument)}{' '}
       {quote && (
         <Text numeric variant="caption" color={getChangeColor(quote)}>

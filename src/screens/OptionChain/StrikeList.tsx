@@ -62,7 +62,7 @@ export function StrikeList({ chain, showsGreeks, onSelect }: StrikeListProps) {
   );
 
   return (
-    <Table>
+    <Table testID="strike-table">
       <StrikeHeader showsGreeks={showsGreeks} />
       <FlashList
         data={items}
