@@ -44,8 +44,14 @@ def test_the_command_names_the_broken_rule_and_the_client(app, client, statement
 
 
 @pytest.mark.parametrize(
-    "statement", ["UPDATE ledger_entries SET amount = 0", "DELETE FROM ledger_entries"]
+    "statement",
+    [
+        "UPDATE ledger_entries SET amount = 0",
+        "DELETE FROM ledger_entries",
+        "UPDATE trades SET side = 'SELL'",
+        "DELETE FROM trades",
+    ],
 )
-def test_the_ledger_is_append_only(app, statement):
+def test_the_ledger_and_the_trades_are_append_only(app, statement):
     with pytest.raises(DBAPIError, match="append-only"):
         execute_sql(app, statement)

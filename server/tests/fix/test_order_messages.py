@@ -47,6 +47,19 @@ def test_fill_carries_its_quantity_and_price():
     assert report.fill_price == Decimal("99.95")
 
 
+@pytest.mark.parametrize(
+    ("transaction_type", "expected_terms"),
+    [(1, (0, None)), (2, (40, Decimal("99.95")))],
+    ids=["bust", "correction"],
+)
+def test_revision_names_the_fill_and_its_new_terms(transaction_type, expected_terms):
+    report = parse_report({20: transaction_type, 17: "E2", 19: "E1", 151: 60})
+
+    assert (report.kind, report.leaves_qty) == (ReportKind.FILL_REVISED, 60)
+    assert report.revised_execution_id == parse_report({}).execution_id
+    assert (report.fill_qty, report.fill_price) == expected_terms
+
+
 def test_exec_id_reused_on_another_day_is_another_execution():
     reports = [parse_report({60: time}) for time in ("20270111-05:00:00", "20270112-05:00:00")]
 
@@ -76,8 +89,8 @@ def test_report_kind(changes, expected_kind):
 
 @pytest.mark.parametrize(
     "changes",
-    [{150: "A"}, {150: "6"}, {150: "8", 103: 6}, {20: 1}, {20: 2}],
-    ids=["pending new", "pending cancel", "duplicate refused", "trade bust", "trade correction"],
+    [{150: "A"}, {150: "6"}, {150: "8", 103: 6}],
+    ids=["pending new", "pending cancel", "duplicate refused"],
 )
 def test_report_that_must_not_change_the_order(changes):
     assert parse_report(changes) is None

@@ -53,6 +53,8 @@ class ReportKind(StrEnum):
     """The order rests, or waits for its trigger."""
     TRIGGERED = "triggered"
     FILL = "fill"
+    FILL_REVISED = "fillRevised"
+    """The exchange corrected an earlier fill, or with a `fill_qty` of 0 cancelled (busted) it."""
     REPLACED = "replaced"
     CANCELLED = "cancelled"
     """On request, or by the exchange itself."""
@@ -78,3 +80,7 @@ class ExecutionReport:
     cumulative_qty: int = 0
     """The order's filled quantity at the exchange after this event."""
     reason: str | None = None
+    revised_execution_id: str | None = None
+    """For FILL_REVISED, the `execution_id` of the fill or of its latest correction."""
+    leaves_qty: int = 0
+    """For FILL_REVISED, the quantity that can still fill at the exchange."""

@@ -22,5 +22,7 @@ class FailedReport(Base):
     fill_price: Mapped[Decimal | None]
     cumulative_qty: Mapped[BigInt]
     reason: Mapped[str | None]
+    revised_execution_id: Mapped[str | None]
+    leaves_qty: Mapped[BigInt] = mapped_column(server_default="0")
     error: Mapped[str]
     attempted_at: Mapped[datetime] = mapped_column(index=True)

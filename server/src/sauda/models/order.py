@@ -198,13 +198,15 @@ class OutboxCommand(Base):
 
 
 class Trade(Base):
+    """One fill. Only a `TradeRevision` changes it, and a busted one stays with a `qty` of 0."""
+
     __tablename__ = "trades"
     __table_args__ = (
         UniqueConstraint("order_id", "execution_id"),
         Index(None, "trading_date", postgresql_using="brin"),
         Index(None, "client_id", "trading_date", "id"),
         Index(None, "trading_date", "product"),
-        CheckConstraint("qty > 0 AND price > 0", name="positive"),
+        CheckConstraint("qty >= 0 AND price > 0", name="positive"),
     )
 
     id: Mapped[BigInt] = mapped_column(Identity(), primary_key=True)
@@ -227,3 +229,6 @@ class Trade(Base):
     ts: Mapped[datetime]
 
     instrument: Mapped[Instrument] = relationship(lazy="joined", innerjoin=True)
+
+
+IS_NOT_BUSTED = Trade.qty > 0

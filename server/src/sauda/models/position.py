@@ -1,5 +1,6 @@
 from datetime import date
 from decimal import Decimal
+from typing import NamedTuple
 
 from sqlalchemy import CheckConstraint, ForeignKey, Identity, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -10,6 +11,13 @@ from sauda.domain.orders.positions import Exposure
 from sauda.domain.orders.pricing import calculate_average_price
 from sauda.models.base import Base, BigInt
 from sauda.models.instrument import Instrument
+
+
+class ProtectionLevels(NamedTuple):
+    stop_price: Decimal | None
+    target_price: Decimal | None
+    trail_step: Decimal | None
+    trail_price: Decimal | None
 
 
 class Position(Base):
@@ -67,6 +75,16 @@ class Position(Base):
         self.cost = exposure.cost
         self.mark_cost = exposure.mark_cost
         self.underlying_cost = exposure.underlying_cost
+
+    @property
+    def protection_levels(self) -> ProtectionLevels:
+        return ProtectionLevels(
+            self.stop_price, self.target_price, self.trail_step, self.trail_price
+        )
+
+    @protection_levels.setter
+    def protection_levels(self, levels: ProtectionLevels) -> None:
+        self.stop_price, self.target_price, self.trail_step, self.trail_price = levels
 
     @property
     def is_protected(self) -> bool:

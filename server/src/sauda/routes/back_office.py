@@ -14,8 +14,14 @@ from sauda.errors import ApiError, NotFoundError
 from sauda.models.fund_transfer import FundTransfer, TransferDirection
 from sauda.models.funds import LedgerEntry
 from sauda.models.import_job import ImportJob
+from sauda.routes.path_parameters import ID_PARAMETER
 from sauda.routes.reports import CSV_TYPE, send_csv
-from sauda.schemas.back_office import ImportJobSchema, TradeExportQuerySchema, UploadSchema
+from sauda.schemas.back_office import (
+    FailedReportListSchema,
+    ImportJobSchema,
+    TradeExportQuerySchema,
+    UploadSchema,
+)
 from sauda.schemas.reports import AdjustmentRequestSchema, LedgerEntrySchema
 from sauda.schemas.transfers import (
     FundTransferSchema,
@@ -27,6 +33,7 @@ from sauda.services import ledger_adjustments
 from sauda.services.context import get_config
 from sauda.services.imports import jobs
 from sauda.services.imports.importers import IMPORTERS
+from sauda.services.orders import failed_reports
 from sauda.services.reports.statements import write_all_trades
 from sauda.services.transfers import outcomes, withdrawals
 
@@ -97,3 +104,20 @@ def record_withdrawal_outcome(**outcome: Any) -> FundTransfer:
 def post_adjustment(**adjustment: Any) -> LedgerEntry:
     """Credit or debit a client's cash. Repeating a reference changes nothing."""
     return ledger_adjustments.post_adjustment(**adjustment)
+
+
+@blueprint.get("/failed-reports")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.arguments(TransferQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, FailedReportListSchema)
+def list_failed_reports(**page: Any) -> dict[str, Any]:
+    """List the exchange's reports that could not be applied, oldest first."""
+    return failed_reports.list_failed_reports(**page)
+
+
+@blueprint.delete(f"/failed-reports/{ID_PARAMETER}")
+@blueprint.doc(security=API_KEY_SECURITY)
+@blueprint.response(204)
+def dismiss_failed_report(id: int) -> None:
+    """Remove a report whose effect the back office has posted itself."""
+    failed_reports.dismiss_failed_report(id)

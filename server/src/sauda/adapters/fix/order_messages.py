@@ -1,6 +1,5 @@
 """Translates exchange commands into FIX messages, and FIX messages into execution reports."""
 
-import logging
 from dataclasses import replace
 from datetime import datetime
 
@@ -10,8 +9,6 @@ from sauda.adapters.fix.tags import MessageType, Tag
 from sauda.domain.enums import Side
 from sauda.domain.exchange_messages import CommandKind, ExchangeCommand, ExecutionReport, ReportKind
 from sauda.domain.time import get_ist_date
-
-logger = logging.getLogger(__name__)
 
 MESSAGE_TYPES = {
     CommandKind.NEW: MessageType.NEW_ORDER_SINGLE,
@@ -26,6 +23,7 @@ _ORD_TYPE_LIMIT, _ORD_TYPE_STOP_LIMIT = "2", "4"
 _HANDL_INST_AUTOMATED = "1"
 _TIME_IN_FORCE_DAY = "0"
 _EXEC_TRANS_TYPE_NEW, _EXEC_TRANS_TYPE_STATUS = "0", "3"
+_EXEC_TRANS_TYPE_CANCEL, _EXEC_TRANS_TYPE_CORRECT = "1", "2"
 _ORD_REJ_REASON_UNKNOWN_ORDER, _ORD_REJ_REASON_DUPLICATE = "5", "6"
 
 # The pending states are absent: they change nothing until their outcome arrives.
@@ -81,25 +79,23 @@ def parse_execution_report(message: Message) -> ExecutionReport | None:
     kind = _get_report_kind(message)
     if kind is None:
         return None
-    ts = _get_event_time(message)
     report = ExecutionReport(
         kind=kind,
         request_id=message.get_text(Tag.CL_ORD_ID),
-        # FIX requires ExecID to be unique only within a trading day.
-        execution_id=f"{get_ist_date(ts):%Y%m%d}:{message.get_text(Tag.EXEC_ID)}",
-        ts=ts,
+        execution_id=_get_execution_id(message, Tag.EXEC_ID),
+        ts=_get_event_time(message),
         cumulative_qty=message.get_integer(Tag.CUM_QTY),
         reason=message.find_text(Tag.TEXT),
     )
-    if kind is not ReportKind.FILL:
-        return report
-
-    fill_qty, fill_price = message.get_integer(Tag.LAST_SHARES), message.get_decimal(Tag.LAST_PX)
-    if not 0 < fill_qty <= MAX_FILL_QTY:
-        raise FieldError(Tag.LAST_SHARES, f"is {fill_qty}, outside 1 to {MAX_FILL_QTY}")
-    if fill_price == 0:
-        raise FieldError(Tag.LAST_PX, "is zero in a fill")
-    return replace(report, fill_qty=fill_qty, fill_price=fill_price)
+    if kind is ReportKind.FILL_REVISED:
+        report = replace(
+            report,
+            revised_execution_id=_get_execution_id(message, Tag.EXEC_REF_ID),
+            leaves_qty=message.get_integer(Tag.LEAVES_QTY),
+        )
+        is_correction = message.get_text(Tag.EXEC_TRANS_TYPE) == _EXEC_TRANS_TYPE_CORRECT
+        return _add_fill(report, message) if is_correction else report
+    return _add_fill(report, message) if kind is ReportKind.FILL else report
 
 
 def parse_cancel_reject(message: Message) -> ExecutionReport:
@@ -115,6 +111,15 @@ def parse_message_reject(reject: Message, request: Message) -> ExecutionReport |
     if kind is None:
         return None
     return _build_refusal(kind, request.get_text(Tag.CL_ORD_ID), reject)
+
+
+def _add_fill(report: ExecutionReport, message: Message) -> ExecutionReport:
+    fill_qty, fill_price = message.get_integer(Tag.LAST_SHARES), message.get_decimal(Tag.LAST_PX)
+    if not 0 < fill_qty <= MAX_FILL_QTY:
+        raise FieldError(Tag.LAST_SHARES, f"is {fill_qty}, outside 1 to {MAX_FILL_QTY}")
+    if fill_price == 0:
+        raise FieldError(Tag.LAST_PX, "is zero in a fill")
+    return replace(report, fill_qty=fill_qty, fill_price=fill_price)
 
 
 def _build_refusal(kind: ReportKind, request_id: str, message: Message) -> ExecutionReport:
@@ -134,17 +139,19 @@ def _get_report_kind(message: Message) -> ReportKind | None:
         if reject_reason == _ORD_REJ_REASON_UNKNOWN_ORDER:
             return ReportKind.UNKNOWN_ORDER
         return _KINDS_BY_ORD_STATUS.get(message.get_text(Tag.ORD_STATUS))
+    if transaction_type in (_EXEC_TRANS_TYPE_CANCEL, _EXEC_TRANS_TYPE_CORRECT):
+        return ReportKind.FILL_REVISED
     if transaction_type != _EXEC_TRANS_TYPE_NEW:
-        logger.critical(
-            "ExecID %s cancels or corrects a fill of ClOrdID %s; the back office must adjust it",
-            message.find_text(Tag.EXEC_ID),
-            message.find_text(Tag.CL_ORD_ID),
-        )
-        return None
+        raise FieldError(Tag.EXEC_TRANS_TYPE, f"is {transaction_type}, outside 0 to 3")
     if reject_reason == _ORD_REJ_REASON_DUPLICATE:
         # Only the copy was refused. The first order with this ClOrdID is still live.
         return None
     return _KINDS_BY_EXEC_TYPE.get(message.get_text(Tag.EXEC_TYPE))
+
+
+def _get_execution_id(message: Message, tag: Tag) -> str:
+    # FIX requires ExecID to be unique only within a trading day.
+    return f"{get_ist_date(_get_event_time(message)):%Y%m%d}:{message.get_text(tag)}"
 
 
 def _get_event_time(message: Message) -> datetime:

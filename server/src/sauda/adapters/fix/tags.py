@@ -11,6 +11,7 @@ class Tag(IntEnum):
     CUM_QTY = 14
     END_SEQ_NO = 16
     EXEC_ID = 17
+    EXEC_REF_ID = 19
     EXEC_TRANS_TYPE = 20
     HANDL_INST = 21
     LAST_PX = 31
@@ -46,6 +47,7 @@ class Tag(IntEnum):
     RESET_SEQ_NUM_FLAG = 141
     NO_RELATED_SYM = 146
     EXEC_TYPE = 150
+    LEAVES_QTY = 151
     SECURITY_TYPE = 167
     MATURITY_MONTH_YEAR = 200
     PUT_OR_CALL = 201

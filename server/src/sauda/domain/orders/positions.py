@@ -79,6 +79,26 @@ def net_exposures(current: Exposure, incoming: Exposure) -> Netting:
     )
 
 
+def undo_trades(
+    exposure: Exposure,
+    bought_qty: int,
+    paid_value: Decimal,
+    realised_pnl: Decimal,
+    day_realised_pnl: Decimal,
+) -> Exposure:
+    """Return `exposure` before trades with these totals, without its `underlying_cost`.
+
+    `bought_qty` and `paid_value` are buys less sales. Whatever their sequence, the trades changed
+    the signed cost by `paid_value` plus the P&L that they realised.
+    """
+    sign = exposure.side.sign
+    return Exposure(
+        exposure.net_qty - bought_qty,
+        abs(sign * exposure.cost - paid_value - realised_pnl),
+        abs(sign * exposure.mark_cost - paid_value - day_realised_pnl),
+    )
+
+
 def is_settled_by_value(contract: Contract, product: Product) -> bool:
     """Return whether trades post their whole value to cash, instead of only their P&L."""
     return product is Product.CNC or contract.is_option

@@ -14,7 +14,6 @@ from sauda.domain.orders.terms import INTRADAY_PRODUCTS
 from sauda.models.base import db
 from sauda.models.expired_position import ExpiredPosition
 from sauda.models.funds import LedgerKind
-from sauda.models.holding import Holding
 from sauda.models.instrument import Instrument
 from sauda.models.notification import NotificationKind
 from sauda.models.pnl_adjustment import AdjustmentKind
@@ -25,7 +24,7 @@ from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.day_end import close_position
 from sauda.services.orders.ledger import post_ledger_entry
-from sauda.services.orders.positions import mark_position, set_exposure
+from sauda.services.orders.positions import add_to_holding, mark_position, set_exposure
 from sauda.services.portfolio_changes import record_pnl_adjustment
 from sauda.services.standing_instructions.from_protection import create_gtt_from_protection
 
@@ -57,14 +56,7 @@ def settle_position(account: Account, position: Position, close: SessionClose) -
 
 
 def _move_to_holding(account: Account, position: Position, close: SessionClose) -> None:
-    holding = account.find_holding(position.token)
-    if holding is None:
-        holding = Holding(
-            client_id=account.client_id, token=position.token, qty=0, t1_qty=0, cost=ZERO
-        )
-        db.session.add(holding)
-    holding.qty += position.net_qty
-    holding.cost += position.cost
+    holding = add_to_holding(account, position.token, position.net_qty, position.cost)
     holding.t1_qty += position.net_qty
     holding.t1_settles_on = close.next_trading_date
     holding.last_buy_date = close.trading_date

@@ -83,7 +83,7 @@ def assess_order(
     expected_price = get_expected_price(terms, ltp)
     limit_price = calculate_limit_price(terms, contract, ltp)
     margin_price = limit_price if needs_cash else expected_price
-    underlying_price = _get_underlying_price(instrument, terms.side, existing_order)
+    underlying_price = get_underlying_price(instrument, terms.side, existing_order)
     exit_qty, competing_exits = _find_exit_qty(account, instrument, terms, existing_order)
     summary = get_funds_summary(account)
     own_reservation = existing_order.reserved_amount if existing_order else ZERO
@@ -168,7 +168,7 @@ def _slice_order(instrument: Instrument, qty: int, *, can_slice: bool) -> list[i
     return slice_qty(qty, instrument.contract)
 
 
-def _get_underlying_price(
+def get_underlying_price(
     instrument: Instrument, side: Side, existing_order: Order | None
 ) -> Decimal | None:
     if not instrument.is_option or side is Side.BUY:

@@ -2,6 +2,7 @@
 
 import logging
 from dataclasses import asdict, fields
+from typing import Any
 
 from sqlalchemy import select
 from sqlalchemy.exc import DataError, OperationalError
@@ -11,6 +12,7 @@ from sauda.models.base import db
 from sauda.models.failed_report import FailedReport
 from sauda.services.context import get_now
 from sauda.services.orders.reports import apply_report
+from sauda.services.paging import build_page
 from sauda.services.transactions import transaction
 
 logger = logging.getLogger(__name__)
@@ -41,6 +43,21 @@ def retry_failed_reports() -> None:
         except Exception as error:
             with transaction():
                 row.error, row.attempted_at = repr(error), get_now()
+
+
+def list_failed_reports(limit: int, cursor: int = 0) -> dict[str, Any]:
+    """Return one page, oldest first."""
+    query = select(FailedReport).where(FailedReport.id > cursor).order_by(FailedReport.id)
+    return build_page(db.session.scalars(query.limit(limit + 1)), limit, lambda row: row.id)
+
+
+def dismiss_failed_report(report_id: int) -> None:
+    """Stop retrying a report that the back office has dealt with. A repeat changes nothing."""
+    with transaction():
+        row = db.session.get(FailedReport, report_id)
+        if row is not None:
+            logger.warning("The back office dismissed execution_id=%s", row.execution_id)
+            db.session.delete(row)
 
 
 def _store_report(report: ExecutionReport, error: Exception) -> None:

@@ -14,7 +14,7 @@ from sauda.services.orders.account import Account
 from sauda.services.orders.assessment import owes_depository_charge
 from sauda.services.orders.ledger import post_ledger_entry
 from sauda.services.orders.lifecycle import record_change
-from sauda.services.orders.positions import apply_trade
+from sauda.services.orders.positions import TradeEffect, apply_trade
 
 
 def book_fill(account: Account, order: Order, report: ExecutionReport) -> None:
@@ -23,36 +23,23 @@ def book_fill(account: Account, order: Order, report: ExecutionReport) -> None:
     if price is None or price <= 0 or not 0 < qty <= order.qty - order.filled_qty:
         raise ValueError(f"fill_qty={qty} at fill_price={price} does not fit order id={order.id}")
 
-    instrument, product = order.instrument, order.position_product
-    value = instrument.contract.calculate_value(qty, price)
-    underlying_value = instrument.contract.calculate_value(qty, order.underlying_price or ZERO)
-    order.has_depository_charge |= owes_depository_charge(
-        account, order.token, product, order.side, qty
-    )
-    position = account.get_or_create_position(instrument, product)
-    effect = apply_trade(account, position, order.side, qty, value, underlying_value)
-    charges = _add_to_order(account, order, qty, value)
-    position.charges += charges
-
     trade = Trade(
         order_id=order.id,
         execution_id=report.execution_id,
         client_id=order.client_id,
         token=order.token,
+        instrument=order.instrument,
         side=order.side,
-        product=product,
+        product=order.position_product,
         qty=qty,
         price=price,
-        value=value,
-        charges=charges,
-        realised_pnl=effect.realised_pnl,
-        cash_amount=effect.cash_amount,
         trading_date=order.trading_date,
         ts=report.ts,
     )
+    effect = apply_fill(account, order, trade)
+    order.exit_qty = max(order.exit_qty - qty, 0)
     db.session.add(trade)
-    verb = "Bought" if order.side is Side.BUY else "Sold"
-    description = f"{verb} {qty} {instrument.display_name} at {format_decimal(price)}"
+    description = describe_trade(trade)
     post_ledger_entry(
         account,
         LedgerKind.TRADE,
@@ -61,24 +48,53 @@ def book_fill(account: Account, order: Order, report: ExecutionReport) -> None:
         trade=trade,
         unsettled_amount=effect.unsettled_amount,
     )
-    post_ledger_entry(account, LedgerKind.CHARGES, -charges, f"Charges: {description}", trade=trade)
+    post_ledger_entry(
+        account, LedgerKind.CHARGES, -trade.charges, f"Charges: {description}", trade=trade
+    )
 
     status = OrderStatus.FILLED if order.filled_qty == order.qty else OrderStatus.PARTIALLY_FILLED
     if order.is_working and status is OrderStatus.FILLED:
         order.reject_reason = None
     note = f"Filled {qty} at {format_decimal(price)}"
     record_change(account, order, note, status if order.is_working else None)
+    add_to_bracket(account, order, qty)
 
-    if product in BRACKET_PRODUCTS:
-        entry = order if order.parent_id is None else account.get_order(order.parent_id)
-        entry.bracket_qty += qty if entry is order else -qty
+
+def apply_fill(account: Account, order: Order, trade: Trade) -> TradeEffect:
+    """Add `trade` to its order and position, and set its amounts. The caller posts the cash."""
+    instrument, product, qty = order.instrument, order.position_product, trade.qty
+    value = instrument.contract.calculate_value(qty, trade.price)
+    underlying_value = instrument.contract.calculate_value(qty, order.underlying_price or ZERO)
+    order.has_depository_charge |= owes_depository_charge(
+        account, order.token, product, order.side, qty
+    )
+    position = account.get_or_create_position(instrument, product)
+    effect = apply_trade(account, position, order.side, qty, value, underlying_value)
+    trade.value, trade.charges = value, _add_to_order(account, order, qty, value)
+    trade.realised_pnl, trade.cash_amount = effect.realised_pnl, effect.cash_amount
+    position.charges += trade.charges
+    return effect
+
+
+def add_to_bracket(account: Account, order: Order, filled_qty: int) -> None:
+    """For a BO or CO, count `filled_qty` of its entry as opened, and of any other as closed."""
+    if order.position_product not in BRACKET_PRODUCTS:
+        return
+    if order.parent_id is None:
+        order.bracket_qty += filled_qty
+    else:
+        account.get_order(order.parent_id).bracket_qty -= filled_qty
+
+
+def describe_trade(trade: Trade) -> str:
+    verb = "Bought" if trade.side is Side.BUY else "Sold"
+    return f"{verb} {trade.qty} {trade.instrument.display_name} at {format_decimal(trade.price)}"
 
 
 def _add_to_order(account: Account, order: Order, qty: int, value: Decimal) -> Decimal:
     """Return the increase of the order's charges, which are computed on its filled total."""
     order.filled_qty += qty
     order.filled_value += value
-    order.exit_qty = max(order.exit_qty - qty, 0)
     previous_charges = order.charges
     order.charges = calculate_order_charges(
         plan_id=account.client.plan_id,

@@ -15,6 +15,7 @@ from sauda.domain.orders.positions import (
     prorate,
 )
 from sauda.models.base import db
+from sauda.models.holding import Holding
 from sauda.models.position import Position
 from sauda.services.orders.account import Account
 from sauda.services.orders.protection import clear_protection
@@ -95,6 +96,16 @@ def mark_position(position: Position, price: Decimal, trading_date: date) -> Dec
     if position.trading_date == trading_date:
         position.day_realised += pnl
     return pnl
+
+
+def add_to_holding(account: Account, token: int, qty: int, cost: Decimal) -> Holding:
+    holding = account.find_holding(token)
+    if holding is None:
+        holding = Holding(client_id=account.client_id, token=token, qty=0, t1_qty=0, cost=ZERO)
+        db.session.add(holding)
+    holding.qty += qty
+    holding.cost += cost
+    return holding
 
 
 def _sell_from_holding(account: Account, position: Position, sale: Exposure) -> Decimal:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, TextClause, or_, select, tuple_
 from sauda.domain.enums import OrderStatus
 from sauda.models.base import db
 from sauda.models.funds import LedgerEntry
-from sauda.models.order import IS_WORKING, Order, Trade
+from sauda.models.order import IS_NOT_BUSTED, IS_WORKING, Order, Trade
 from sauda.schemas.history import format_cursor
 from sauda.services.context import get_today
 from sauda.services.orders.account import lock_account
@@ -62,7 +62,7 @@ def list_orders(client_id: str, group: str | None = None, **page: Any) -> dict[s
 
 
 def list_trades(client_id: str, **page: Any) -> dict[str, Any]:
-    return _list_page(Trade, client_id, [], **page)
+    return _list_page(Trade, client_id, [IS_NOT_BUSTED], **page)
 
 
 def list_ledger_entries(client_id: str, **page: Any) -> dict[str, Any]:
@@ -72,7 +72,7 @@ def list_ledger_entries(client_id: str, **page: Any) -> dict[str, Any]:
 def get_order_detail(client_id: str, order_id: int) -> Overlay:
     with lock_account(client_id) as account:
         order = account.get_order(order_id)
-        trades = select(Trade).where(Trade.order_id == order.id).order_by(Trade.id)
+        trades = select(Trade).where(Trade.order_id == order.id, IS_NOT_BUSTED).order_by(Trade.id)
         return Overlay(
             order,
             history=[order.placement_event, *db.session.scalars(order.events.select())],

@@ -22,6 +22,7 @@ from sauda.services.orders.lifecycle import (
     record_change,
 )
 from sauda.services.orders.outbox import parse_request_id
+from sauda.services.orders.trade_revisions import revise_trade
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +35,9 @@ def apply_report(report: ExecutionReport) -> None:
     client_id = db.session.scalars(select(Order.client_id).where(Order.id == order_id)).one()
     with lock_account(client_id) as account:
         order = account.get_order(order_id)
+        if report.kind is ReportKind.FILL_REVISED:
+            revise_trade(account, order, report)
+            return
         previous_version, previous_claim = order.version, _get_claim(order)
         was_status_requested, order.is_status_requested = order.is_status_requested, False
 

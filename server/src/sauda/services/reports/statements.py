@@ -7,13 +7,13 @@ from datetime import date, datetime
 from tempfile import SpooledTemporaryFile
 from typing import IO, TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from sauda.domain.spreadsheet import Cell, format_cell
 from sauda.domain.time import IST
 from sauda.models.base import db
 from sauda.models.funds import LedgerEntry
-from sauda.models.order import Trade
+from sauda.models.order import IS_NOT_BUSTED, Trade
 
 Row = TypeVar("Row", Trade, LedgerEntry)
 
@@ -28,7 +28,7 @@ LEDGER_COLUMNS = ("Time (IST)", "Type", "Description", "Debit", "Credit", "Balan
 
 
 def write_trade_book(client_id: str, from_date: date, to_date: date) -> IO[bytes]:
-    trades = _iterate_rows(Trade, client_id, from_date, to_date)
+    trades = _iterate_rows(Trade, client_id, from_date, to_date, IS_NOT_BUSTED)
     return _write_csv(TRADE_COLUMNS, map(_list_trade_cells, trades))
 
 
@@ -36,7 +36,7 @@ def write_all_trades(trading_date: date) -> IO[bytes]:
     """Write every client's trades of one day, for the back office."""
     trades = db.session.scalars(
         select(Trade)
-        .where(Trade.trading_date == trading_date)
+        .where(Trade.trading_date == trading_date, IS_NOT_BUSTED)
         .order_by(Trade.id)
         .execution_options(yield_per=FETCH_SIZE)
     )
@@ -50,11 +50,16 @@ def write_ledger(client_id: str, from_date: date, to_date: date) -> IO[bytes]:
 
 
 def _iterate_rows(
-    model: type[Row], client_id: str, from_date: date, to_date: date
+    model: type[Row],
+    client_id: str,
+    from_date: date,
+    to_date: date,
+    *conditions: ColumnElement[bool],
 ) -> Iterator[Row]:
     yield from db.session.scalars(
         select(model)
         .where(model.client_id == client_id, model.trading_date.between(from_date, to_date))
+        .where(*conditions)
         .order_by(model.trading_date, model.id)
         .execution_options(yield_per=FETCH_SIZE)
     )
