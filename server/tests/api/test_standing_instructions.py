@@ -142,6 +142,21 @@ def test_oco_sells_a_holding(server, share):
     assert client.get("/holdings").json["items"][0]["qty"] == 30
 
 
+def test_oco_may_have_only_a_stop_loss(server, client, long_future):
+    create_instruction(client, long_future, SELL_OCO | {"upperTrigger": None})
+
+    server.publish_trade(long_future["token"], 90)
+
+    assert get_position(client, long_future)["netQty"] == 0
+
+
+def test_oco_needs_no_active_segment(server, share):
+    holding = {"token": share["token"], "qty": 50, "avgCost": "70"}
+    client = server.create_client(segments=["FO"], holdings=[holding])
+
+    assert create_instruction(client, share, SELL_OCO)["status"] == "active"
+
+
 def test_modify_moves_the_trigger(server, client, share):
     instruction = create_instruction(client, share, BUY_GTT)
     client.put(f"{PATH}/{instruction['id']}", BUY_GTT | {"lowerTrigger": "90"})

@@ -17,7 +17,7 @@ class InstructionKind(StrEnum):
     SINGLE = "single"
     """A GTT with one trigger, which places a limit or market order."""
     OCO = "oco"
-    """A GTT with a stop-loss and a target, which exits at market and never opens a position."""
+    """A GTT with a stop-loss, a target or both. It exits at market and never opens a position."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -67,8 +67,8 @@ def _check_trigger(
 def _check_shape(terms: InstructionTerms) -> str | None:
     trigger_count = (terms.lower_trigger is not None) + (terms.upper_trigger is not None)
     if terms.kind is InstructionKind.OCO:
-        is_valid = trigger_count == 2 and terms.price is None
-        return None if is_valid else "An OCO takes both triggers and no price"
+        is_valid = trigger_count > 0 and terms.price is None
+        return None if is_valid else "An OCO takes a stop-loss, a target or both, and no price"
     if trigger_count != 1:
         return "Give one trigger"
     has_order_terms = (terms.side, terms.qty, terms.price) != (None, None, None)

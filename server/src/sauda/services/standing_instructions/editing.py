@@ -114,14 +114,14 @@ def _check_terms(account: Account, instrument: Instrument, terms: InstructionTer
         raise InvalidFieldsError(errors)
     if terms.side is None or terms.qty is None:
         return
-    if instrument.segment not in account.client.segments_enabled:
-        raise InvalidFieldsError({"token": "This segment is not active on your account"})
     if terms.kind is InstructionKind.OCO:
         product = instrument.contract.carry_product
         closable_qty = get_closable_qty(account, instrument.token, product, terms.side)
         if terms.qty > closable_qty:
             message = f"An OCO only exits: you have {closable_qty} to {terms.side.lower()}"
             raise InvalidFieldsError({"qty": message})
+    elif instrument.segment not in account.client.segments_enabled:
+        raise InvalidFieldsError({"token": "This segment is not active on your account"})
 
 
 def _get_instruction(client_id: str, instruction_id: int) -> StandingInstruction:
