@@ -1,19 +1,14 @@
 import { useEffect } from 'react';
 
 import { SECOND_MS } from '@/domain/time';
-import { queryClient } from '@/services/query/queryClient';
 import { reconcilePendingRequests } from '@/stores/orderSubmission';
 import { receiveOrders } from '@/stores/orderUpdates';
 import { useHasUnresolvedRequest } from '@/stores/pendingOrders';
 
-import { useClientEvent, useReconnect } from './useClientEvent';
+import { useClientEvent } from './useClientEvent';
 import { useConnection } from './useConnection';
 
 const LOOKUP_INTERVAL_MS = 2 * SECOND_MS;
-
-function refetchOrderDetails(): void {
-  void queryClient.invalidateQueries({ queryKey: ['orderDetail'] });
-}
 
 /** Applies live order events and resolves unanswered requests. Mount it once while signed in. */
 export function useOrderSync(): void {
@@ -21,7 +16,6 @@ export function useOrderSync(): void {
   const hasUnresolvedRequest = useHasUnresolvedRequest();
 
   useClientEvent('order', (order) => receiveOrders([order]));
-  useReconnect(refetchOrderDetails);
 
   useEffect(() => {
     if (!isLive || !hasUnresolvedRequest) return;

@@ -8,7 +8,12 @@ import type { Subscription } from '@/services/realtime/StreamConnection';
 import { startQuotePersistence } from './quotePersistence';
 import { useSessionStore } from './session';
 import { settingsStore } from './settings';
-import { createStreamListener, setConnectionStatus } from './streamListener';
+import { useSignInStore } from './signIn';
+import {
+  createStreamListener,
+  invalidateEventDrivenQueries,
+  setConnectionStatus,
+} from './streamListener';
 import { useSubscriptionStore } from './subscriptions';
 
 function getSubscription(): Subscription {
@@ -17,7 +22,19 @@ function getSubscription(): Subscription {
 }
 
 /**
- * Streams whenever the session is unlocked, the app is in the foreground and the phone has a
+ * Returns the session's token once the server has accepted its PIN. That includes a session that is
+ * only locked on the phone, so that the handshakes overlap the typing of the PIN. No screen is
+ * mounted then, so nothing is subscribed and no client event is shown.
+ */
+function getStreamToken(): string | null {
+  const { status, session } = useSessionStore.getState();
+  if (!session) return null;
+  const isSaved = useSignInStore.getState().savedSession?.token === session.token;
+  return status === 'active' || isSaved ? session.token : null;
+}
+
+/**
+ * Streams whenever the client is signed in, the app is in the foreground and the phone has a
  * network. Returns the function that stops it.
  */
 export function startRealtime(apiUrl: string): () => void {
@@ -27,9 +44,7 @@ export function startRealtime(apiUrl: string): () => void {
   let hasNetwork = true;
 
   function updateClient(): void {
-    const { status, session } = useSessionStore.getState();
-    const canStream = status === 'active' && hasNetwork && !isInBackground;
-    const token = canStream && session ? session.token : null;
+    const token = hasNetwork && !isInBackground ? getStreamToken() : null;
     if (token !== null && token === connectedToken) return;
 
     client?.stop();
@@ -49,6 +64,10 @@ export function startRealtime(apiUrl: string): () => void {
   const stopFunctions = [
     startQuotePersistence(),
     useSessionStore.subscribe(updateClient),
+    useSessionStore.subscribe(({ status }, previous) => {
+      // Client events have no listener behind the PIN.
+      if (status === 'active' && previous.status === 'locked') invalidateEventDrivenQueries();
+    }),
     useSubscriptionStore.subscribe(updateSubscription),
     settingsStore.useStore.subscribe(updateSubscription),
     NetInfo.addEventListener(({ isConnected }) => {

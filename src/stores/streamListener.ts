@@ -21,6 +21,7 @@ const SAVE_INTERVAL_MS = 30 * SECOND_MS;
 /** The reads that client events keep current, and that a gap therefore leaves wrong. */
 const EVENT_DRIVEN_QUERY_KEYS: unknown[] = [
   'orders',
+  'orderDetail',
   'trades',
   'positions',
   'holdings',
@@ -37,6 +38,14 @@ export function setConnectionStatus(status: ConnectionStatus): void {
   useConnectionStore.setState({ status });
   updateStaleFlags();
   if (wasLive) saveStreamState();
+}
+
+/** Call it when client events may have been missed. It also retries the reads that failed. */
+export function invalidateEventDrivenQueries(): void {
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey, state }) =>
+      EVENT_DRIVEN_QUERY_KEYS.includes(queryKey[0]) || state.status === 'error',
+  });
 }
 
 function saveStreamState(): void {
@@ -71,10 +80,7 @@ export function createStreamListener(): StreamClientListener {
     },
 
     onConnect() {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey, state }) =>
-          EVENT_DRIVEN_QUERY_KEYS.includes(queryKey[0]) || state.status === 'error',
-      });
+      invalidateEventDrivenQueries();
       dispatchClientEvent('reconnect');
     },
 

@@ -1,6 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 
 import type { Depth, Quote } from '@/domain/quote';
+import { SECOND_MS } from '@/domain/time';
 
 import {
   decodeDeltas,
@@ -9,6 +10,7 @@ import {
   decodeSnapshots,
   type Heartbeat,
 } from './quoteCodec';
+import { TokenThrottle } from './TokenThrottle';
 import { MalformedFrameError } from './varint';
 
 // The WebSocket header and Engine.IO's type character. A frame from the phone adds a 4-byte mask.
@@ -41,6 +43,10 @@ export class StreamConnection {
   private readonly socket: Socket;
   /** The quotes that the server's deltas on this socket refer to. */
   private readonly quotes = new Map<string, Quote>();
+  // The server sends one batch a second in data saver, but a stalled link delivers several at once.
+  private readonly dataSaverThrottle = new TokenThrottle(SECOND_MS, (tokens) =>
+    this.listener.onQuotes(tokens.flatMap((token) => this.quotes.get(token) ?? [])),
+  );
   private sentSubscription: Subscription;
 
   constructor(
@@ -75,6 +81,7 @@ export class StreamConnection {
   }
 
   close(): void {
+    this.dataSaverThrottle.discardDeferredChanges();
     this.socket.removeAllListeners();
     this.socket.disconnect();
   }
@@ -125,7 +132,11 @@ export class StreamConnection {
   private receiveQuotes(quotes: Quote[]): void {
     const subscribed = quotes.filter(({ token }) => this.sentSubscription.tokens.includes(token));
     subscribed.forEach((quote) => this.quotes.set(quote.token, quote));
-    this.listener.onQuotes(subscribed);
+    if (this.subscription.dataSaver) {
+      this.dataSaverThrottle.addChanges(subscribed.map(({ token }) => token));
+    } else {
+      this.listener.onQuotes(subscribed);
+    }
   }
 
   private addByteCounters(): void {
