@@ -1,9 +1,13 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { themes } from './src/theme/themes';
 
 const APPLICATION_ID = 'com.sauda.app';
-const BRAND_BACKGROUND = '#04141B';
+const BRAND_BACKGROUND = themes.dark.colors.screenBackground;
 
 function readApiUrl(): string {
   const apiUrl = process.env.SAUDA_API_URL ?? '';
