@@ -6,14 +6,14 @@ import { z } from 'zod';
 import { App } from '@/App';
 import { startCrashReporter } from '@/services/device/bugsnagReporter';
 import { createPhoneServices } from '@/services/device/phoneServices';
-import { configureNetworkProbe } from '@/services/realtime/networkProbe';
+import { disableNetworkProbe } from '@/services/realtime/networkProbe';
 
 const { apiUrl, bugsnagApiKey } = z
   .object({ apiUrl: z.string(), bugsnagApiKey: z.string().optional() })
   .parse(Constants.expoConfig?.extra);
 
-// Bugsnag subscribes to NetInfo, so the probe is configured first.
-configureNetworkProbe(apiUrl);
+// Bugsnag subscribes to NetInfo, so the probe is disabled first.
+disableNetworkProbe();
 const services = createPhoneServices(apiUrl, startCrashReporter(bugsnagApiKey));
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,8 +1,9 @@
 import { APP_VERSION } from '@/config/appVersion';
 import { clientQuery } from '@/hooks/queries/client';
 import { configureApi } from '@/services/api/client';
-import type { ApiError } from '@/services/api/errors';
 import { installDeviceServices, type DeviceServices } from '@/services/device/deviceServices';
+import { createRequestFailureReporter } from '@/services/device/requestFailureReporter';
+import { startFocusTracking } from '@/services/query/appFocus';
 import { queryClient } from '@/services/query/queryClient';
 import { onStorageWriteFailure } from '@/services/storage/records';
 import { startAutoLock } from '@/stores/autoLock';
@@ -18,15 +19,9 @@ export function connectServices(services: DeviceServices): () => void {
   const { apiUrl, crashReporter, appSwitcherGuard, orientationLock } = services;
   installDeviceServices(services);
 
-  function reportFailedRequest({ isRefusal, method, path, status, code }: ApiError): void {
-    // A refusal, such as a wrong code, is the server working as it should.
-    if (isRefusal) return;
-    crashReporter.reportError(new Error(`${method} ${path} failed: ${status ?? code}`));
-  }
-
   configureApi({
     baseUrl: apiUrl,
-    onRequestFailure: reportFailedRequest,
+    onRequestFailure: createRequestFailureReporter(crashReporter),
     onBytesTransferred: recordDataUsage,
   });
   appSwitcherGuard.hideContent().catch(crashReporter.reportError);
@@ -34,6 +29,7 @@ export function connectServices(services: DeviceServices): () => void {
 
   const stopFunctions = [
     startQueryPersistence(APP_VERSION),
+    startFocusTracking(),
     startAutoLock(),
     startRealtime(apiUrl),
     onClientChange((clientId) => crashReporter.setClientId(clientId ?? undefined)),

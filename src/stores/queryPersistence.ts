@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import {
@@ -39,8 +38,7 @@ function persistClientCache(clientId: string, appVersion: string): () => void {
     }
   });
 
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    focusManager.setFocused(state === 'active');
+  const appStateSubscription = AppState.addEventListener('change', () => {
     // Timers stop in the background, where the system may end the process.
     if (saveTimer) void saveCache();
   });

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 
 import { App } from '@/App';
 import { createPhoneServices } from '@/services/device/phoneServices';
-import { configureNetworkProbe } from '@/services/realtime/networkProbe';
+import { disableNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { consoleCrashReporter } from '../consoleCrashReporter';
 import { StandInUpiApp, standInUpiLauncher } from '../StandInUpiApp';
@@ -12,7 +12,7 @@ import { StandInUpiApp, standInUpiLauncher } from '../StandInUpiApp';
 const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
 const apiUrl = `http://${host}:${Constants.expoConfig?.extra?.serverPort}`;
 
-configureNetworkProbe(apiUrl);
+disableNetworkProbe();
 const services = {
   ...createPhoneServices(apiUrl, consoleCrashReporter),
   upiLauncher: standInUpiLauncher,

@@ -1,13 +1,13 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
-import { configureNetworkProbe } from '@/services/realtime/networkProbe';
+import { disableNetworkProbe } from '@/services/realtime/networkProbe';
 
 import { StandInUpiApp } from '../StandInUpiApp';
 import { browserServices } from './browserServices';
 import { followBrowserFontSize } from './followBrowserFontSize';
 
-configureNetworkProbe(browserServices.apiUrl);
+disableNetworkProbe();
 followBrowserFontSize();
 
 // Skia's modules read CanvasKit when they are imported, so the app is imported after it has loaded.

@@ -1,12 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
 /**
- * Points NetInfo's reachability check at our server, in place of a Google host. Configuring drops
- * NetInfo's listeners, so call it before anything subscribes, Bugsnag included.
+ * Stops NetInfo from polling a Google host: the socket's heartbeat already shows whether the server
+ * is reachable. Configuring drops NetInfo's listeners, so call it before anything subscribes.
  */
-export function configureNetworkProbe(apiUrl: string): void {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
-  });
+export function disableNetworkProbe(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 }
