@@ -2,6 +2,7 @@ import ssl
 
 import pytest
 
+from sauda.adapters.fix import reader
 from sauda.adapters.fix.session import FixSession
 from sauda.adapters.fix.store import SessionStore
 from sauda.adapters.fix.tags import MessageType, Tag
@@ -173,12 +174,7 @@ def test_message_is_delivered_again_after_its_handler_raises(session, peer, text
     assert texts == ["fill"]
 
 
-def test_slow_handler_gives_the_rest_of_a_burst_to_the_next_poll(session, peer, clock, texts):
-    def handle_slowly(message):
-        texts.append(message.get_text(Tag.TEXT))
-        clock.advance(seconds=1)
-
-    peer.poll = lambda: session.poll_messages(handle_slowly)
+def test_slow_handler_gives_the_rest_of_a_burst_to_the_next_poll(slow_poll, session, peer, texts):
     peer.socket.sendall(
         b"".join(build_frame(NEWS, {Tag.TEXT: number}, number) for number in (2, 3))
     )
@@ -186,6 +182,66 @@ def test_slow_handler_gives_the_rest_of_a_burst_to_the_next_poll(session, peer, 
 
     assert texts == ["2"]
     assert session.has_backlog
+
+
+@pytest.fixture
+def slow_poll(session, peer, clock, texts):
+    """Each poll processes one application message."""
+
+    def handle_slowly(message):
+        texts.append(message.get_text(Tag.TEXT))
+        clock.advance(seconds=0.3)
+
+    peer.poll = lambda: session.poll_messages(handle_slowly)
+
+
+def send_backlog(peer, last_frame):
+    """Send MsgSeqNum 2 to 11 and then `last_frame`, in one write."""
+    frames = [build_frame(NEWS, {Tag.TEXT: number}, number) for number in range(2, 12)]
+    peer.socket.sendall(b"".join([*frames, last_frame]))
+    peer.next_number = 13
+
+
+def build_resend_request(first=1, **options):
+    fields = {Tag.BEGIN_SEQ_NO: first, Tag.END_SEQ_NO: 0}
+    return build_frame(MessageType.RESEND_REQUEST, fields, 12, **options)
+
+
+def test_resend_request_behind_a_backlog_is_answered_first_and_once(slow_poll, peer, texts):
+    send_backlog(peer, build_resend_request())
+
+    assert peer.read_message().is_set(Tag.GAP_FILL_FLAG)
+    assert len(texts) < 10
+    peer.synchronize()
+    assert texts == [str(number) for number in range(2, 12)]
+
+
+def test_resend_request_beyond_the_buffer_is_answered_in_turn(slow_poll, peer, monkeypatch):
+    monkeypatch.setattr(reader, "MAX_BUFFERED_BYTES", 1)
+
+    send_backlog(peer, build_resend_request())
+
+    assert peer.read_message().is_set(Tag.GAP_FILL_FLAG)
+    peer.synchronize()
+
+
+def test_invalid_resend_request_behind_a_backlog_is_rejected(slow_poll, peer):
+    send_backlog(peer, build_resend_request(first="x"))
+
+    assert peer.read_message().get_integer(Tag.REF_TAG_ID) == Tag.BEGIN_SEQ_NO
+
+
+def test_resend_request_of_another_session_is_not_answered(slow_poll, peer):
+    send_backlog(peer, build_resend_request(sender="OTHER"))
+
+    assert "SenderCompID" in read_logout_text(peer)
+
+
+def test_backlog_is_processed_before_a_framing_error_that_follows_it(slow_poll, peer, texts):
+    send_backlog(peer, b"not a FIX frame")
+
+    assert "BeginString" in read_logout_text(peer)
+    assert len(texts) == 10
 
 
 def test_message_with_a_malformed_field_is_rejected_and_skipped(session, peer, texts):

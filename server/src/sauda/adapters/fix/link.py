@@ -2,10 +2,12 @@
 
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import datetime, timedelta
 
-from sauda.adapters.fix.codec import Body, FieldError, FieldValue, Message, decode_frame
+from sauda.adapters.fix.codec import Body, FieldError, FieldValue, Message
 from sauda.adapters.fix.connection import Connection
+from sauda.adapters.fix.reader import MessageReader
 from sauda.adapters.fix.settings import SessionSettings
 from sauda.adapters.fix.store import SessionStore
 from sauda.adapters.fix.tags import MessageType, Tag
@@ -32,7 +34,8 @@ class Link:
     def __init__(
         self, connection: Connection, settings: SessionSettings, store: SessionStore, clock: Clock
     ) -> None:
-        self._connection = connection
+        self._reader = MessageReader(connection)
+        self.writer = MessageWriter(connection, settings, store, clock)
         self._settings = settings
         self._store = store
         self._clock = clock
@@ -41,7 +44,7 @@ class Link:
         self._test_request_sent_at: datetime | None = None
         self._highest_received = 0
         self._unprocessed: Message | None = None
-        self.writer = MessageWriter(connection, settings, store, clock)
+        self._answered_request_numbers: set[int] = set()
         self.is_logged_on = False
         self.has_backlog = False
 
@@ -66,7 +69,9 @@ class Link:
 
         If `handler` raises, its message is not counted, and the next call passes it again.
         """
-        self._connection.flush_output()
+        self.writer.flush_output()
+        if self.is_logged_on and self._settings.is_persistent:
+            self._answer_resend_requests_early()
         idle_time = self._clock.get_now() - self.writer.last_sent_at
         if self.is_logged_on and idle_time >= self._heartbeat_interval:
             self.writer.send_message(MessageType.HEARTBEAT)
@@ -84,13 +89,33 @@ class Link:
                 break
         self.has_backlog = True
 
+    def _answer_resend_requests_early(self) -> None:
+        """The peer holds back every order until its gap is filled, so no report may delay that."""
+        for request in self._reader.peek_resend_requests():
+            # An invalid request is rejected when its turn comes.
+            with suppress(FieldError, ProtocolError):
+                _, number = self._read_header(request)
+                if number >= self._store.next_inbound:
+                    self._resend_messages(request)
+                    self._answered_request_numbers.add(number)
+
+    def _answer_resend_request(self, request: Message, number: int) -> None:
+        if number in self._answered_request_numbers:
+            self._answered_request_numbers.remove(number)
+        else:
+            self._resend_messages(request)
+
+    def _resend_messages(self, request: Message) -> None:
+        self.writer.resend_messages(
+            request.get_integer(Tag.BEGIN_SEQ_NO), request.get_integer(Tag.END_SEQ_NO)
+        )
+
     def _read_message(self) -> Message | None:
-        frame = self._connection.read_frame()
-        if frame is None:
-            return None
-        self._last_received_at = self._clock.get_now()
-        self._test_request_sent_at = None
-        return decode_frame(frame)
+        message = self._reader.read_message()
+        if message is not None:
+            self._last_received_at = self._clock.get_now()
+            self._test_request_sent_at = None
+        return message
 
     def _check_timeouts(self) -> None:
         now = self._clock.get_now()
@@ -129,9 +154,7 @@ class Link:
                 raise FieldError(message.fields[-1][0], "is followed by a malformed field")
             # Answered even out of sequence, or two sides that both have a gap would deadlock.
             if message_type == MessageType.RESEND_REQUEST:
-                self.writer.resend_messages(
-                    message.get_integer(Tag.BEGIN_SEQ_NO), message.get_integer(Tag.END_SEQ_NO)
-                )
+                self._answer_resend_request(message, number)
             elif message_type == MessageType.SEQUENCE_RESET and (is_reset or number == expected):
                 self._apply_sequence_reset(message, minimum=expected if is_reset else number + 1)
                 return
@@ -179,7 +202,7 @@ class Link:
 
     def _request_resend(self, received_number: int) -> None:
         """The request is open-ended, so the early messages are dropped and arrive again."""
-        if self._settings.daily_reset_time is None:
+        if not self._settings.is_persistent:
             # A new logon brings fresh snapshots, which are of more use than old prices.
             raise ProtocolError(f"Gap before MsgSeqNum {received_number}")
         if self.is_recovering:

@@ -98,7 +98,7 @@ class FixSession:
 
         self._connection.get_socket()  # Raises a failed connect before a number is consumed.
         # A reset counts as agreed only once the peer's Logon has been received.
-        is_reset_pending = settings.daily_reset_time is None or self.store.next_inbound == 1
+        is_reset_pending = not settings.is_persistent or self.store.next_inbound == 1
         if is_reset_pending or self._is_daily_reset_due():
             self.store.reset_sequences(now)
         self._link = Link(self._connection, settings, self.store, self._clock)

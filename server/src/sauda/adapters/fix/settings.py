@@ -18,3 +18,8 @@ class SessionSettings:
     @property
     def session_id(self) -> str:
         return f"{self.sender_comp_id}->{self.target_comp_id}"
+
+    @property
+    def is_persistent(self) -> bool:
+        """Whether sequence numbers outlast a connection, so that a gap is filled by a resend."""
+        return self.daily_reset_time is not None

@@ -35,6 +35,9 @@ class MessageWriter:
         )
         self._write_frame(frame)
 
+    def flush_output(self) -> None:
+        self._connection.flush_output()
+
     def resend_messages(self, first: int, last: int) -> None:
         """Answer a ResendRequest. `last` is 0 for every message from `first` on."""
         last_sent = self._store.next_outbound - 1
