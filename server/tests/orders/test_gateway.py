@@ -14,6 +14,7 @@ from sauda.services.ledger_check import find_ledger_discrepancies
 from sauda.services.orders import failed_reports, outbox
 from sauda.services.orders.outbox import OUTBOX_CHANNEL
 from sauda.services.orders.reports import apply_report
+from tests.support.database import record_statements
 from tests.support.orders import (
     cancel_order,
     fill_unreported,
@@ -241,3 +242,15 @@ def test_fills_are_booked_while_the_quote_store_is_down(server, client, share, m
     monkeypatch.setattr(gateway, "ingest_ticks", fail_to_ingest)
 
     assert place_order(client, share, "BUY", 10, 100)["status"] == "filled"
+
+
+def test_an_accepted_and_filled_order_takes_a_fixed_number_of_statements(server, client, share):
+    place_order(client, share, "BUY", 10)
+    with hold_gateway(server):
+        place_order(client, share, "BUY", 10)
+        reports = intercept_reports(server)
+
+    with record_statements(server.app) as statements:
+        apply_reports(server, reports)
+
+    assert len(statements) <= 18

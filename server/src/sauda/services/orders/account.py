@@ -29,6 +29,7 @@ ORDER_SCHEMA = OrderSchema()
 # The session may hold rows that it read before the lock, so every read here overwrites them.
 REFRESH = {"populate_existing": True}
 LOCK_FUNDS = select(Funds).where(Funds.client_id == bindparam("client_id")).with_for_update()
+SELECT_ORDER = select(Order).filter_by(client_id=bindparam("client_id"), id=bindparam("order_id"))
 SELECT_POSITIONS = (
     select(Position).where(Position.client_id == bindparam("client_id")).order_by(Position.id)
 )
@@ -106,10 +107,11 @@ class Account:
         )
 
     def get_order(self, order_id: int) -> Order:
-        orders = self.list_orders(Order.id == order_id)
-        if not orders:
+        parameters = {"client_id": self.client_id, "order_id": order_id}
+        order = db.session.scalar(SELECT_ORDER, parameters, execution_options=REFRESH)
+        if order is None:
             raise NotFoundError("order")
-        return orders[0]
+        return order
 
 
 @contextmanager

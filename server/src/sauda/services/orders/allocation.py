@@ -1,9 +1,12 @@
 """Shares a position's closable quantity among the working orders that would reduce it."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import or_
 
 from sauda.domain.enums import Product, Side
 from sauda.domain.orders.margin import is_fully_paid
+from sauda.domain.orders.terms import OrderRole
 from sauda.models.order import Order
 from sauda.services.orders.account import Account
 from sauda.services.orders.lifecycle import request_cancel, update_reservation
@@ -23,19 +26,33 @@ def get_closable_qty(account: Account, token: int, product: Product, side: Side)
     return closable_qty
 
 
-def reallocate_exits(account: Account, token: int, product: Product) -> None:
-    """Make each order reserve for what is no longer an exit, and cancel those that cannot."""
-    is_short = account.get_exposure(token, product).net_qty < 0
-    exit_side = Side.BUY if is_short else Side.SELL
-    free_qty = get_closable_qty(account, token, product, exit_side)
-    is_affected = (
-        or_(Order.exit_qty > 0, Order.side == exit_side) if free_qty else Order.exit_qty > 0
-    )
+def list_possible_exits(account: Account, token: int, product: Product) -> Sequence[Order]:
+    """Return the working orders that close the position, could do so, or were meant to."""
+    conditions = [Order.exit_qty > 0, Order.role == OrderRole.EXIT]
+    # A CNC sale can also come out of the holding.
+    if product is Product.CNC or account.get_exposure(token, product).net_qty:
+        conditions.append(Order.side == _get_exit_side(account, token, product))
+    return account.list_working_orders(token, product, or_(*conditions))
+
+
+def reallocate_exits(
+    account: Account, token: int, product: Product, possible_exits: Sequence[Order] | None = None
+) -> None:
+    """Make each order reserve for what is no longer an exit, and cancel those that cannot.
+
+    A caller that has the result of `list_possible_exits` passes it, which saves a query.
+    """
+    if possible_exits is None:
+        possible_exits = list_possible_exits(account, token, product)
     orders = [
         order
-        for order in account.list_working_orders(token, product, is_affected)
-        if not (order.is_reduce_only and order.is_held)
+        for order in possible_exits
+        if order.is_working and not (order.is_reduce_only and order.is_held)
     ]
+    if not orders:
+        return
+    exit_side = _get_exit_side(account, token, product)
+    free_qty = get_closable_qty(account, token, product, exit_side)
 
     exit_qtys = dict.fromkeys(orders, 0)
     candidates = [order for order in orders if order.side is exit_side]
@@ -56,6 +73,10 @@ def reallocate_exits(account: Account, token: int, product: Product) -> None:
         update_reservation(account, order)
         if has_shrunk:
             _cancel_if_uncovered(account, order)
+
+
+def _get_exit_side(account: Account, token: int, product: Product) -> Side:
+    return Side.BUY if account.get_exposure(token, product).net_qty < 0 else Side.SELL
 
 
 def _cancel_if_uncovered(account: Account, order: Order) -> None:

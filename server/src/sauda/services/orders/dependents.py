@@ -4,7 +4,7 @@ from sauda.domain.enums import Product, Side
 from sauda.domain.orders.terms import BRACKET_PRODUCTS
 from sauda.models.order import Order
 from sauda.services.orders.account import Account
-from sauda.services.orders.allocation import reallocate_exits
+from sauda.services.orders.allocation import list_possible_exits, reallocate_exits
 from sauda.services.orders.brackets import update_bracket
 from sauda.services.orders.exits import list_held_exits, release_held_exits
 
@@ -23,12 +23,11 @@ def update_dependent_orders(account: Account, order: Order, *, was_refused: bool
 
 def update_position_orders(account: Account, token: int, product: Product) -> None:
     """Bring the working orders of a CNC, MIS or NRML position in line with its quantity."""
-    held_exits = list_held_exits(account, Order.token == token, Order.position_product == product)
-    for side in {order.side for order in held_exits}:
-        orders = account.list_working_orders(token, product, Order.side == side)
+    orders = list_possible_exits(account, token, product)
+    for side in {order.side for order in orders if order.is_held}:
         closable_qty = account.get_exposure(token, product).get_closable_qty(side)
-        release_held_exits(account, orders, closable_qty)
-    reallocate_exits(account, token, product)
+        release_held_exits(account, [order for order in orders if order.side is side], closable_qty)
+    reallocate_exits(account, token, product, orders)
 
 
 def _update_bracket_or_position(account: Account, order: Order, *, is_stop_refused: bool) -> None:

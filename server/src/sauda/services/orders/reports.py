@@ -2,12 +2,13 @@
 
 import logging
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from sauda.domain.enums import OrderStatus
 from sauda.domain.exchange_messages import CommandKind, ExecutionReport, ReportKind
 from sauda.domain.orders.terms import OrderRole
 from sauda.models.base import db
+from sauda.models.client import Client
 from sauda.models.order import Order, OutboxCommand, Trade
 from sauda.services.calendar import get_calendar
 from sauda.services.orders.account import Account, lock_account
@@ -29,11 +30,20 @@ logger = logging.getLogger(__name__)
 REFUSAL_KINDS = (ReportKind.REJECTED, ReportKind.REPLACE_REJECTED, ReportKind.CANCEL_REJECTED)
 NO_REASON = "no reason was given"
 
+# Built once: these run for every report, and building one costs as much as executing it.
+SELECT_ORDER_CLIENT = select(Client).join(Order).where(Order.id == bindparam("order_id"))
+SELECT_IS_BOOKED = select(
+    exists().where(
+        Trade.order_id == bindparam("order_id"), Trade.execution_id == bindparam("execution_id")
+    )
+)
+
 
 def apply_report(report: ExecutionReport) -> None:
     order_id, sequence = parse_request_id(report.request_id)
-    client_id = db.session.scalars(select(Order.client_id).where(Order.id == order_id)).one()
-    with lock_account(client_id) as account:
+    # The whole row, so that a fill finds the client's plan in the session.
+    client = db.session.scalars(SELECT_ORDER_CLIENT, {"order_id": order_id}).one()
+    with lock_account(client.id) as account:
         order = account.get_order(order_id)
         if report.kind is ReportKind.FILL_REVISED:
             revise_trade(account, order, report)
@@ -188,7 +198,5 @@ def _warn_of_refused_exit(account: Account, order: Order, report: ExecutionRepor
 
 
 def _is_booked(order: Order, report: ExecutionReport) -> bool:
-    has_trade = exists().where(
-        Trade.order_id == order.id, Trade.execution_id == report.execution_id
-    )
-    return db.session.scalars(select(has_trade)).one()
+    parameters = {"order_id": order.id, "execution_id": report.execution_id}
+    return db.session.scalars(SELECT_IS_BOOKED, parameters).one()
