@@ -31,6 +31,8 @@ class Funds(Base):
     """The reservations of working CNC and option buys, which collateral cannot cover."""
     reserved_margin: Mapped[Decimal] = mapped_column(default=ZERO)
     """The reservations of all other working orders."""
+    open_entry_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    """The number of working orders that have a reservation."""
 
     daily_loss_limit: Mapped[Decimal | None]
     is_kill_switch_on: Mapped[bool] = mapped_column(default=False)

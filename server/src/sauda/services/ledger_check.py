@@ -24,6 +24,14 @@ QUERY_BY_RULE = {
         ) AS working USING (client_id)
         WHERE reserved_cash + reserved_margin <> coalesce(total, 0)
     """,
+    "the count of open entries equals that of orders with a reservation": """
+        SELECT client_id, open_entry_count, coalesce(order_count, 0) AS order_count
+        FROM funds LEFT JOIN (
+            SELECT client_id, count(*) AS order_count FROM orders
+            WHERE reserved_amount > 0 GROUP BY client_id
+        ) AS entries USING (client_id)
+        WHERE open_entry_count <> coalesce(order_count, 0)
+    """,
     "an order's fills and charges equal those of its trades": """
         SELECT client_id, id AS order_id, filled_qty, traded.qty AS traded_qty
         FROM orders LEFT JOIN (

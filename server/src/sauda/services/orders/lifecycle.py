@@ -113,6 +113,7 @@ def update_reservation(account: Account, order: Order) -> None:
         account.funds.reserved_cash += amount - order.reserved_amount
     else:
         account.funds.reserved_margin += amount - order.reserved_amount
+    account.funds.open_entry_count += (amount > 0) - (order.reserved_amount > 0)
     order.reserved_amount = amount
 
 

@@ -13,6 +13,8 @@ from sauda.services.orders.prices import is_feed_down
 from sauda.services.orders.risk_limits import get_risk_limits
 from sauda.services.orders.valuation import calculate_day_pnl
 
+MAX_OPEN_ENTRY_COUNT = 2000
+
 
 class Refusal(NamedTuple):
     code: str
@@ -23,7 +25,7 @@ def find_refusal(account: Account, assessment: Assessment) -> Refusal | None:
     checks = [_check_market, _check_price, _check_exit_in_progress]
     if assessment.entry_qty > 0:
         checks += [_check_access, _check_holdings, _check_intraday_entry, _check_bracket_side]
-        checks += [_check_risk_limits, _check_funds]
+        checks += [_check_risk_limits, _check_open_entries, _check_funds]
     return next((refusal for check in checks if (refusal := check(account, assessment))), None)
 
 
@@ -133,6 +135,18 @@ def _check_risk_limits(account: Account, assessment: Assessment) -> Refusal | No
             " You can still exit positions.",
         )
     return None
+
+
+def _check_open_entries(account: Account, assessment: Assessment) -> Refusal | None:
+    """Bound the orders that one client adds to each sweep, square-off and list of open orders."""
+    entry_count = account.funds.open_entry_count + len(assessment.slice_qtys)
+    if assessment.existing_order is not None or entry_count <= MAX_OPEN_ENTRY_COUNT:
+        return None
+    return Refusal(
+        "TOO_MANY_ORDERS",
+        f"You can have up to {MAX_OPEN_ENTRY_COUNT:,} open orders. Cancel some first."
+        " You can still exit positions.",
+    )
 
 
 def _check_funds(account: Account, assessment: Assessment) -> Refusal | None:
