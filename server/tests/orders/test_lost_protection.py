@@ -11,6 +11,7 @@ from sauda.domain.quotes import Tick
 from sauda.services import gateway
 from sauda.services.orders import prices
 from sauda.services.orders.reports import apply_report
+from sauda.services.quotes.ingestion import ingest_ticks
 from sauda.services.triggers.firing import fire_price_triggers
 from tests.support.orders import get_position, list_orders, place_order
 from tests.support.portfolio import advance_clock, convert_position, list_holdings
@@ -85,6 +86,18 @@ def test_a_stop_that_the_price_jumps_past_is_announced_once(server, client, shar
     server.advance_clock("2027-01-11 11:05")
     server.advance_clock("2027-01-11 11:10")
 
+    assert list_titles(client) == ["Exit not filled"]
+
+
+def test_a_jumped_stop_is_announced_when_the_exchange_reports_no_trigger(server, client, share):
+    place_order(client, share, "BUY", 100)
+    place_order(client, share, "SELL", 100, orderType="SLM", trigger="95")
+    with server.app.app_context():
+        ingest_ticks([Tick(int(share["token"]), START_TIME, Decimal(80))])
+
+    server.advance_clock("2027-01-11 11:05")
+
+    assert list_orders(client, group="open")[0]["status"] == "triggerPending"
     assert list_titles(client) == ["Exit not filled"]
 
 

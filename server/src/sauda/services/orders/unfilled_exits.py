@@ -2,14 +2,15 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
-from sauda.domain.enums import OrderStatus, OrderType
+from sauda.domain.enums import OrderStatus, OrderType, Side
 from sauda.domain.money import format_decimal
 from sauda.domain.orders.terms import OrderRole
 from sauda.models.base import db
 from sauda.models.notification import NotificationKind
 from sauda.models.order import IS_WORKING, Order
+from sauda.models.stored_quote import StoredQuote
 from sauda.services.context import get_now
 from sauda.services.notifications import notify_client
 from sauda.services.orders.account import lock_account
@@ -17,12 +18,22 @@ from sauda.services.orders.account import lock_account
 UNFILLED_TIMEOUT = timedelta(seconds=10)
 BATCH_CLIENT_COUNT = 20
 
+HAS_PRICE_PASSED_LIMIT = exists().where(
+    StoredQuote.token == Order.token,
+    ((Order.side == Side.SELL) & (StoredQuote.ltp < Order.limit_price))
+    | ((Order.side == Side.BUY) & (StoredQuote.ltp > Order.limit_price)),
+)
+# FIX 4.2 does not report a trigger, so a stop that the price jumped past is still TRIGGER_PENDING.
+IS_RESTING_AT_LIMIT = Order.status.in_([OrderStatus.OPEN, OrderStatus.PARTIALLY_FILLED]) | (
+    (Order.status == OrderStatus.TRIGGER_PENDING) & HAS_PRICE_PASSED_LIMIT
+)
+
 
 def announce_unfilled_exits() -> int:
     """Notify one batch of clients, once for each order, and return the batch's size."""
     is_unfilled = (
         IS_WORKING,
-        Order.status.in_([OrderStatus.OPEN, OrderStatus.PARTIALLY_FILLED]),
+        IS_RESTING_AT_LIMIT,
         Order.order_type != OrderType.LIMIT,
         (Order.exit_qty > 0) | (Order.role != OrderRole.REGULAR),
         Order.is_cancel_requested.is_(False),
@@ -48,6 +59,6 @@ def _notify_of_unfilled_exit(order: Order) -> None:
         f"Exit not filled: {order.instrument.display_name}",
         f"Your order to {order.side.lower()} {order.open_qty} is waiting at its limit of"
         f" {format_decimal(order.limit_price)}, so your position is still open."
-        " Modify the order, or square off to exit at the current price.",
+        " Square off to exit at the current price.",
         order,
     )
