@@ -9,6 +9,7 @@ from tests.support.orders import (
     get_funds,
     list_orders,
     list_trades,
+    place_basket,
     place_order,
     preview_order,
 )
@@ -32,10 +33,6 @@ def basket_path(client):
 
 def preview_basket(client, *legs):
     return expect_success(client.post("/baskets/preview", {"legs": legs}))
-
-
-def place_basket(client, *legs, **fields):
-    return client.post("/baskets/place", {"clientOrderId": str(uuid4()), "legs": legs} | fields)
 
 
 def list_baskets(client):

@@ -1,5 +1,5 @@
 from sauda.domain.enums import Segment
-from sauda.services.orders.placement import release_amo_orders
+from sauda.services.orders.release import release_amo_orders
 from tests.support.orders import (
     cancel_order,
     get_funds,

@@ -15,7 +15,7 @@ from sauda.services.gateway import run_gateway_cycle
 from sauda.services.ledger_check import find_ledger_discrepancies
 from sauda.services.orders.account import lock_account
 from sauda.services.orders.day_end import lapse_orders
-from sauda.services.orders.placement import release_amo_orders
+from sauda.services.orders.release import release_amo_orders
 from sauda.services.orders.reports import apply_report
 from sauda.services.quotes.feed_state import record_live_segments
 from tests.simulation import invariants

@@ -43,6 +43,10 @@ def place_order(client, *arguments, **fields):
     return get_order(client, order)
 
 
+def place_basket(client, *legs, **fields):
+    return client.post("/baskets/place", {"clientOrderId": str(uuid4()), "legs": legs} | fields)
+
+
 def preview_order(client, *arguments, **fields):
     return expect_success(client.post("/orders/preview", build_order(*arguments, **fields)))
 

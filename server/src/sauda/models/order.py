@@ -76,7 +76,7 @@ class Order(Base):
     reserved_amount: Mapped[Decimal]
 
     is_held: Mapped[bool]
-    """Kept on the server: an AMO, a bracket's target, or an exit that waits for cancels."""
+    """Kept on the server: an AMO, a bracket's target, or an order that waits for other orders."""
     is_cancel_requested: Mapped[bool] = mapped_column(default=False)
     is_status_requested: Mapped[bool] = mapped_column(default=False)
     command_count: Mapped[int]

@@ -15,7 +15,9 @@ from sauda.models.base import db
 from sauda.models.order import Order
 from sauda.services.orders.account import Account, lock_account
 from sauda.services.orders.assessment import assess_order, get_order_instrument
+from sauda.services.orders.hedges import list_unfilled_hedges
 from sauda.services.orders.idempotency import find_request_orders
+from sauda.services.orders.lifecycle import record_change
 from sauda.services.orders.placement import store_order
 from sauda.services.orders.refusals import Refusal, find_refusal
 from sauda.services.orders.valuation import get_funds_summary
@@ -83,16 +85,17 @@ def place_basket(
 def _add_legs(account: Account, request_key: uuid.UUID, legs: list[Leg]) -> list[LegOutcome]:
     """Add the buys, then the sales. Return the outcomes in the order of `legs`."""
     outcome_by_index: dict[int, LegOutcome] = {}
+    earlier_orders: list[Order] = []
     is_buy_refused = False
     for index in sorted(range(len(legs)), key=lambda index: legs[index][1].side is Side.SELL):
-        order_count = sum(len(outcome.orders) for outcome in outcome_by_index.values())
         try:
             outcome = _add_leg(
-                account, request_key, index, legs[index], order_count, is_buy_refused
+                account, request_key, index, legs[index], earlier_orders, is_buy_refused
             )
         except InvalidFieldsError as error:
             outcome = LegOutcome(reject_code=INVALID_FIELDS, reject_reason=error.message)
         outcome_by_index[index] = outcome
+        earlier_orders += outcome.orders
         is_buy_refused |= legs[index][1].side is Side.BUY and outcome.reject_code is not None
     return [outcome_by_index[index] for index in range(len(legs))]
 
@@ -102,24 +105,36 @@ def _add_leg(
     request_key: uuid.UUID,
     index: int,
     leg: Leg,
-    earlier_order_count: int,
+    earlier_orders: Sequence[Order],
     is_buy_refused: bool,
 ) -> LegOutcome:
     token, terms = leg
     assessment = assess_order(account, get_order_instrument(token), terms)
-    if earlier_order_count + len(assessment.slice_qtys) > MAX_SLICE_COUNT:
+    if len(earlier_orders) + len(assessment.slice_qtys) > MAX_SLICE_COUNT:
         message = f"After slicing, the basket is over {MAX_SLICE_COUNT} orders. Lower the quantity"
         raise InvalidFieldsError({"qty": message})
 
     refusal = find_refusal(account, assessment)
-    # The refused buy may be this sale's hedge. A sale that only exits adds no risk.
-    if is_buy_refused and terms.side is Side.SELL and assessment.entry_qty > 0:
-        refusal = refusal or UNHEDGED_SALE
+    hedges = []
+    if terms.side is Side.SELL:
+        is_entry = assessment.entry_qty > 0
+        hedges = list_unfilled_hedges(
+            account, earlier_orders, assessment.instrument, is_entry=is_entry
+        )
+        # A refused buy on any symbol may have been meant as the hedge of a new short.
+        if (is_buy_refused and is_entry) or any(not hedge.is_working for hedge in hedges):
+            refusal = refusal or UNHEDGED_SALE
     client_order_id = uuid.uuid5(request_key, f"leg-{index}")
+    orders = store_order(
+        account, client_order_id, assessment, refusal, request_key, is_held=bool(hedges)
+    )
+    if hedges and not refusal:
+        for order in orders:
+            record_change(account, order, "Waiting for the basket's buys to fill")
     return LegOutcome(
         required_margin=assessment.required_margin,
         total_charges=assessment.charges.total,
         reject_code=refusal.code if refusal else None,
         reject_reason=refusal.reason if refusal else None,
-        orders=store_order(account, client_order_id, assessment, refusal, request_key),
+        orders=orders,
     )

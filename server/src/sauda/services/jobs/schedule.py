@@ -18,7 +18,7 @@ from sauda.services.day_end.lapse import lapse_session_orders
 from sauda.services.day_end.prices import refresh_reference_prices
 from sauda.services.day_end.settlement import settle_session
 from sauda.services.notifications import delete_old_notifications
-from sauda.services.orders.placement import release_amo_orders
+from sauda.services.orders.release import release_amo_orders
 from sauda.services.standing_instructions.ending import expire_instructions
 from sauda.services.transfers.pay_ins import fail_unconfirmed_pay_ins
 

@@ -1,4 +1,4 @@
-"""Keeps the orders that share a position or a bracket consistent with each other."""
+"""Keeps the orders that share a position, a bracket or a basket consistent with each other."""
 
 from sauda.domain.enums import Product, Side
 from sauda.domain.orders.terms import BRACKET_PRODUCTS
@@ -7,6 +7,7 @@ from sauda.services.orders.account import Account
 from sauda.services.orders.allocation import list_possible_exits, reallocate_exits
 from sauda.services.orders.brackets import update_bracket
 from sauda.services.orders.exits import list_held_exits, release_held_exits
+from sauda.services.orders.release import release_basket_sales
 
 
 def update_dependent_orders(account: Account, order: Order, *, was_refused: bool = False) -> None:
@@ -19,6 +20,10 @@ def update_dependent_orders(account: Account, order: Order, *, was_refused: bool
         # The sale of a hedge waits until the short options of its request have closed.
         for sale in list_held_exits(account, Order.side == Side.SELL):
             _update_bracket_or_position(account, sale, is_stop_refused=False)
+    # A single order's `request_key` is its own ID, and spares it the query.
+    is_in_basket = not order.is_reduce_only and order.request_key != order.client_order_id
+    if is_in_basket and order.side is Side.BUY and not order.is_working:
+        release_basket_sales(account, order)
 
 
 def update_position_orders(account: Account, token: int, product: Product) -> None:

@@ -1,4 +1,4 @@
-"""Placing an order, and releasing an AMO at the open."""
+"""Placing an order."""
 
 import uuid
 from dataclasses import replace
@@ -6,24 +6,18 @@ from datetime import datetime
 
 from sqlalchemy import bindparam, select
 
-from sauda.domain.enums import OrderStatus, Product, Segment
+from sauda.domain.enums import OrderStatus, Product
 from sauda.domain.orders.slicing import derive_slice_id
 from sauda.domain.orders.terms import OrderTerms
-from sauda.errors import InvalidFieldsError
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
-from sauda.models.order import IS_WORKING, Order
-from sauda.services.calendar import get_calendar
-from sauda.services.context import get_now
-from sauda.services.jobs.client_batch import run_for_clients
+from sauda.models.order import Order
 from sauda.services.orders.account import Account, lock_account
-from sauda.services.orders.allocation import reallocate_exits
 from sauda.services.orders.assessment import Assessment, assess_order, get_order_instrument
 from sauda.services.orders.idempotency import SELECT_ORDER_IDS, check_deadline, find_request_orders
 from sauda.services.orders.lifecycle import (
     create_order,
     end_order,
-    record_change,
     submit_order,
     update_reservation,
 )
@@ -72,7 +66,10 @@ def store_order(
     assessment: Assessment,
     refusal: Refusal | None,
     request_key: uuid.UUID | None,
+    *,
+    is_held: bool = False,
 ) -> list[Order]:
+    """With `is_held`, and for an AMO, the orders reserve their margin and wait on the server."""
     instrument, terms = assessment.instrument, assessment.terms
     is_amo = terms.product is Product.AMO
     unassigned_exit_qty = assessment.exit_qty
@@ -90,54 +87,14 @@ def store_order(
         if refusal:
             end_order(account, order, OrderStatus.REJECTED, refusal.reason)
             continue
-        _reserve(account, order, assessment, min(qty, unassigned_exit_qty))
+        reserve_order(account, order, assessment, min(qty, unassigned_exit_qty))
         unassigned_exit_qty -= order.exit_qty
-        if not is_amo:
-            _submit(order, assessment)
+        if not is_amo and not is_held:
+            submit_assessed_order(order, assessment)
     return orders
 
 
-def release_amo_orders(segment: Segment) -> None:
-    """Check each waiting AMO of `segment` again and send it. Does nothing while it is closed."""
-    if not get_calendar().is_open(segment, get_now()):
-        return
-    conditions = (
-        IS_WORKING,
-        Order.is_held.is_(True),
-        Order.product == Product.AMO,
-        Order.instrument.has(Instrument.segment == segment),
-    )
-
-    def release_client_orders(client_id: str) -> None:
-        with lock_account(client_id) as account:
-            for order in account.list_orders(*conditions):
-                if order.is_held:
-                    _release_amo(account, order)
-
-    run_for_clients(select(Order.client_id).where(*conditions), release_client_orders)
-
-
-def _release_amo(account: Account, order: Order) -> None:
-    order.trading_date = account.today
-    try:
-        assessment = assess_order(account, order.instrument, order.terms, order)
-    except InvalidFieldsError as error:
-        _reject_amo(account, order, f"{error.message}. Place the order again.")
-        return
-    if refusal := find_refusal(account, assessment):
-        _reject_amo(account, order, refusal.reason)
-        return
-    _reserve(account, order, assessment, assessment.exit_qty)
-    _submit(order, assessment)
-    record_change(account, order, "Sent at the open")
-
-
-def _reject_amo(account: Account, order: Order, reason: str) -> None:
-    end_order(account, order, OrderStatus.REJECTED, reason)
-    reallocate_exits(account, order.token, order.position_product)
-
-
-def _reserve(account: Account, order: Order, assessment: Assessment, exit_qty: int) -> None:
+def reserve_order(account: Account, order: Order, assessment: Assessment, exit_qty: int) -> None:
     order.trading_date = assessment.trading_date
     order.limit_price = assessment.limit_price
     order.margin_price = assessment.margin_price
@@ -146,6 +103,6 @@ def _reserve(account: Account, order: Order, assessment: Assessment, exit_qty: i
     update_reservation(account, order)
 
 
-def _submit(order: Order, assessment: Assessment) -> None:
+def submit_assessed_order(order: Order, assessment: Assessment) -> None:
     assert assessment.limit_price is not None, "find_refusal refuses an order without a price"
     submit_order(order, assessment.limit_price)
