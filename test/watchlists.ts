@@ -11,6 +11,6 @@ export async function fillWatchlist(instruments: InstrumentSummary[]): Promise<v
 }
 
 export function getWatchlistSymbols(): string[] {
-  const [watchlist] = useWatchlistStore.getState().data.watchlists;
-  return watchlist?.instruments.map(({ symbol }) => symbol) ?? [];
+  const { watchlists, instrumentsByToken } = useWatchlistStore.getState().data;
+  return watchlists[0]!.tokens.map((token) => instrumentsByToken[token]!.symbol);
 }

@@ -3,29 +3,36 @@ import { toScaled } from './decimal';
 import {
   buildWatchlist,
   checkWatchlistName,
-  insertInstrument,
-  reorderInstruments,
+  insertToken,
+  reorderTokens,
   sortTokens,
 } from './watchlists';
 
-const WATCHLIST = { id: '1', name: 'Banks', instruments: [RELIANCE, INFY] };
+const WATCHLIST = { id: '1', name: 'Banks', position: 3, tokens: [RELIANCE.token, INFY.token] };
 
 test('a 51st instrument is refused', () => {
-  const fullWatchlist = { ...WATCHLIST, instruments: buildShares(50) };
+  const fullWatchlist = { ...WATCHLIST, tokens: buildShares(50).map(({ token }) => token) };
 
-  expect(() => insertInstrument(fullWatchlist, INFY)).toThrow('Banks is full at 50 instruments');
+  expect(() => insertToken(fullWatchlist, INFY.token)).toThrow('Banks is full at 50 instruments');
 });
 
 test('an instrument is listed once', () => {
-  expect(insertInstrument(WATCHLIST, INFY)).toBe(WATCHLIST);
+  expect(insertToken(WATCHLIST, INFY.token)).toBe(WATCHLIST);
 });
 
 test('a sixth list is refused', () => {
   expect(() => buildWatchlist('Sixth', Array(5).fill(WATCHLIST))).toThrow('up to 5 lists');
 });
 
+test('a new list takes the last position', () => {
+  expect(buildWatchlist('Metals', [WATCHLIST]).position).toBe(4);
+});
+
 test('a reorder keeps a row that it does not name', () => {
-  expect(reorderInstruments(WATCHLIST, [INFY.token, '999']).instruments).toEqual([INFY, RELIANCE]);
+  expect(reorderTokens(WATCHLIST, [INFY.token, '999']).tokens).toEqual([
+    INFY.token,
+    RELIANCE.token,
+  ]);
 });
 
 test.each([

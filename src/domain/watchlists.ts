@@ -10,8 +10,9 @@ export const MAX_NAME_LENGTH = 20;
 export interface Watchlist {
   id: string;
   name: string;
-  /** Whole summaries, not tokens, so that a list draws before any request and offline. */
-  instruments: InstrumentSummary[];
+  /** Lists are shown in ascending order of position. */
+  position: number;
+  tokens: string[];
 }
 
 export type SortOrder = 'name' | 'gain' | 'loss' | 'price' | 'exchange';
@@ -19,38 +20,30 @@ export type SortOrder = 'name' | 'gain' | 'loss' | 'price' | 'exchange';
 /** A refused change. Its message is written for the client. */
 export class WatchlistError extends Error {}
 
-export function hasInstrument(watchlist: Watchlist, token: string): boolean {
-  return watchlist.instruments.some((instrument) => instrument.token === token);
-}
-
-export function insertInstrument(
+export function insertToken(
   watchlist: Watchlist,
-  instrument: InstrumentSummary,
-  index = watchlist.instruments.length,
+  token: string,
+  index = watchlist.tokens.length,
 ): Watchlist {
-  const { instruments, name } = watchlist;
-  if (hasInstrument(watchlist, instrument.token)) return watchlist;
-  if (instruments.length >= MAX_INSTRUMENT_COUNT) {
+  const { tokens, name } = watchlist;
+  if (tokens.includes(token)) return watchlist;
+  if (tokens.length >= MAX_INSTRUMENT_COUNT) {
     throw new WatchlistError(
       `${name} is full at ${MAX_INSTRUMENT_COUNT} instruments. Remove one or use another list.`,
     );
   }
-  return {
-    ...watchlist,
-    instruments: [...instruments.slice(0, index), instrument, ...instruments.slice(index)],
-  };
+  return { ...watchlist, tokens: [...tokens.slice(0, index), token, ...tokens.slice(index)] };
 }
 
-export function removeInstrument(watchlist: Watchlist, token: string): Watchlist {
-  return { ...watchlist, instruments: watchlist.instruments.filter((row) => row.token !== token) };
+export function removeToken(watchlist: Watchlist, token: string): Watchlist {
+  return { ...watchlist, tokens: watchlist.tokens.filter((other) => other !== token) };
 }
 
 /** Orders the rows as `tokens`. A row that `tokens` omits is kept, at the end. */
-export function reorderInstruments(watchlist: Watchlist, tokens: string[]): Watchlist {
-  const getIndex = ({ token }: InstrumentSummary) =>
+export function reorderTokens(watchlist: Watchlist, tokens: string[]): Watchlist {
+  const getIndex = (token: string) =>
     tokens.includes(token) ? tokens.indexOf(token) : tokens.length;
-  const instruments = [...watchlist.instruments].sort((a, b) => getIndex(a) - getIndex(b));
-  return { ...watchlist, instruments };
+  return { ...watchlist, tokens: [...watchlist.tokens].sort((a, b) => getIndex(a) - getIndex(b)) };
 }
 
 /** Returns the tokens in `order`. Rows without the needed quote go last. */
@@ -91,5 +84,6 @@ export const WATCHLIST_LIMIT_MESSAGE = `You can keep up to ${MAX_WATCHLIST_COUNT
 export function buildWatchlist(name: string, watchlists: Watchlist[]): Watchlist {
   if (watchlists.length >= MAX_WATCHLIST_COUNT) throw new WatchlistError(WATCHLIST_LIMIT_MESSAGE);
   const id = String(Math.max(0, ...watchlists.map((watchlist) => Number(watchlist.id))) + 1);
-  return { id, name: name.trim(), instruments: [] };
+  const position = Math.max(-1, ...watchlists.map((watchlist) => watchlist.position)) + 1;
+  return { id, name: name.trim(), position, tokens: [] };
 }

@@ -1,42 +1,30 @@
-import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getInstrumentTitle } from '@/domain/instrument';
 import { type InstrumentSummary, instrumentSummarySchema } from '@/domain/instrumentSummary';
 import {
   buildWatchlist,
-  insertInstrument,
-  removeInstrument,
-  reorderInstruments,
+  insertToken,
+  removeToken,
+  reorderTokens,
   type Watchlist,
   WatchlistError,
 } from '@/domain/watchlists';
 
 import { createClientStore } from './createClientStore';
 import { pushToast } from './toasts';
+import { DEFAULT_WATCHLIST, type WatchlistData, watchlistRecord } from './watchlistRecord';
 
-interface WatchlistData {
-  watchlists: Watchlist[];
-  activeId: string;
-}
-
-const DEFAULT_WATCHLIST: Watchlist = { id: '1', name: 'My list', instruments: [] };
-
-const { useStore, updateData } = createClientStore<WatchlistData>({
-  name: 'watchlists',
-  version: 1,
-  schema: z.object({
-    watchlists: z.array(
-      z.object({ id: z.string(), name: z.string(), instruments: z.array(instrumentSummarySchema) }),
-    ),
-    activeId: z.string(),
-  }),
-  initialData: { watchlists: [DEFAULT_WATCHLIST], activeId: DEFAULT_WATCHLIST.id },
-});
+const { useStore, updateData } = createClientStore<WatchlistData>(watchlistRecord);
 
 export const useWatchlistStore = useStore;
 
+function sortByPosition(watchlists: Watchlist[]): Watchlist[] {
+  return [...watchlists].sort((first, second) => first.position - second.position);
+}
+
 export function useWatchlists(): Watchlist[] {
-  return useStore((state) => state.data.watchlists);
+  return useStore(useShallow(({ data }) => sortByPosition(data.watchlists)));
 }
 
 export function useActiveWatchlist(): Watchlist {
@@ -45,10 +33,23 @@ export function useActiveWatchlist(): Watchlist {
   );
 }
 
+/** Returns the summaries of the list's tokens, in its order. */
+export function useWatchlistInstruments({ tokens }: Watchlist): InstrumentSummary[] {
+  return useStore(
+    useShallow(({ data }) => tokens.flatMap((token) => data.instrumentsByToken[token] ?? [])),
+  );
+}
+
+function dropUnlistedInstruments(data: WatchlistData): WatchlistData {
+  const tokens = new Set(data.watchlists.flatMap((watchlist) => watchlist.tokens));
+  const entries = Object.entries(data.instrumentsByToken).filter(([token]) => tokens.has(token));
+  return { ...data, instrumentsByToken: Object.fromEntries(entries) };
+}
+
 /** Resolves to false, after a toast that says why, when the change was refused or not saved. */
 async function applyChange(change: (data: WatchlistData) => WatchlistData): Promise<boolean> {
   try {
-    return await updateData(change);
+    return await updateData((data) => dropUnlistedInstruments(change(data)));
   } catch (error) {
     if (!(error instanceof WatchlistError)) throw error;
     pushToast({ message: error.message, tone: 'warning' });
@@ -56,9 +57,14 @@ async function applyChange(change: (data: WatchlistData) => WatchlistData): Prom
   }
 }
 
-function changeWatchlist(id: string, change: (watchlist: Watchlist) => Watchlist) {
+function changeWatchlist(
+  id: string,
+  change: (watchlist: Watchlist) => Watchlist,
+  addedInstruments: WatchlistData['instrumentsByToken'] = {},
+) {
   return applyChange((data) => ({
     ...data,
+    instrumentsByToken: { ...data.instrumentsByToken, ...addedInstruments },
     watchlists: data.watchlists.map((list) => (list.id === id ? change(list) : list)),
   }));
 }
@@ -68,9 +74,9 @@ export function selectWatchlist(id: string) {
 }
 
 export function createWatchlist(name: string) {
-  return applyChange(({ watchlists }) => {
-    const watchlist = buildWatchlist(name, watchlists);
-    return { watchlists: [...watchlists, watchlist], activeId: watchlist.id };
+  return applyChange((data) => {
+    const watchlist = buildWatchlist(name, data.watchlists);
+    return { ...data, watchlists: [...data.watchlists, watchlist], activeId: watchlist.id };
   });
 }
 
@@ -81,26 +87,29 @@ export function renameWatchlist(id: string, name: string) {
 /** Deleting the only list leaves an empty default one. */
 export function deleteWatchlist(id: string) {
   return applyChange((data) => {
-    const [first = DEFAULT_WATCHLIST, ...others] = data.watchlists.filter((list) => list.id !== id);
+    const remaining = data.watchlists.filter((list) => list.id !== id);
+    const [first = DEFAULT_WATCHLIST, ...others] = sortByPosition(remaining);
     const activeId = data.activeId === id ? first.id : data.activeId;
-    return { watchlists: [first, ...others], activeId };
+    return { ...data, watchlists: [first, ...others], activeId };
   });
 }
 
 export function addToWatchlist(id: string, instrument: InstrumentSummary, index?: number) {
-  const summary = instrumentSummarySchema.parse(instrument);
-  return changeWatchlist(id, (watchlist) => insertInstrument(watchlist, summary, index));
+  const { token } = instrument;
+  return changeWatchlist(id, (watchlist) => insertToken(watchlist, token, index), {
+    [token]: instrumentSummarySchema.parse(instrument),
+  });
 }
 
 export function removeFromWatchlist(id: string, token: string) {
-  return changeWatchlist(id, (watchlist) => removeInstrument(watchlist, token));
+  return changeWatchlist(id, (watchlist) => removeToken(watchlist, token));
 }
 
 export function removeFromWatchlistWithUndo(id: string, instrument: InstrumentSummary) {
   const index = useStore
     .getState()
     .data.watchlists.find((watchlist) => watchlist.id === id)
-    ?.instruments.findIndex(({ token }) => token === instrument.token);
+    ?.tokens.indexOf(instrument.token);
   pushToast({
     message: `Removed ${getInstrumentTitle(instrument)}`,
     action: { label: 'Undo', onPress: () => void addToWatchlist(id, instrument, index) },
@@ -109,5 +118,5 @@ export function removeFromWatchlistWithUndo(id: string, instrument: InstrumentSu
 }
 
 export function reorderWatchlist(id: string, tokens: string[]) {
-  return changeWatchlist(id, (watchlist) => reorderInstruments(watchlist, tokens));
+  return changeWatchlist(id, (watchlist) => reorderTokens(watchlist, tokens));
 }

@@ -1,101 +1,97 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import styled from 'styled-components/native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
-import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
-import { InstrumentLabel } from '@/components/market/InstrumentRow';
-import { getInstrumentTitle } from '@/domain/instrument';
 import {
   removeFromWatchlistWithUndo,
   reorderWatchlist,
   useActiveWatchlist,
+  useWatchlistInstruments,
 } from '@/stores/watchlists';
-import { sizes, spacing } from '@/theme/themes';
 
+import { EditableRow } from './EditableRow';
 import { moveKey, ReorderableList, type WithHandle } from './ReorderableList';
 
 export function EditWatchlistScreen() {
   const navigation = useNavigation();
-  const { id, name, instruments } = useActiveWatchlist();
-  const tokens = useMemo(() => instruments.map(({ token }) => token), [instruments]);
+  const watchlist = useActiveWatchlist();
+  const instruments = useWatchlistInstruments(watchlist);
+  const [selectedToken, setSelectedToken] = useState<string>();
+  const { id, name, tokens } = watchlist;
+  const selectedIndex = tokens.findIndex((token) => token === selectedToken);
 
-  function moveRow(token: string, toIndex: number) {
-    void reorderWatchlist(id, moveKey(tokens, token, toIndex));
+  function moveSelectedRow(toIndex: number) {
+    if (!selectedToken) return;
+    void reorderWatchlist(id, moveKey(tokens, selectedToken, toIndex));
+    AccessibilityInfo.announceForAccessibility(`Row ${toIndex + 1} of ${tokens.length}`);
   }
 
   function renderRow(index: number, withHandle: WithHandle) {
-    const item = instruments[index];
-    if (!item) return null;
-    const title = getInstrumentTitle(item);
+    const instrument = instruments[index];
+    if (!instrument) return null;
     return (
-      <RowCard testID="edit-row">
-        {withHandle(
-          <HandleArea testID="drag-handle" collapsable={false}>
-            <Icon name="drag-indicator" color="foregroundMuted" />
-          </HandleArea>,
-        )}
-        <InstrumentLabel instrument={item} />
-        <IconButton
-          icon="keyboard-arrow-up"
-          label={`Move ${title} up`}
-          color="foregroundMuted"
-          disabled={index === 0}
-          onPress={() => moveRow(item.token, index - 1)}
+      <EditableRow
+        instrument={instrument}
+        isSelected={index === selectedIndex}
+        withHandle={withHandle}
+        onSelect={() => setSelectedToken(instrument.token)}
+        onRemove={() => void removeFromWatchlistWithUndo(id, instrument)}
+      />
+    );
+  }
+
+  if (tokens.length === 0) {
+    return (
+      <Screen title={name} scroll={false}>
+        <StateMessage
+          icon="bookmark-add"
+          title="This list is empty"
+          action={{ label: 'Search instruments', onPress: () => navigation.navigate('Search') }}
         />
-        <IconButton
-          icon="keyboard-arrow-down"
-          label={`Move ${title} down`}
-          color="foregroundMuted"
-          disabled={index === tokens.length - 1}
-          onPress={() => moveRow(item.token, index + 1)}
-        />
-        <IconButton
-          icon="delete-outline"
-          label={`Remove ${title}`}
-          color="loss"
-          size={22}
-          onPress={() => void removeFromWatchlistWithUndo(id, item)}
-        />
-      </RowCard>
+      </Screen>
     );
   }
 
   return (
     <Screen
       title={name}
-      subtitle="Drag a row by its handle to move it"
+      subtitle="Drag a handle, or tap a row and move it"
       scroll={false}
-      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+      footer={
+        // The buttons stay in one position, so that repeated taps keep moving the same row.
+        <Row gap="sm">
+          <Button
+            grow
+            variant="secondary"
+            icon="keyboard-arrow-up"
+            label="Up"
+            aria-label="Move up"
+            disabled={selectedIndex <= 0}
+            onPress={() => moveSelectedRow(selectedIndex - 1)}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon="keyboard-arrow-down"
+            label="Down"
+            aria-label="Move down"
+            disabled={selectedIndex < 0 || selectedIndex === tokens.length - 1}
+            onPress={() => moveSelectedRow(selectedIndex + 1)}
+          />
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        </Row>
+      }
     >
-      {instruments.length === 0 ? (
-        <StateMessage icon="bookmark-add" title="This list is empty" />
-      ) : (
-        <ReorderableList
-          keys={tokens}
-          renderRow={renderRow}
-          onReorder={(nextTokens) => void reorderWatchlist(id, nextTokens)}
-        />
-      )}
+      <ReorderableList
+        keys={tokens}
+        revealedKey={selectedToken}
+        renderRow={renderRow}
+        onReorder={(nextTokens) => void reorderWatchlist(id, nextTokens)}
+      />
     </Screen>
   );
 }
-
-const RowCard = styled(Card)({
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 0,
-  padding: 0,
-  paddingVertical: spacing.xs,
-});
-
-const HandleArea = styled.View({
-  width: sizes.touchTarget,
-  height: sizes.control,
-  alignItems: 'center',
-  justifyContent: 'center',
-});

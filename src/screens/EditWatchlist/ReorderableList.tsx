@@ -16,10 +16,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { spacing } from '@/theme/themes';
 
+const ROW_GAP = spacing.sm;
 const SHIFT_DURATION_MS = 150;
 const AUTO_SCROLL_POINTS_PER_MS = 0.5;
 
-/** The row in hand, and the distance of its top edge from the top of the viewport. */
+/** The dragged row, and the distance of its top edge from the top of the viewport. */
 type Drag = { key: string; viewportTop: number } | null;
 
 export type WithHandle = (handle: ReactElement) => ReactNode;
@@ -36,20 +37,30 @@ interface ReorderableListProps {
   /** The element passed to `withHandle` is the part of the row that starts a drag. */
   renderRow: (index: number, withHandle: WithHandle) => ReactNode;
   onReorder: (keys: string[]) => void;
+  /** The list scrolls to keep this row in view. */
+  revealedKey: string | undefined;
 }
 
-/** A short list of equally tall rows that are dragged on the UI thread. It is not virtualised. */
-export function ReorderableList({ keys, renderRow, onReorder }: ReorderableListProps) {
+/** A short list whose rows take the height of the tallest, and are dragged on the UI thread. It is not virtualised. */
+export function ReorderableList({ keys, renderRow, onReorder, revealedKey }: ReorderableListProps) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const order = useSharedValue(keys);
   const drag = useSharedValue<Drag>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [rowHeight, setRowHeight] = useState(0);
-  const rowPitch = rowHeight + spacing.sm;
+  const rowPitch = rowHeight + ROW_GAP;
   const contentHeight = keys.length * rowPitch;
 
   useEffect(() => order.set(keys), [order, keys]);
+
+  const revealedIndex = revealedKey === undefined ? -1 : keys.indexOf(revealedKey);
+  useEffect(() => {
+    if (revealedIndex < 0) return;
+    const rowTop = revealedIndex * rowPitch;
+    const y = clamp(scrollOffset.get(), rowTop + rowPitch - viewportHeight, rowTop);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }, [revealedIndex, rowPitch, viewportHeight, scrollOffset, scrollRef]);
 
   useAnimatedReaction(
     () => ({ current: drag.get(), offset: scrollOffset.get() }),
@@ -85,7 +96,7 @@ export function ReorderableList({ keys, renderRow, onReorder }: ReorderableListP
           rowKey={key}
           {...{ order, drag, scrollOffset, rowPitch, onReorder }}
           renderContent={(withHandle) => renderRow(index, withHandle)}
-          onHeight={(height) => setRowHeight((tallest) => Math.max(tallest, height))}
+          onHeight={(height) => setRowHeight((tallest) => Math.max(tallest, Math.round(height)))}
         />
       ))}
     </Animated.ScrollView>
@@ -144,7 +155,10 @@ function DraggableRow({
 
   return (
     <Animated.View
-      style={[{ position: 'absolute', left: 0, right: 0 }, positionStyle]}
+      style={[
+        { position: 'absolute', left: 0, right: 0, minHeight: rowPitch - ROW_GAP },
+        positionStyle,
+      ]}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       {renderContent((handle) => (

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Sheet } from '@/components/common/Sheet';
 import { getInstrumentTitle } from '@/domain/instrument';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
-import { hasInstrument, MAX_INSTRUMENT_COUNT } from '@/domain/watchlists';
+import { MAX_INSTRUMENT_COUNT } from '@/domain/watchlists';
 import { addToWatchlist, removeFromWatchlist, useWatchlists } from '@/stores/watchlists';
 
 interface AddToListSheetProps {
@@ -25,14 +25,14 @@ export function AddToListSheet({ instrument, onClose }: AddToListSheetProps) {
     >
       <RowGroup>
         {watchlists.map((watchlist) => {
-          const isListed = hasInstrument(watchlist, instrument.token);
+          const isListed = watchlist.tokens.includes(instrument.token);
           return (
             <ListRow
               key={watchlist.id}
               role="checkbox"
               aria-checked={isListed}
               title={watchlist.name}
-              value={`${watchlist.instruments.length} / ${MAX_INSTRUMENT_COUNT}`}
+              value={`${watchlist.tokens.length} / ${MAX_INSTRUMENT_COUNT}`}
               trailing={
                 <Icon
                   name={isListed ? 'check-box' : 'check-box-outline-blank'}

@@ -80,6 +80,19 @@ test('offline, it draws from the summary and blocks Buy with a toast', async () 
   expect(onNavigate).not.toHaveBeenCalled();
 });
 
+test('Retry fetches the circuit limits after a failure', async () => {
+  const params = { token: RELIANCE.token, instrument: RELIANCE };
+  const { api } = await renderScreen(<QuoteScreen route={{ params }} />, {
+    'GET /instruments/1': NO_REPLY,
+  });
+  await screen.findByText('The circuit limits did not load.');
+  api.replies['GET /instruments/1'] = { ...RELIANCE, ...DETAIL };
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByLabelText('Upper circuit: 1,533.60')).toBeVisible();
+});
+
 test('an index has no Buy or Sell', async () => {
   await renderQuote(NIFTY);
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryState } from '@/components/common/QueryState';
+import { RetryNote } from '@/components/common/RetryNote';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Column, Row } from '@/components/common/Stack';
 import { Screen } from '@/components/layout/Screen';
@@ -11,8 +12,8 @@ import { SimulatedPricesMark } from '@/components/market/SimulatedPricesMark';
 import { TradeButtons } from '@/components/market/TradeButtons';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import { getInstrumentDescription, type InstrumentSummary } from '@/domain/instrumentSummary';
-import { hasInstrument } from '@/domain/watchlists';
 import { useInstrument } from '@/hooks/queries/instruments';
+import { refetchActiveQueries } from '@/hooks/queries/refetchActiveQueries';
 import { useWatchlists } from '@/stores/watchlists';
 
 import { AddToListSheet } from './AddToListSheet';
@@ -28,7 +29,7 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
   const navigation = useNavigation();
   const query = useInstrument(token);
   const instrument = query.data ?? route.params.instrument;
-  const isListed = useWatchlists().some((watchlist) => hasInstrument(watchlist, token));
+  const isListed = useWatchlists().some(({ tokens }) => tokens.includes(token));
   const [isChoosingList, setIsChoosingList] = useState(false);
 
   if (!instrument) {
@@ -46,7 +47,7 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
     <Screen
       title={getInstrumentTitle(instrument)}
       subtitle={`${getInstrumentSubtitle(instrument)} · ${getInstrumentDescription(instrument)}`}
-      onRefresh={query.refetch}
+      onRefresh={refetchActiveQueries}
       actions={
         <>
           <IconButton
@@ -67,6 +68,9 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
       footer={isTradable && <TradeButtons instrument={instrument} />}
     >
       <PriceCard instrument={instrument} />
+      {query.isError && !query.data && (
+        <RetryNote message="The circuit limits did not load." query={query} />
+      )}
       <Row gap="sm" align="stretch">
         <Button
           grow

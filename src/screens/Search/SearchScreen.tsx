@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -8,17 +9,17 @@ import { InstrumentRow } from '@/components/market/InstrumentRow';
 import { InstrumentSearch } from '@/components/market/InstrumentSearch';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import { getInstrumentDescription, type InstrumentSummary } from '@/domain/instrumentSummary';
-import { hasInstrument, MAX_INSTRUMENT_COUNT } from '@/domain/watchlists';
+import { MAX_INSTRUMENT_COUNT } from '@/domain/watchlists';
 import { recordRecentInstrument } from '@/stores/recentInstruments';
 import { addToWatchlist, removeFromWatchlist, useActiveWatchlist } from '@/stores/watchlists';
 import { spacing } from '@/theme/themes';
 
 export function SearchScreen() {
-  const { name, instruments } = useActiveWatchlist();
+  const { name, tokens } = useActiveWatchlist();
   return (
     <Screen
       title="Search"
-      subtitle={`Adding to ${name} · ${instruments.length} / ${MAX_INSTRUMENT_COUNT}`}
+      subtitle={`Adding to ${name} · ${tokens.length} / ${MAX_INSTRUMENT_COUNT}`}
       scroll={false}
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
@@ -31,10 +32,11 @@ export function SearchScreen() {
 function ResultRow({ instrument }: { instrument: InstrumentSummary }) {
   const navigation = useNavigation();
   const watchlist = useActiveWatchlist();
-  const isListed = hasInstrument(watchlist, instrument.token);
+  const isListed = watchlist.tokens.includes(instrument.token);
   const fullTitle = `${getInstrumentTitle(instrument)}, ${getInstrumentSubtitle(instrument)}`;
 
   function openQuote() {
+    Keyboard.dismiss();
     void recordRecentInstrument(instrument);
     navigation.navigate('Quote', { token: instrument.token, instrument });
   }

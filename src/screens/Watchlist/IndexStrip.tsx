@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { HeroCard } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { getChangeColor, getLtpColor } from '@/components/market/PriceColumn';
@@ -13,6 +13,7 @@ import {
   getChangePercent,
 } from '@/domain/numberFormat';
 import { useHeadlineIndices } from '@/hooks/queries/instruments';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuote } from '@/hooks/useQuote';
 import { spacing } from '@/theme/themes';
 
@@ -20,25 +21,27 @@ const STRIP_HEIGHT = 60;
 
 export function IndexStrip() {
   const { data: indices, isPending } = useHeadlineIndices();
+  const isStacked = useIsLargeText();
+  const Stack = isStacked ? Column : Row;
   if (isPending) return <Skeleton height={STRIP_HEIGHT} />;
   if (!indices?.length) return null;
   return (
-    <Row gap="sm" align="stretch">
+    <Stack gap="sm" align="stretch">
       {indices.map((index) => (
-        <IndexCard key={index.token} index={index} />
+        <IndexCard key={index.token} index={index} isStacked={isStacked} />
       ))}
-    </Row>
+    </Stack>
   );
 }
 
-function IndexCard({ index }: { index: InstrumentSummary }) {
+function IndexCard({ index, isStacked }: { index: InstrumentSummary; isStacked: boolean }) {
   const navigation = useNavigation();
   const quote = useQuote(index.token);
   const changePercent = quote ? getChangePercent(quote.ltp, quote.close) : null;
   return (
     <Touchable
       onPress={() => navigation.navigate('Quote', { token: index.token, instrument: index })}
-      style={{ flex: 1 }}
+      style={isStacked ? undefined : { flex: 1 }}
     >
       <HeroCard style={{ flexGrow: 1, gap: 0, paddingVertical: 10, paddingHorizontal: spacing.md }}>
         <Text variant="caption" color="foregroundMuted" numberOfLines={1}>

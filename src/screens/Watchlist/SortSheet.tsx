@@ -5,7 +5,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { type SortOrder, sortTokens, type Watchlist } from '@/domain/watchlists';
 import { useQuotes } from '@/hooks/useQuote';
 import { pushToast } from '@/stores/toasts';
-import { reorderWatchlist } from '@/stores/watchlists';
+import { reorderWatchlist, useWatchlistInstruments } from '@/stores/watchlists';
 
 const SORT_OPTIONS: { order: SortOrder; label: string; icon: IconName }[] = [
   { order: 'name', label: 'Name, A to Z', icon: 'sort' },
@@ -17,7 +17,8 @@ const SORT_OPTIONS: { order: SortOrder; label: string; icon: IconName }[] = [
 
 /** Sorts once. Rows that kept re-sorting on live prices would move under the thumb. */
 export function SortSheet({ watchlist, onClose }: { watchlist: Watchlist; onClose: () => void }) {
-  const tokens = watchlist.instruments.map(({ token }) => token);
+  const { tokens } = watchlist;
+  const instruments = useWatchlistInstruments(watchlist);
   const quotes = useQuotes(tokens);
 
   function sortRows(order: SortOrder) {
@@ -26,7 +27,7 @@ export function SortSheet({ watchlist, onClose }: { watchlist: Watchlist; onClos
       message: `Sorted ${watchlist.name}`,
       action: { label: 'Undo', onPress: () => void reorderWatchlist(watchlist.id, tokens) },
     });
-    void reorderWatchlist(watchlist.id, sortTokens(watchlist.instruments, order, quotes));
+    void reorderWatchlist(watchlist.id, sortTokens(instruments, order, quotes));
   }
 
   return (

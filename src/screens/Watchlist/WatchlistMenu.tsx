@@ -21,7 +21,7 @@ interface WatchlistMenuProps {
 export function WatchlistMenu({ watchlist, onClose }: WatchlistMenuProps) {
   const navigation = useNavigation();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
-  const { id, name, instruments } = watchlist;
+  const { id, name, tokens } = watchlist;
   const titles = { menu: name, rename: `Rename ${name}`, delete: `Delete ${name}?` };
 
   function openEditor() {
@@ -38,12 +38,12 @@ export function WatchlistMenu({ watchlist, onClose }: WatchlistMenuProps) {
     <Sheet
       visible
       title={titles[step]}
-      subtitle={formatCount(instruments.length, 'instrument')}
+      subtitle={formatCount(tokens.length, 'instrument')}
       onClose={onClose}
     >
       {step === 'menu' && (
         <RowGroup>
-          {instruments.length > 0 && (
+          {tokens.length > 0 && (
             <ListRow icon="drag-handle" title="Reorder or remove" onPress={openEditor} />
           )}
           <ListRow icon="edit" title="Rename list" onPress={() => setStep('rename')} />

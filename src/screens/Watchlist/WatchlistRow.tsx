@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -28,6 +29,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   ownershipLabel,
 }: WatchlistRowProps) {
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const swipeable = useRef<SwipeableMethods>(null);
   const hasExpired = useIsExpired(instrument);
 
@@ -35,6 +37,8 @@ export const WatchlistRow = memo(function WatchlistRow({
     void removeFromWatchlistWithUndo(watchlistId, instrument);
     // The list recycles this view for another row, or for the same one after Undo.
     swipeable.current?.reset();
+    // Only `close` disables the open row's tap gesture, which would take the next row's presses.
+    swipeable.current?.close();
   }
 
   return (
@@ -48,6 +52,7 @@ export const WatchlistRow = memo(function WatchlistRow({
       <InstrumentRow
         testID="watchlist-row"
         instrument={instrument}
+        onLongPress={() => navigation.navigate('EditWatchlist')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={removeRow}
         trailing={hasExpired ? <Pill label="EXPIRED" color="warning" /> : undefined}

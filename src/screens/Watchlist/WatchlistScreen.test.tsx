@@ -59,6 +59,14 @@ test('a row opens its quote', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Quote', { token: INFY.token, instrument: INFY });
 });
 
+test('holding a row opens the list editor', async () => {
+  const { onNavigate } = await renderWatchlist();
+
+  fireEvent(screen.getByRole('button', { name: /INFY/ }), 'longPress');
+
+  expect(onNavigate).toHaveBeenCalledWith('EditWatchlist', undefined);
+});
+
 test('held and open quantities are marked', async () => {
   await renderWatchlist([RELIANCE, INFY], {
     'GET /holdings': { items: [{ token: RELIANCE.token, qty: 50 }] },

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { GroupedList } from '@/components/common/GroupedList';
@@ -20,14 +18,18 @@ import {
   type Watchlist,
   WATCHLIST_LIMIT_MESSAGE,
 } from '@/domain/watchlists';
+import { refetchActiveQueries } from '@/hooks/queries/refetchActiveQueries';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useConnectionStore } from '@/stores/connection';
 import { pushToast } from '@/stores/toasts';
 import {
   selectWatchlist,
   useActiveWatchlist,
+  useWatchlistInstruments,
   useWatchlists,
   useWatchlistStore,
 } from '@/stores/watchlists';
+import { spacing } from '@/theme/themes';
 
 import { IndexStrip } from './IndexStrip';
 import { SearchEntry } from './SearchEntry';
@@ -45,13 +47,15 @@ export function WatchlistScreen() {
   const isLoaded = useWatchlistStore((state) => state.isLoaded);
   const watchlists = useWatchlists();
   const watchlist = useActiveWatchlist();
+  const instruments = useWatchlistInstruments(watchlist);
+  const isLargeText = useIsLargeText();
   const [openSheet, setOpenSheet] = useState<'sort' | 'menu' | 'create'>();
   const closeSheet = () => setOpenSheet(undefined);
   const openSearch = () => navigation.navigate('Search');
-  const rowCount = watchlist.instruments.length;
+  const rowCount = instruments.length;
   // A list with commodities is still live in the evening, after NSE has closed.
   const statusSegment = useConnectionStore(({ marketStates }) => {
-    const segments = watchlist.instruments.map(({ segment }) => segment);
+    const segments = instruments.map(({ segment }) => segment);
     return segments.find((segment) => marketStates[segment] === 'open') ?? segments[0];
   });
 
@@ -65,11 +69,6 @@ export function WatchlistScreen() {
       kind="tab"
       title="Watchlist"
       titleAccessory={<MarketStatusPill segment={statusSegment} />}
-      subtitle={
-        <Row>
-          <SimulatedPricesMark />
-        </Row>
-      }
       scroll={false}
       actions={
         <>
@@ -80,7 +79,7 @@ export function WatchlistScreen() {
         </>
       }
     >
-      {rowCount > 0 && <IndexStrip />}
+      {rowCount > 0 && !isLargeText && <IndexStrip />}
       <SearchEntry rowCount={rowCount} onPress={openSearch} />
       <SegmentedControl
         label="Lists"
@@ -88,18 +87,21 @@ export function WatchlistScreen() {
         options={watchlists.map(({ id, name }) => ({ value: id, label: name }))}
         value={watchlist.id}
         onChange={(id) => void selectWatchlist(id)}
-        trailing={<Chip icon="add" aria-label="New list" onPress={startNewWatchlist} />}
+        trailing={
+          <Row gap="sm" justify="space-between" style={{ flexGrow: 1 }}>
+            <Chip icon="add" aria-label="New list" onPress={startNewWatchlist} />
+            <SimulatedPricesMark />
+          </Row>
+        }
       />
       {!isLoaded && <SkeletonRows />}
       {isLoaded && rowCount === 0 && (
-        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-          <StateMessage
-            icon="bookmark-add"
-            title="Add instruments from Search"
-            message={`Follow live prices of up to ${MAX_INSTRUMENT_COUNT} shares and contracts in each list.`}
-            action={{ label: 'Search instruments', onPress: openSearch }}
-          />
-        </ScrollView>
+        <StateMessage
+          icon="bookmark-add"
+          title="Add instruments from Search"
+          message={`Follow live prices of up to ${MAX_INSTRUMENT_COUNT} shares and contracts in each list.`}
+          action={{ label: 'Search instruments', onPress: openSearch }}
+        />
       )}
       {rowCount > 0 && <WatchlistRows key={watchlist.id} watchlist={watchlist} />}
 
@@ -113,14 +115,18 @@ export function WatchlistScreen() {
 }
 
 function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
-  const queryClient = useQueryClient();
+  const instruments = useWatchlistInstruments(watchlist);
+  const isLargeText = useIsLargeText();
   const ownershipLabels = useOwnershipLabels();
   return (
     <GroupedList
-      data={watchlist.instruments}
+      data={instruments}
       keyExtractor={(instrument) => instrument.token}
       drawDistance={DRAW_DISTANCE}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
+      // With large text a fixed strip would leave no room for the rows.
+      ListHeaderComponent={isLargeText ? <IndexStrip /> : null}
+      ListHeaderComponentStyle={{ marginBottom: spacing.md }}
       renderRow={(instrument) => (
         <WatchlistRow
           watchlistId={watchlist.id}

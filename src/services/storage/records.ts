@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 export interface RecordDefinition<Data> {
   name: string;
-  /** Raise it when the shape changes. A record of another version reads as absent. */
+  /** Raise it when the shape changes. A record that cannot be migrated to it reads as absent. */
   version: number;
+  /** `migrations[n]` converts the data of version n to version n + 1. */
+  migrations?: Record<number, (data: unknown) => unknown>;
   schema: z.ZodType<Data, z.ZodTypeDef, unknown>;
 }
 
@@ -37,16 +39,24 @@ async function runWrite(write: () => Promise<void>): Promise<boolean> {
   }
 }
 
+const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
+
 export function defineRecord<Data>(definition: RecordDefinition<Data>): StoredRecord<Data> {
-  const { name, version, schema } = definition;
-  const envelopeSchema = z.object({ version: z.literal(version), data: z.unknown() });
+  const { name, version, schema, migrations } = definition;
   const getKey = (owner: string) => `sauda/${owner}/${name}`;
+
+  function parseEnvelope(envelope: z.infer<typeof envelopeSchema>): Data | null {
+    if (envelope.version === version) return schema.parse(envelope.data);
+    const migrate = migrations?.[envelope.version];
+    if (!migrate) return null;
+    return parseEnvelope({ version: envelope.version + 1, data: migrate(envelope.data) });
+  }
 
   return {
     async read(owner) {
       try {
         const text = await AsyncStorage.getItem(getKey(owner));
-        return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
+        return text === null ? null : parseEnvelope(envelopeSchema.parse(JSON.parse(text)));
       } catch {
         return null;
       }
