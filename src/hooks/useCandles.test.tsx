@@ -1,8 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
+import { queryClient } from '@/services/query/queryClient';
 
-import type { StubRequest } from '../../test/apiStub';
+import { NO_REPLY, type StubRequest } from '../../test/apiStub';
 import { createCandlePage } from '../../test/charting/replies';
 import {
   goLive,
@@ -83,6 +84,16 @@ it('fetches only the missed candles after a reconnection', async () => {
     undefined,
     new Date(SERVER_TIME - SPAN_MS).toISOString(),
   ]);
+});
+
+it('falls back to the saved candles when memory is empty and the request fails', async () => {
+  const { api, getResult, listCloses } = await renderCandles();
+  api.replies['GET /candles'] = NO_REPLY;
+
+  await act(() => queryClient.resetQueries({ queryKey: ['candles'] }));
+
+  await waitFor(() => expect(getResult().query.isError).toBe(true));
+  expect(listCloses()).toEqual([100, 101, 102]);
 });
 
 it('keeps the live candle when an older page is prepended', async () => {

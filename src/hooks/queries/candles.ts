@@ -5,10 +5,11 @@ import { appendTail, decodeCandlePage, type CandleHistory } from '@/charting/can
 import { MINUTE_MS } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { queryClient, TRANSIENT_QUERY_OPTIONS } from '@/services/query/queryClient';
+import { readSavedCandles, saveCandles } from '@/stores/savedCandles';
 
 const MAX_CANDLE_COUNT = 10_000;
 
-export interface CandleSeries {
+interface CandleSeries {
   token: string;
   interval: CandleInterval;
   dataSaver: boolean;
@@ -37,6 +38,28 @@ async function fetchHistory(series: CandleSeries): Promise<CandleHistory> {
   return (history && appendTail(history, tail)) ?? fetchPage(series);
 }
 
+function getStorageId({ token, interval, dataSaver }: CandleSeries): string {
+  return `${token}-${interval}${dataSaver ? '-coarse' : ''}`;
+}
+
+async function restoreSavedHistory(series: CandleSeries): Promise<void> {
+  const saved = await readSavedCandles(getStorageId(series));
+  if (!saved) return;
+  queryClient.setQueryData(getQueryKey(series), saved.history, { updatedAt: saved.savedAt });
+}
+
+/** Saved candles can be days old, so they appear only with a failure, which shows their age. */
+async function loadHistory(series: CandleSeries): Promise<CandleHistory> {
+  try {
+    const history = await fetchHistory(series);
+    void saveCandles(getStorageId(series), history);
+    return history;
+  } catch (error) {
+    if (!getCachedHistory(series)) await restoreSavedHistory(series);
+    throw error;
+  }
+}
+
 async function fetchOlderCandles(series: CandleSeries): Promise<void> {
   const oldestTime = getCachedHistory(series)?.candles[0]?.time;
   if (oldestTime === undefined) return;
@@ -50,13 +73,13 @@ async function fetchOlderCandles(series: CandleSeries): Promise<void> {
 
 export function useCandleHistory(series: CandleSeries, isFocused: boolean) {
   return useQuery({
-    // A few charts would push the client's orders and holdings out of the saved cache.
+    // A few charts would push the client's orders and holdings out of the saved query cache.
     ...TRANSIENT_QUERY_OPTIONS,
     gcTime: 30 * MINUTE_MS,
     queryKey: getQueryKey(series),
     // Becoming enabled refetches, which fills the gap left while another screen was on top.
     enabled: isFocused,
-    queryFn: () => fetchHistory(series),
+    queryFn: () => loadHistory(series),
     // Sharing compares by index, so each older page would copy every candle.
     structuralSharing: false,
   });
