@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type InstrumentSummary, instrumentSummarySchema } from '@/domain/instrumentSummary';
 
 import { createClientStore } from './createClientStore';
+import { pushToast } from './toasts';
 
 const MAX_RECENT_COUNT = 10;
 
@@ -27,6 +28,11 @@ export function recordRecentInstrument(instrument: InstrumentSummary, { keepInde
   });
 }
 
-export function clearRecentInstruments() {
+export function clearRecentInstrumentsWithUndo() {
+  const recents = useStore.getState().data;
+  pushToast({
+    message: 'Cleared recent searches',
+    action: { label: 'Undo', onPress: () => void updateData(() => recents) },
+  });
   return updateData(() => []);
 }

@@ -1,13 +1,18 @@
 import { Dimensions } from 'react-native';
 
-import { getMaxFontScale, MAX_BUTTON_FONT_SCALE, textVariants } from '@/theme/typography';
+import {
+  getMaxFontScale,
+  MAX_BUTTON_FONT_SCALE,
+  MAX_TABLE_FONT_SCALE,
+  textVariants,
+} from '@/theme/typography';
 
 const DEFAULT_BROWSER_FONT_SIZE = 16;
 
 /** The browser drops `maxFontSizeMultiplier`, so the components that lower it are listed here. */
 const MAX_SCALE_BY_ANCESTOR = {
   'button[aria-busy]': MAX_BUTTON_FONT_SCALE,
-  '[data-testid="strike-table"]': MAX_BUTTON_FONT_SCALE,
+  '[data-testid="strike-table"]': MAX_TABLE_FONT_SCALE,
 };
 
 function createTextRules(fontScale: number): string[] {

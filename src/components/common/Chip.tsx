@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const CHIP_HEIGHT = 38;
+export const CHIP_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label?: string;
@@ -20,11 +21,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 export function Chip({ label, icon, selected = false, color = 'brand', ...props }: ChipProps) {
   const contentColor = selected ? 'brandContrast' : 'foregroundMuted';
   return (
-    <Frame
-      hitSlop={(sizes.touchTarget - CHIP_HEIGHT) / 2}
-      {...props}
-      $fill={selected ? color : undefined}
-    >
+    <Frame hitSlop={CHIP_HIT_SLOP} {...props} $fill={selected ? color : undefined}>
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       {label !== undefined && (
         <Text color={contentColor} weight={selected ? 'semibold' : 'regular'} align="center">

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, useWindowDimensions } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme/themes';
 
-import { Chip } from './Chip';
+import { Chip, CHIP_HIT_SLOP } from './Chip';
 import { Row } from './Stack';
 
 export interface SegmentOption<Value> {
@@ -50,6 +50,12 @@ export function SegmentedControl<Value extends string | number>({
   trailing,
 }: SegmentedControlProps<Value>) {
   const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH && layout === 'fill';
+  const [chipFrames, setChipFrames] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+
+  function recordChipFrame(chipValue: Value, frame: LayoutRectangle) {
+    if (layout === 'scroll') setChipFrames((frames) => ({ ...frames, [chipValue]: frame }));
+  }
+
   const chips = (
     <Row
       role="radiogroup"
@@ -68,6 +74,7 @@ export function SegmentedControl<Value extends string | number>({
           color={option.color}
           disabled={option.disabled}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => recordChipFrame(option.value, nativeEvent.layout)}
           style={isCompact ? COMPACT_CHIP_STYLE : CHIP_STYLES[layout]}
         />
       ))}
@@ -76,15 +83,49 @@ export function SegmentedControl<Value extends string | number>({
   if (layout !== 'scroll') return chips;
 
   return (
+    <ChipScroller selectedFrame={value === undefined ? undefined : chipFrames[value]}>
+      {chips}
+      {trailing}
+    </ChipScroller>
+  );
+}
+
+interface ChipScrollerProps {
+  selectedFrame: LayoutRectangle | undefined;
+  children: ReactNode;
+}
+
+/** Centres the selected chip, which could otherwise start beyond the screen's edge. */
+function ChipScroller({ selectedFrame, children }: ChipScrollerProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const selectedCenter = selectedFrame && spacing.lg + selectedFrame.x + selectedFrame.width / 2;
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: false });
+  }, [selectedCenter, width]);
+
+  return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg }}
-      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: spacing.lg }}
+      style={{
+        flexGrow: 0,
+        flexShrink: 0,
+        marginHorizontal: -spacing.lg,
+        marginVertical: -CHIP_HIT_SLOP,
+      }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        // A scroll view clips touches, so it includes the chips' hit slop.
+        paddingVertical: CHIP_HIT_SLOP,
+      }}
     >
-      {chips}
-      {trailing}
+      {children}
     </ScrollView>
   );
 }

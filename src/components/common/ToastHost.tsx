@@ -10,6 +10,7 @@ import { radii, sizes, spacing, type ColorName } from '@/theme/themes';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 const VISIBLE_MS = 4000;
@@ -52,20 +53,20 @@ export function ToastHost() {
     <Animated.View
       key={toast.id}
       entering={ENTERING_ANIMATION}
+      // The header's buttons lie under the toast and must stay usable.
+      pointerEvents="box-none"
       style={{
         position: 'absolute',
         top: insets.top + spacing.sm,
         left: insets.left + spacing.lg,
         right: insets.right + spacing.lg,
-        // The header's buttons lie under the toast and must stay usable.
-        pointerEvents: action ? 'auto' : 'none',
       }}
     >
-      <Frame role="alert" testID="toast" $color={color}>
-        <Icon name={icon} size={20} color={color} />
-        <Text weight="semibold" style={{ flex: 1, marginVertical: spacing.md }}>
-          {toast.message}
-        </Text>
+      <Frame pointerEvents="box-none" role="alert" testID="toast" $color={color}>
+        <Row grow gap="md" style={{ paddingVertical: spacing.md, pointerEvents: 'none' }}>
+          <Icon name={icon} size={20} color={color} />
+          <Text weight="semibold">{toast.message}</Text>
+        </Row>
         {action && (
           <Button
             variant="text"

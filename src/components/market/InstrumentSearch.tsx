@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Button } from '@/components/common/Button';
@@ -19,7 +19,7 @@ import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
 import { SEGMENTS } from '@/domain/quote';
 import { useInstrumentSearch } from '@/hooks/useInstrumentSearch';
 import { getServerTime } from '@/services/realtime/serverTime';
-import { clearRecentInstruments, useRecentInstruments } from '@/stores/recentInstruments';
+import { clearRecentInstrumentsWithUndo, useRecentInstruments } from '@/stores/recentInstruments';
 import { spacing } from '@/theme/themes';
 
 const SEGMENT_OPTIONS = [
@@ -40,11 +40,9 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
     if (!isActive) return <RecentInstruments segment={segment} renderRow={renderRow} />;
     if (results.length === 0) {
       return (
-        <MessageScroll>
-          <QueryState query={serverQuery}>
-            {() => <NoMatch segment={segment} onWiden={() => setSegment(undefined)} />}
-          </QueryState>
-        </MessageScroll>
+        <QueryState query={serverQuery}>
+          {() => <NoMatch segment={segment} onWiden={() => setSegment(undefined)} />}
+        </QueryState>
       );
     }
     return (
@@ -105,15 +103,6 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
   );
 }
 
-/** The keyboard leaves a small phone less room than a message needs. */
-function MessageScroll({ children }: { children: ReactElement }) {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-      {children}
-    </ScrollView>
-  );
-}
-
 function ResultList(props: { instruments: InstrumentSummary[]; renderRow: RenderRow }) {
   return (
     <GroupedList
@@ -133,13 +122,11 @@ function RecentInstruments({ segment, renderRow }: { segment?: Segment; renderRo
   );
   if (recents.length === 0) {
     return (
-      <MessageScroll>
-        <StateMessage
-          icon="search"
-          title="Type at least 2 characters"
-          message="Try “reliance”, “nifty 25000 ce”, “banknifty fut” or “gold dec”."
-        />
-      </MessageScroll>
+      <StateMessage
+        icon="search"
+        title="Type at least 2 characters"
+        message="Try “reliance”, “nifty 25000 ce”, “banknifty fut” or “gold dec”."
+      />
     );
   }
   return (
@@ -151,7 +138,7 @@ function RecentInstruments({ segment, renderRow }: { segment?: Segment; renderRo
           aria-label="Clear recent searches"
           variant="text"
           size="small"
-          onPress={() => void clearRecentInstruments()}
+          onPress={() => void clearRecentInstrumentsWithUndo()}
         />
       </Row>
       <ResultList instruments={recents} renderRow={renderRow} />

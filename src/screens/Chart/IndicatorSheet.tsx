@@ -117,6 +117,7 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
         data={isSearching ? searchIndicators(searchText) : CATEGORIES[categoryIndex]!.indicators}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <CatalogueRow definition={item} disabled={isFull} onPress={() => addIndicator(item)} />

@@ -50,7 +50,7 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
             onPress={() => setKind(tab.kind)}
             $isSelected={tab.kind === kind}
           >
-            <Text weight="semibold" color={tab.kind === kind ? 'brand' : 'foregroundMuted'}>
+            <Text fit weight="semibold" color={tab.kind === kind ? 'brand' : 'foregroundMuted'}>
               {tab.label}
             </Text>
           </Tab>
@@ -64,6 +64,11 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
             icon="insights"
             title={EMPTY_TITLES[kind]}
             message={`Nothing in ${formatUniverse(universe)} ranks here in this session. Try another list or segment.`}
+            action={{
+              label: 'Refresh',
+              onPress: () => void query.refetch(),
+              loading: query.isFetching,
+            }}
           />
         }
       >

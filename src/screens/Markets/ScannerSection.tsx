@@ -4,10 +4,12 @@ import { ScrollView } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryState } from '@/components/common/QueryState';
+import { RetryNote } from '@/components/common/RetryNote';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SkeletonRows } from '@/components/common/Skeleton';
 import { formatCount } from '@/domain/numberFormat';
+import { MAX_CONDITION_COUNT } from '@/domain/scans';
 import { formatTimestamp } from '@/domain/time';
 import { changeUniverse, DEFAULT_UNIVERSE, formatUniverse } from '@/domain/universe';
 import { useSavedScans, useScanCatalog } from '@/hooks/queries/scans';
@@ -25,13 +27,19 @@ export function ScannerSection() {
   const catalogQuery = useScanCatalog();
   const scansQuery = useSavedScans();
   const refresh = () => Promise.all([catalogQuery.refetch(), scansQuery.refetch()]);
+  // The catalogue hardly changes, so the age worth showing is that of the saved scans.
+  const query = {
+    ...(catalogQuery.data && scansQuery.data ? scansQuery : catalogQuery),
+    data: catalogQuery.data,
+    refetch: refresh,
+  };
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={refresh} />}
       contentContainerStyle={{ flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg }}
     >
-      <QueryState query={{ ...catalogQuery, refetch: refresh }}>
+      <QueryState query={query}>
         {({ templateGroups }) => (
           <>
             <SavedScans query={scansQuery} />
@@ -55,27 +63,27 @@ function SavedScans({ query }: { query: ReturnType<typeof useSavedScans> }) {
   return (
     <>
       <SectionLabel>My scans</SectionLabel>
-      <QueryState query={query} skeleton={<SkeletonRows rowCount={1} />}>
-        {(scans) => (
-          <RowGroup>
-            {scans.map((scan) => (
-              <ListRow
-                key={scan.id}
-                icon="radar"
-                title={scan.name}
-                subtitle={describeScan(scan)}
-                onPress={() => navigation.navigate('ScanResults', { scan })}
-              />
-            ))}
-            <ListRow
-              icon="add"
-              title="New scan"
-              subtitle="Combine up to 5 conditions of your own"
-              onPress={() => navigation.navigate('ScanEditor', {})}
-            />
-          </RowGroup>
-        )}
-      </QueryState>
+      {query.isPending && <SkeletonRows rowCount={1} />}
+      {query.isError && !query.data && (
+        <RetryNote message="Your saved scans did not load." query={query} />
+      )}
+      <RowGroup>
+        {query.data?.map((scan) => (
+          <ListRow
+            key={scan.id}
+            icon="radar"
+            title={scan.name}
+            subtitle={describeScan(scan)}
+            onPress={() => navigation.navigate('ScanResults', { scan })}
+          />
+        ))}
+        <ListRow
+          icon="add"
+          title="New scan"
+          subtitle={`Combine up to ${MAX_CONDITION_COUNT} conditions of your own`}
+          onPress={() => navigation.navigate('ScanEditor', {})}
+        />
+      </RowGroup>
     </>
   );
 }

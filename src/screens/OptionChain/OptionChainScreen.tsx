@@ -66,6 +66,7 @@ export function OptionChainScreen({ route }: { route: { params: { token: string 
               chain={chain}
               showsGreeks={showsGreeks}
               onSelect={setSelection}
+              onRefresh={query.refetch}
             />
           ) : (
             <StateMessage

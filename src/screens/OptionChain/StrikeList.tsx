@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
+import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Text } from '@/components/common/Text';
 import { parseDecimal } from '@/domain/decimal';
 import { formatInstrumentPrice } from '@/domain/numberFormat';
@@ -23,9 +24,10 @@ interface StrikeListProps {
   chain: ExpiryChain;
   showsGreeks: boolean;
   onSelect: (selection: OptionSelection) => void;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function StrikeList({ chain, showsGreeks, onSelect }: StrikeListProps) {
+export function StrikeList({ chain, showsGreeks, onSelect, onRefresh }: StrikeListProps) {
   const { rows } = chain;
   const { height } = useWindowDimensions();
   const [visibleTokens, setVisibleTokens] = useState<string[]>([]);
@@ -70,6 +72,7 @@ export function StrikeList({ chain, showsGreeks, onSelect }: StrikeListProps) {
         keyExtractor={(item) => (item === 'spot' ? item : item.strike)}
         getItemType={(item) => (item === 'spot' ? item : 'strike')}
         maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         onViewableItemsChanged={streamVisibleRows}
         renderItem={({ item, index }) =>
           item === 'spot' ? (

@@ -13,6 +13,7 @@ import type { ChainOption, ChainRow, ExpiryChain } from '@/hooks/queries/optionC
 import { useConnection } from '@/hooks/useConnection';
 import { useQuoteStore } from '@/stores/quotes';
 import { spacing, tintColor } from '@/theme/themes';
+import { MAX_TABLE_FONT_SCALE } from '@/theme/typography';
 
 import type { OptionSelection } from './OptionSheet';
 import { useOptionAnalysis } from './useOptionAnalysis';
@@ -31,11 +32,8 @@ interface StrikeRowProps {
   onSelect: (selection: OptionSelection) => void;
 }
 
-/** Five columns must share a phone's width, so large text grows less here and shrinks to fit. */
 function CellText(props: TextProps) {
-  return (
-    <Text numeric numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} {...props} />
-  );
+  return <Text numeric fit maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} {...props} />;
 }
 
 function formatStrike(strike: string): string {

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { buildSparklinePaths } from '@/charting/sparkline';
+import { CachedDataNote } from '@/components/common/QueryState';
+import { RetryNote } from '@/components/common/RetryNote';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { getIstDate, IST_OFFSET_MS, toEpochMs } from '@/domain/time';
@@ -25,10 +27,11 @@ export function DayChart({ token, color }: { token: string; color: ColorName }) 
 
   function renderContent() {
     if (query.isPending) return <Skeleton height={CHART_HEIGHT} />;
+    if (!query.data) return <RetryNote message="The day’s chart did not load." query={query} />;
     if (!dayCandles[0]) {
       return (
         <Text variant="caption" color="foregroundMuted" align="center">
-          {query.error ? 'The day’s chart did not load.' : 'No trades to chart yet.'}
+          No trades to chart yet.
         </Text>
       );
     }
@@ -62,6 +65,7 @@ export function DayChart({ token, color }: { token: string; color: ColorName }) 
       style={{ minHeight: CHART_HEIGHT, justifyContent: 'center' }}
     >
       {width > 0 && renderContent()}
+      <CachedDataNote query={query} />
     </View>
   );
 }

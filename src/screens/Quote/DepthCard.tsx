@@ -142,5 +142,5 @@ function DepthRow({ cells, priceColor = 'foregroundMuted', isMuted }: DepthRowPr
 }
 
 function Cell(props: TextProps) {
-  return <Text numeric variant="caption" numberOfLines={1} {...props} />;
+  return <Text numeric fit variant="caption" {...props} />;
 }

@@ -23,7 +23,7 @@ export function PriceCard({ instrument }: { instrument: InstrumentSummary }) {
     <HeroCard>
       <Column>
         <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
-          <Text numeric testID="quote-price" variant="display" color={getLtpColor(quote)}>
+          <Text numeric fit testID="quote-price" variant="display" color={getLtpColor(quote)}>
             {`${quote && !isIndex ? '₹' : ''}${formatInstrumentPrice(quote?.ltp, instrument)}`}
           </Text>
           {hasExpired ? (

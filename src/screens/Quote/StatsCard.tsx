@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Card } from '@/components/common/Card';
-import { Stat } from '@/components/common/LabelledValue';
+import { Stat, ValueRow } from '@/components/common/LabelledValue';
 import { Column, Row } from '@/components/common/Stack';
 import { type DecimalValue, parseDecimal, toFloat } from '@/domain/decimal';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
@@ -15,6 +15,7 @@ import {
 import type { Quote } from '@/domain/quote';
 import { formatDate } from '@/domain/time';
 import { type Instrument, useCircuitLimitPolling } from '@/hooks/queries/instruments';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing } from '@/theme/themes';
 
@@ -41,14 +42,14 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
     quote !== undefined && isOutsideLimits(quote.ltp, limits),
   );
   const color = quote?.isStale ? 'foregroundStale' : 'foreground';
-  const format = (price: DecimalValue | null | undefined) =>
+  const formatPrice = (price: DecimalValue | null | undefined) =>
     formatInstrumentPrice(price, instrument);
   const formatSize = (size: number | null | undefined) =>
     typeof size === 'number' ? formatCompactQuantity(size) : MISSING_VALUE;
 
   const openAndClose: StatEntry[] = [
-    ['Open', format(quote?.open)],
-    ['Prev. close', format(quote?.close)],
+    ['Open', formatPrice(quote?.open)],
+    ['Prev. close', formatPrice(quote?.close)],
   ];
   const rows: StatEntry[][] =
     instrument.instType === 'INDEX'
@@ -56,11 +57,11 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
       : [
           [...openAndClose, ['Volume', formatSize(quote?.volume)]],
           [
-            ['Lower circuit', format(limits?.circuitLow)],
-            ['Upper circuit', format(limits?.circuitHigh)],
+            ['Lower circuit', formatPrice(limits?.circuitLow)],
+            ['Upper circuit', formatPrice(limits?.circuitHigh)],
             [
               'Lot · tick',
-              `${formatQuantity(instrument.lotSize)} · ${format(instrument.tickSize)}`,
+              `${formatQuantity(instrument.lotSize)} · ${formatPrice(instrument.tickSize)}`,
             ],
           ],
         ];
@@ -78,8 +79,8 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
         <StatRow
           color={color}
           entries={[
-            ['Low', format(quote?.low)],
-            ['High', format(quote?.high)],
+            ['Low', formatPrice(quote?.low)],
+            ['High', formatPrice(quote?.high)],
           ]}
         />
         <RangeBar quote={quote} color={quote?.isStale ? 'foregroundStale' : 'brand'} />
@@ -92,6 +93,11 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
 }
 
 function StatRow({ entries, color }: { entries: StatEntry[]; color: ColorName }) {
+  if (useIsLargeText()) {
+    return entries.map(([label, value]) => (
+      <ValueRow key={label} label={label} value={value} color={color} />
+    ));
+  }
   return (
     <Row gap="xs" align="flex-start">
       {entries.map(([label, value], index) => (

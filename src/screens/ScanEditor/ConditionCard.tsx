@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { ChoiceSheet } from '@/components/common/ChoiceSheet';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { InputFrame, TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';
@@ -18,6 +18,7 @@ import {
   type ScanOperator,
   UNIT_LABELS,
 } from '@/domain/scans';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sizes, spacing } from '@/theme/themes';
 
 import type { ConditionDraft } from './useScanForm';
@@ -43,6 +44,8 @@ export function ConditionCard(props: ConditionCardProps) {
   const [openSheet, setOpenSheet] = useState<'field' | 'operator'>();
   const closeSheet = () => setOpenSheet(undefined);
   const field = findField(fields, condition.field);
+  const isStacked = useIsLargeText();
+  const Stack = isStacked ? Column : Row;
 
   function changeField(fieldId: string) {
     const keepsOperator = !isCrossing(op) || findField(fields, fieldId).supportsCrossing;
@@ -79,11 +82,11 @@ export function ConditionCard(props: ConditionCardProps) {
           />
         )}
       </Row>
-      <Row gap="sm" align="flex-start">
+      <Stack gap="sm" align={isStacked ? 'stretch' : 'flex-start'}>
         <Touchable
           aria-label={`Comparison ${number}: ${OPERATOR_LABELS[op]}`}
           onPress={() => setOpenSheet('operator')}
-          style={{ flex: 1 }}
+          style={!isStacked && { flex: 1 }}
         >
           <InputFrame $border="outline">
             <Text style={{ flexGrow: 1 }}>{OPERATOR_LABELS[op]}</Text>
@@ -91,7 +94,7 @@ export function ConditionCard(props: ConditionCardProps) {
           </InputFrame>
         </Touchable>
         <TextField
-          grow
+          grow={!isStacked}
           hideLabel
           label={`Value ${number}`}
           placeholder="Value"
@@ -107,7 +110,7 @@ export function ConditionCard(props: ConditionCardProps) {
           }
           trailing={<Text color="foregroundMuted">{UNIT_LABELS[field.unit].trim()}</Text>}
         />
-      </Row>
+      </Stack>
 
       {openSheet === 'field' && (
         <ChoiceSheet
@@ -148,7 +151,7 @@ function SignToggle({ number, value, onChange }: SignToggleProps) {
       aria-label={`Change the sign of value ${number}`}
       onPress={() => onChange({ value: value.startsWith('-') ? value.slice(1) : `-${value}` })}
       style={{
-        width: sizes.touchTarget,
+        minWidth: sizes.touchTarget,
         height: sizes.touchTarget,
         marginLeft: -spacing.sm,
         marginRight: -spacing.xs,
