@@ -78,6 +78,16 @@ test('accepts a client ID in lower case and a code pasted with a space', async (
   });
 });
 
+test('replaces a wrong code with the one that is typed after it', async () => {
+  await launchApp({ 'POST /auth/verify': buildErrorReply(422, 'WRONG_CODE', 'Not right.') });
+  await submitCode();
+  await screen.findByText('Not right.');
+
+  await enterDigits('Code', '48190355');
+
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('55');
+});
+
 test('counts down a code lockout', async () => {
   await launchApp({
     'POST /auth/verify': buildErrorReply(429, 'CODE_LOCKED', 'Too many.', { 'Retry-After': '60' }),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { WrongPinError } from '@/stores/signIn';
+import { PinEntryError } from '@/stores/signIn';
 
 /** Asks for a new PIN twice, and calls `savePin` when both entries match. */
 export function useNewPin(savePin: (pin: string) => Promise<void>) {
@@ -9,7 +9,7 @@ export function useNewPin(savePin: (pin: string) => Promise<void>) {
   async function onSubmit(pin: string): Promise<void> {
     if (firstEntry === null) return setFirstEntry(pin);
     try {
-      if (pin !== firstEntry) throw new WrongPinError('Those PINs did not match. Start again.');
+      if (pin !== firstEntry) throw new PinEntryError('Those PINs did not match. Start again.');
       await savePin(pin);
     } finally {
       setFirstEntry(null);

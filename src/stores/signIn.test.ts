@@ -1,12 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/time';
 import { hashPin } from '@/services/auth/pinHash';
-import { installMarker, SAVED_SESSION_KEY } from '@/services/auth/savedSession';
+import { installMarker, readSavedSession, SAVED_SESSION_KEY } from '@/services/auth/savedSession';
+import { recordServerTime } from '@/services/realtime/serverTime';
 import { DEVICE_OWNER } from '@/services/storage/records';
 
 import { SESSION } from '../../test/accountData';
 import { buildErrorReply, NO_REPLY } from '../../test/apiStub';
 import { setUpDevice } from '../../test/render';
+import { useConnectionStore } from './connection';
 import { startSession, useSessionStore } from './session';
 import { enterPin, restoreSession, setFirstPin, signOut, useSignInStore } from './signIn';
 
@@ -113,6 +116,53 @@ describe('enterPin', () => {
 
     expect(getStatus()).toBe('locked');
   });
+});
+
+describe('a session that the phone clock shows as expired', () => {
+  async function restoreExpiredSession(fields = {}) {
+    const expiresAt = new Date(Date.now() - HOUR_MS).toISOString();
+    const device = await setUpSavedSession(
+      JSON.stringify({ ...SAVED_SESSION, expiresAt, ...fields }),
+    );
+    await restoreSession();
+    return device;
+  }
+
+  test('stays locked with the right PIN while offline', async () => {
+    await restoreExpiredSession();
+
+    await expect(enterPin('2580')).rejects.toThrow('Your session has ended');
+
+    expect(getStatus()).toBe('locked');
+  });
+
+  test('unlocks when the server still accepts it', async () => {
+    const { api } = await restoreExpiredSession();
+    api.replies[VERIFY_ROUTE] = {};
+
+    await enterPin('2580');
+
+    expect(getStatus()).toBe('active');
+  });
+
+  test('unlocks offline when that clock is known to be fast', async () => {
+    await restoreExpiredSession({ clockOffsetMs: -2 * HOUR_MS });
+
+    await enterPin('2580');
+
+    expect(getStatus()).toBe('active');
+  });
+});
+
+test('a heartbeat saves the offset of the server clock', async () => {
+  await setUpSavedSession();
+  await restoreSession();
+
+  recordServerTime(Date.now() + HOUR_MS, true);
+  useConnectionStore.setState({ status: 'live' });
+
+  const { clockOffsetMs = 0 } = (await readSavedSession()) ?? {};
+  expect(clockOffsetMs / HOUR_MS).toBeCloseTo(1);
 });
 
 describe('setFirstPin', () => {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { MINUTE_MS, toEpochMs } from '@/domain/time';
 import { api } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { hashPin, matchesPinHash } from '@/services/auth/pinHash';
@@ -10,11 +11,15 @@ import {
   type SavedSession,
 } from '@/services/auth/savedSession';
 import { getDeviceServices } from '@/services/device/deviceServices';
+import { getServerTime } from '@/services/realtime/serverTime';
 
+import { useConnectionStore } from './connection';
 import { endSession, startSession, unlockSession, updateSession, useSessionStore } from './session';
 
 const MAX_PIN_TRIES = 5;
 const TOO_MANY_PINS_NOTICE = 'Too many wrong PINs. Sign in again with a new code.';
+const EXPIRED_OFFLINE_MESSAGE = 'Your session has ended. Connect to the internet to sign in again.';
+const CLOCK_OFFSET_TOLERANCE_MS = MINUTE_MS;
 
 /** Why the client is back at the start of sign-in, when it is to continue as the same client. */
 interface SignInRestart {
@@ -31,8 +36,8 @@ interface SignInState {
 
 export const useSignInStore = create<SignInState>(() => ({ savedSession: null, restart: null }));
 
-/** A wrong PIN that was found without the server. Its message is for the client. */
-export class WrongPinError extends Error {}
+/** A PIN entry that the app refused without the server. Its message is for the client. */
+export class PinEntryError extends Error {}
 
 function reportStorageError(error: Error): void {
   getDeviceServices().crashReporter.reportError(error);
@@ -59,6 +64,22 @@ async function saveSession(savedSession: SavedSession): Promise<void> {
 async function updateSavedSession(changes: Partial<SavedSession>): Promise<void> {
   const { savedSession } = useSignInStore.getState();
   if (savedSession) await saveSession({ ...savedSession, ...changes });
+}
+
+// A cold start without a network has only the phone's clock, so its error is kept with the session.
+useConnectionStore.subscribe(({ status }) => {
+  if (status !== 'live') return;
+  const clockOffsetMs = getServerTime() - Date.now();
+  const savedOffsetMs = useSignInStore.getState().savedSession?.clockOffsetMs ?? 0;
+  if (Math.abs(clockOffsetMs - savedOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
+    void updateSavedSession({ clockOffsetMs });
+  }
+});
+
+export function isSavedSessionExpired(): boolean {
+  const { savedSession } = useSignInStore.getState();
+  if (!savedSession) return false;
+  return Date.now() + (savedSession.clockOffsetMs ?? 0) >= toEpochMs(savedSession.expiresAt);
 }
 
 /** Starts the saved session, locked. Resolves to whether there was one. */
@@ -124,14 +145,21 @@ export function changePin(currentPin: string, pin: string): Promise<void> {
 }
 
 /**
- * Unlocks the session. The right PIN needs no network once the server has accepted it. A wrong one
- * counts on the phone, and also on the server when that answers.
+ * Unlocks the session. The right PIN needs no network once the server has accepted it, until the
+ * session expires. A wrong one counts on the phone, and also on the server when that answers.
  */
 export async function enterPin(pin: string): Promise<void> {
   const verifyOnServer = () => api.post('/auth/pin/verify', { body: { pin } });
   const { savedSession } = useSignInStore.getState();
   if (!savedSession) return submitPin(pin, verifyOnServer);
   if (savedSession.wrongPinCount >= MAX_PIN_TRIES) return restartSignIn(TOO_MANY_PINS_NOTICE);
+  if (isSavedSessionExpired()) {
+    // The phone's clock may have been changed, so the server decides whether the session has ended.
+    return submitPin(pin, verifyOnServer).catch((error) => {
+      const isUnanswered = error instanceof ApiError && !error.isRefusal;
+      throw isUnanswered ? new PinEntryError(EXPIRED_OFFLINE_MESSAGE) : error;
+    });
+  }
 
   // Counted before the comparison, so that killing the app does not give the try back.
   const wrongPinCount = savedSession.wrongPinCount + 1;
@@ -152,7 +180,7 @@ export async function enterPin(pin: string): Promise<void> {
     if (remainingTries === 0) return restartSignIn(TOO_MANY_PINS_NOTICE);
     if (error instanceof ApiError && error.isRefusal) throw error;
     const tries = remainingTries === 1 ? '1 try' : `${remainingTries} tries`;
-    throw new WrongPinError(`That PIN is not right. ${tries} left.`);
+    throw new PinEntryError(`That PIN is not right. ${tries} left.`);
   }
 }
 

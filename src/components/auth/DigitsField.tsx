@@ -30,7 +30,10 @@ export function DigitsField({
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, digitCount);
+    const typedDigits = text.replace(/\D/g, '');
+    // A refused code stays in the boxes, so typing or autofill after it starts a new one.
+    const isRestart = value.length === digitCount && typedDigits.length > digitCount;
+    const digits = typedDigits.slice(isRestart ? digitCount : 0).slice(0, digitCount);
     if (digits === value) return;
     onChange(digits);
     if (digits.length === digitCount) onComplete(digits);

@@ -4,7 +4,7 @@ import { useTheme } from 'styled-components/native';
 
 import { Column } from '@/components/common/Stack';
 import { getErrorMessage } from '@/services/api/errors';
-import { WrongPinError } from '@/stores/signIn';
+import { PinEntryError } from '@/stores/signIn';
 
 import { DigitsField } from './DigitsField';
 
@@ -26,7 +26,7 @@ export function PinField({ label, onSubmit }: PinFieldProps) {
     try {
       await onSubmit(completePin);
     } catch (failure) {
-      setError(failure instanceof WrongPinError ? failure.message : getErrorMessage(failure));
+      setError(failure instanceof PinEntryError ? failure.message : getErrorMessage(failure));
     }
     setPin('');
   }

@@ -63,10 +63,13 @@ export function CodeScreen({ route }: StaticScreenProps<{ clientId: string }>) {
       description={`We sent 6 digits by SMS and e-mail to the contacts registered for ${clientId}.`}
     >
       <DigitsField
+        // A field that stops being editable loses the focus, and only a new one takes it again.
+        key={String(isCodeWithdrawn)}
         label="Code"
         digitCount={CODE_LENGTH}
         autoComplete={Platform.select({ android: 'sms-otp', default: 'one-time-code' })}
         editable={!isCodeWithdrawn}
+        autoFocus={!isCodeWithdrawn}
         value={code}
         error={error}
         onChange={(digits) => {

@@ -12,6 +12,8 @@ const savedSessionSchema = z.object({
   pinHash: z.string().regex(/^\$2[aby]\$0\d\$[./A-Za-z0-9]{53}$/),
   wrongPinCount: z.number().int().nonnegative(),
   hasAcceptedRisk: z.boolean(),
+  /** The server's clock minus the phone's. Absent until the session's first heartbeat. */
+  clockOffsetMs: z.number().optional(),
 });
 
 /** A session whose PIN the server has accepted, as kept in the secure store. */
