@@ -37,3 +37,23 @@ test('the stop-loss of a short position lies above the last price', () => {
 
   expect(errors.upperTrigger).toBe('Stop-loss must be above the last price');
 });
+
+describe('an OCO with only a stop-loss', () => {
+  const draft = createInstructionDraft({ kind: 'oco', side: 'SELL', lowerTrigger: '90' }, CONTRACT);
+
+  test('passes the checks', () => {
+    expect(findInstructionErrors(draft, CONTRACT, LTP)).toEqual({});
+  });
+
+  test('is sent without a target', () => {
+    const expected = { kind: 'oco', side: 'SELL', qty: 50, lowerTrigger: '90.0000' };
+
+    expect(serializeInstruction(draft, LTP)).toEqual(expected);
+  });
+});
+
+test('an OCO without a level is refused', () => {
+  const errors = findInstructionErrors({ ...SINGLE, kind: 'oco', side: 'SELL' }, CONTRACT, LTP);
+
+  expect(errors.lowerTrigger).toBe('Enter a stop-loss');
+});

@@ -60,6 +60,13 @@ export function listInstructionFields({
   return kind === 'single' && isLimit ? [trigger, ['price', 'Price']] : [trigger];
 }
 
+/** An OCO needs only one of its levels, so it leaves out an empty one if the other is typed. */
+function listSubmittedFields(draft: InstructionDraft): [InstructionPriceField, string][] {
+  const fields = listInstructionFields(draft);
+  const typedFields = fields.filter(([field]) => draft[field].trim() !== '');
+  return draft.kind === 'oco' && typedFields.length > 0 ? typedFields : fields;
+}
+
 function checkAgainstLastPrice(
   field: InstructionPriceField,
   label: string,
@@ -78,7 +85,7 @@ export function findInstructionErrors(
 ): InstructionErrors {
   const errors: InstructionErrors = {};
   if (draft.kind !== 'alert') errors.qty = checkQty(parseQty(draft.qty), contract);
-  for (const [field, label] of listInstructionFields(draft)) {
+  for (const [field, label] of listSubmittedFields(draft)) {
     const value = parsePrice(draft[field]);
     errors[field] =
       checkTicks(value, contract, label) ?? checkAgainstLastPrice(field, label, value ?? 0, ltp);
@@ -90,7 +97,7 @@ export function findInstructionErrors(
 export function serializeInstruction(draft: InstructionDraft, ltp: Scaled): InstructionTerms {
   const terms: InstructionTerms = { kind: draft.kind };
   if (draft.kind !== 'alert') Object.assign(terms, { side: draft.side, qty: parseQty(draft.qty) });
-  for (const [field] of listInstructionFields(draft)) {
+  for (const [field] of listSubmittedFields(draft)) {
     const value = parsePrice(draft[field]) ?? 0;
     const direction = value > ltp ? 'upperTrigger' : 'lowerTrigger';
     terms[field === 'trigger' ? direction : field] = toDecimalString(value);

@@ -12,6 +12,7 @@ import { useSignInStore } from '@/stores/signIn';
 import type { SignInRoutes } from './routes';
 import { SignedInNavigator } from './SignedInNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useUnsentTicketBackup } from './useResumableNavigation';
 
 const Stack = createNativeStackNavigator<SignInRoutes>();
 
@@ -20,6 +21,7 @@ export function RootNavigator() {
   const status = useSessionStore((state) => state.status);
   const hasAcceptedRisk = useSignInStore((state) => state.savedSession?.hasAcceptedRisk);
   const isResettingPin = useSignInStore((state) => state.restart?.isResettingPin);
+  useUnsentTicketBackup();
 
   if (status === 'blocked') return <BlockedScreen />;
   if (status === 'active')

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SessionExpiryBanner } from '@/components/auth/SessionExpiryBanner';
@@ -9,6 +10,7 @@ import { SquareOffBanner } from '@/components/portfolio/SquareOffBanner';
 import { useClient } from '@/hooks/queries/client';
 import { useNotificationSync } from '@/hooks/queries/notifications';
 import { useAccountSync } from '@/hooks/useAccountSync';
+import { useOfflineExpiryLock } from '@/hooks/useOfflineExpiryLock';
 import { useOrderSync } from '@/hooks/useOrderSync';
 
 import { AddFundsScreen } from '@/screens/AddFunds/AddFundsScreen';
@@ -49,16 +51,21 @@ const ChartScreen = lazy(async () => ({
   default: (await import('@/screens/Chart/ChartScreen')).ChartScreen,
 }));
 
+// From iOS 26 a swipe anywhere goes back, which would take over a drag across a chart.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
 export function SignedInNavigator() {
   const insets = useSafeAreaInsets();
   const containerProps = useResumableNavigation();
+  const modalOptions = { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom' } as const;
   // Keeps the settings in step with the server while any screen is open.
   useClient();
   useOrderSync();
   useNotificationSync();
   useAccountSync();
+  useOfflineExpiryLock();
 
   return (
     <Background
@@ -77,23 +84,19 @@ export function SignedInNavigator() {
           <Stack.Screen name="ScanEditor" component={ScanEditorScreen} />
           <Stack.Screen name="ScanResults" component={ScanResultsScreen} />
 
-          <Stack.Screen
-            name="OrderTicket"
-            component={OrderTicketScreen}
-            options={{ animation: 'slide_from_bottom' }}
-          />
+          <Stack.Screen name="OrderTicket" component={OrderTicketScreen} options={modalOptions} />
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
           <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
           <Stack.Screen name="Trades" component={TradesScreen} />
           <Stack.Screen name="Baskets" component={BasketsScreen} />
-          <Stack.Screen name="Basket" component={BasketScreen} />
+          <Stack.Screen name="Basket" component={BasketScreen} options={EDGE_SWIPE_OPTIONS} />
           <Stack.Screen name="BasketOutcome" component={BasketOutcomeScreen} />
           <Stack.Screen name="RiskLimits" component={RiskLimitsScreen} />
           <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />
           <Stack.Screen
             name="InstructionEditor"
             component={InstructionEditorScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={modalOptions}
           />
           <Stack.Screen name="Inbox" component={InboxScreen} />
 
@@ -101,8 +104,7 @@ export function SignedInNavigator() {
             name="Chart"
             component={ChartScreen}
             layout={({ children }) => <Suspense fallback={<Background />}>{children}</Suspense>}
-            // Dragging the chart to the right would otherwise go back on iOS.
-            options={{ fullScreenGestureEnabled: false }}
+            options={EDGE_SWIPE_OPTIONS}
           />
           <Stack.Screen name="OptionChain" component={OptionChainScreen} />
           <Stack.Screen name="Funds" component={FundsScreen} />

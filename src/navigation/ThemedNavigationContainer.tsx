@@ -2,7 +2,9 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ComponentProps } from 'react';
 import { useTheme } from 'styled-components/native';
 
-export function ThemedNavigationContainer(props: ComponentProps<typeof NavigationContainer>) {
+export function ThemedNavigationContainer(
+  props: ComponentProps<typeof NavigationContainer<ReactNavigation.RootParamList>>,
+) {
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({

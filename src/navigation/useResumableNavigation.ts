@@ -1,31 +1,71 @@
-import type { NavigationState } from '@react-navigation/native';
-import { useState } from 'react';
+import { type NavigationState, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { getClientId, useSessionStore } from '@/stores/session';
+import { pushToast } from '@/stores/toasts';
 
-let lastVisit: { clientId: string | null; state: NavigationState | undefined } | null = null;
+import { removeUnsentTicket, saveUnsentTicket, takeUnsentTicket } from './unsentTicket';
+
+let lastVisit: { clientId: string; state: NavigationState } | null = null;
 
 /** Makes the next mount open the tabs, so that a screen that fails to render is not reopened. */
 export function clearLastVisit(): void {
   lastVisit = null;
 }
 
-useSessionStore.subscribe(({ status, endReason }) => {
-  if (status === 'blocked' || endReason === 'signOut') clearLastVisit();
+function saveLastVisit(clientId: string | null, state: NavigationState | undefined): void {
+  lastVisit = clientId && state ? { clientId, state } : null;
+  // An order that was confirmed just before the app left the foreground is sent after that.
+  if (lastVisit && AppState.currentState === 'background')
+    void saveUnsentTicket(lastVisit.clientId, lastVisit.state);
+}
+
+useSessionStore.subscribe(({ status, endReason }, previous) => {
+  if (status !== 'blocked' && endReason !== 'signOut') return;
+  clearLastVisit();
+  if (previous.session) void removeUnsentTicket(previous.session.clientId);
 });
 
-/** Returns container props that reopen the same screens after a PIN lock or an expired session. */
+/**
+ * Keeps an open ticket in storage while the app is out of the foreground, where the system can end
+ * it. Mount it above the PIN and sign-in screens, since the ticket outlasts both.
+ */
+export function useUnsentTicketBackup(): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (!lastVisit) return;
+      const { clientId, state } = lastVisit;
+      void (appState === 'active'
+        ? removeUnsentTicket(clientId)
+        : saveUnsentTicket(clientId, state));
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/**
+ * Returns container props that reopen the same screens after a PIN lock or an expired session, and
+ * an unsent ticket after a cold start.
+ */
 export function useResumableNavigation() {
+  const ref = useNavigationContainerRef();
   const [clientId] = useState(getClientId);
   const [initialState] = useState(() =>
     lastVisit?.clientId === clientId ? lastVisit.state : undefined,
   );
-  return {
-    initialState,
-    onStateChange: (state: NavigationState | undefined) => saveNavigationState(clientId, state),
-  };
-}
 
-function saveNavigationState(clientId: string | null, state: NavigationState | undefined): void {
-  lastVisit = { clientId, state };
+  async function reopenUnsentTicket(): Promise<void> {
+    const params = clientId && (await takeUnsentTicket(clientId));
+    if (!params || initialState || !ref.isReady()) return;
+    ref.navigate('OrderTicket', params);
+    pushToast({ message: 'You had not sent this order. Check it before you confirm.' });
+  }
+
+  return {
+    ref,
+    initialState,
+    onReady: reopenUnsentTicket,
+    onStateChange: (state: NavigationState | undefined) => saveLastVisit(clientId, state),
+  };
 }

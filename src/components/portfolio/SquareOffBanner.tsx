@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { Banner } from '@/components/common/Banner';
 import type { Segment } from '@/domain/instrument';
-import { isIntradayProduct, isPositionOpen } from '@/domain/portfolio/positions';
+import { isIntradayProduct } from '@/domain/orders/terms';
+import { isPositionOpen } from '@/domain/portfolio/positions';
 import { getSquareOffNotice } from '@/domain/portfolio/squareOffNotice';
 import { SECOND_MS } from '@/domain/time';
 import { useCalendar } from '@/hooks/queries/calendar';

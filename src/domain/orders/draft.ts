@@ -15,6 +15,7 @@ import {
   getCarryProduct,
   hasPrice,
   hasTrigger,
+  isBracketProduct,
   isOrderTypeAllowed,
   ORDER_TYPES,
   type OrderTerms,
@@ -60,12 +61,14 @@ export function toPriceText(price: DecimalValue | null | undefined, contract: St
 }
 
 export function createDraft(defaults: DraftDefaults, contract: Steps): OrderDraft {
-  const heldAs = defaults.amoProduct ?? defaults.product;
+  const { product = 'SIMPLE' } = defaults;
+  const heldAs = defaults.amoProduct ?? product;
+  const needsPrice = Boolean(defaults.price) || !isOrderTypeAllowed('MARKET', product);
   return {
     side: defaults.side,
-    product: defaults.product ?? 'SIMPLE',
+    product,
     amoProduct: heldAs === 'MIS' ? 'MIS' : getCarryProduct(contract),
-    orderType: defaults.orderType ?? (defaults.price ? 'LIMIT' : 'MARKET'),
+    orderType: defaults.orderType ?? (needsPrice ? 'LIMIT' : 'MARKET'),
     qty: String(defaults.qty ?? contract.lotSize),
     price: toPriceText(defaults.price, contract),
     trigger: toPriceText(defaults.trigger, contract),
@@ -94,13 +97,20 @@ export function changeProduct(draft: OrderDraft, product: Product, ltpText: stri
   };
 }
 
+/** True when the quantity or a price differs, which would take typing to enter again. */
+export function hasEditedFields(draft: OrderDraft, initialDraft: OrderDraft): boolean {
+  return (['qty', ...listPriceFields(draft)] as const).some(
+    (field) => draft[field] !== initialDraft[field],
+  );
+}
+
 /** Returns the price fields that the draft's product and order type use. */
 export function listPriceFields({ product, orderType }: OrderDraft): PriceField[] {
   const isUsed = {
     price: hasPrice(orderType),
     trigger: hasTrigger(orderType),
     target: product === 'BO',
-    stopLoss: product === 'BO' || product === 'CO',
+    stopLoss: isBracketProduct(product),
   };
   return (['price', 'trigger', 'target', 'stopLoss'] as const).filter((field) => isUsed[field]);
 }

@@ -58,6 +58,15 @@ export function hasTrigger(orderType: OrderType): boolean {
   return orderType === 'SL' || orderType === 'SLM';
 }
 
+/** A bracket or cover order brings its own stop, and cannot be converted. */
+export function isBracketProduct(product: Product): boolean {
+  return product === 'BO' || product === 'CO';
+}
+
+export function isIntradayProduct(product: Product): boolean {
+  return product === 'MIS' || isBracketProduct(product);
+}
+
 /** Returns the product that holds a position overnight. */
 export function getCarryProduct(contract: Pick<Contract, 'instType'>): 'CNC' | 'NRML' {
   return isDerivative(contract) ? 'NRML' : 'CNC';

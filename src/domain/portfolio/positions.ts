@@ -1,6 +1,12 @@
 import { parseDecimal, type Scaled, toFloat } from '../decimal';
 import { formatSize } from '../orders/descriptions';
-import { type Contract, getCarryProduct, type Product, type Side } from '../orders/terms';
+import {
+  type Contract,
+  getCarryProduct,
+  isBracketProduct,
+  type Product,
+  type Side,
+} from '../orders/terms';
 
 /** The fields of a position that its P&L depends on. Both costs are unsigned totals. */
 export interface PositionAmounts {
@@ -30,8 +36,6 @@ interface PositionKind {
   product: Product;
   instrument: Pick<Contract, 'instType' | 'lotSize'>;
 }
-
-const INTRADAY_PRODUCTS: readonly Product[] = ['MIS', 'BO', 'CO'];
 
 /** Without a price, the open quantity counts as neither gain nor loss. */
 export function calculatePositionPnl(position: PositionAmounts, ltp: Scaled | null): PositionPnl {
@@ -65,15 +69,6 @@ export function sumPositionPnls(pnls: readonly PositionPnl[]): PositionPnl {
 
 export function isPositionOpen({ netQty }: { netQty: number }): boolean {
   return netQty !== 0;
-}
-
-export function isIntradayProduct(product: Product): boolean {
-  return INTRADAY_PRODUCTS.includes(product);
-}
-
-/** A bracket or cover order brings its own stop, and cannot be converted. */
-export function isBracketProduct(product: Product): boolean {
-  return product === 'BO' || product === 'CO';
 }
 
 export function getExitSide({ netQty }: { netQty: number }): Side {

@@ -4,6 +4,7 @@ import { parseDecimal } from '@/domain/decimal';
 import type { HoldingPrices } from '@/domain/portfolio/holdings';
 import { api } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
+import { queryClient } from '@/services/query/queryClient';
 
 export type Holding = Schema<'Holding'>;
 
@@ -33,6 +34,10 @@ async function fetchHoldingPrices(): Promise<HoldingPrices> {
 
 export function useHoldings() {
   return useQuery({ queryKey: HOLDINGS_KEY, queryFn: fetchAllHoldings });
+}
+
+export function getCachedHoldings(): Holding[] | undefined {
+  return queryClient.getQueryData(HOLDINGS_KEY);
 }
 
 /** A snapshot of every holding's price, for those that do not stream. */

@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '@/services/api/client';
 import type { Schema } from '@/services/api/types';
+import { queryClient } from '@/services/query/queryClient';
 
 import { FUNDS_KEY } from './funds';
 
@@ -17,8 +18,19 @@ export function usePositions({ refetchInterval }: { refetchInterval?: number } =
   });
 }
 
+export function getCachedPositions(): Position[] | undefined {
+  return queryClient.getQueryData(POSITIONS_KEY);
+}
+
+export async function squareOffPosition(body: Schema<'SquareOffRequest'>) {
+  return (await api.post('/positions/square-off', { body })).items;
+}
+
+export async function exitAllPositions(body: Schema<'ExitRequest'>) {
+  return (await api.post('/positions/exit-all', { body })).items;
+}
+
 export function useConvertPosition() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schema<'ConversionRequest'>) => api.post('/positions/convert', { body }),
     onSettled: () => {
@@ -29,7 +41,6 @@ export function useConvertPosition() {
 }
 
 export function useProtectPosition() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schema<'ProtectionRequest'>) => api.put('/positions/protection', { body }),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: POSITIONS_KEY }),

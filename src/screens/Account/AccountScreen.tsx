@@ -35,7 +35,7 @@ export function AccountScreen() {
         <ListRow
           icon="notifications"
           title="Inbox"
-          subtitle="Alerts, rejections and square-offs"
+          subtitle="Alerts and order notices"
           trailing={unreadCount > 0 ? <Pill dot label={`${unreadCount} NEW`} /> : undefined}
           onPress={() => navigation.navigate('Inbox')}
         />

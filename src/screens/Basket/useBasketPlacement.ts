@@ -7,7 +7,7 @@ import {
   useAddFundsAction,
 } from '@/components/orders/ConfirmBar';
 import { formatCount } from '@/domain/numberFormat';
-import { AMO_PRODUCTS } from '@/domain/orders/terms';
+import { AMO_PRODUCTS, isBracketProduct } from '@/domain/orders/terms';
 import {
   type Basket,
   type BasketLeg,
@@ -21,7 +21,7 @@ import { useOrderSubmission } from '@/hooks/useOrderSubmission';
 /** A bracket or cover order has no after-market form, so it stays as it is. */
 function convertToAmo(leg: BasketLeg): BasketLeg {
   const { product } = leg;
-  if (product === 'BO' || product === 'CO' || product === 'AMO') return leg;
+  if (isBracketProduct(product) || product === 'AMO') return leg;
   return { ...leg, product: 'AMO', amoProduct: AMO_PRODUCTS.find((value) => value === product) };
 }
 

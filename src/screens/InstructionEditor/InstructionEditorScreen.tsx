@@ -1,8 +1,10 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { shallow } from 'zustand/shallow';
 
 import { Note } from '@/components/common/Note';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
+import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { QuoteLine } from '@/components/market/QuoteLine';
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { SIDE_OPTIONS } from '@/components/orders/OrderPills';
@@ -16,10 +18,12 @@ import {
   type InstructionTerms,
   serializeInstruction,
 } from '@/domain/standingInstructions';
+import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import { useSaveInstruction } from '@/hooks/queries/standingInstructions';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useQuote } from '@/hooks/useQuote';
 import { useResumableState } from '@/hooks/useResumableState';
+import { useUndoableDiscard } from '@/hooks/useUndoableDiscard';
 import { getErrorMessage } from '@/services/api/errors';
 import { createRandomId } from '@/services/device/randomId';
 import { pushToast } from '@/stores/toasts';
@@ -49,7 +53,7 @@ function explainKind({ kind }: InstructionDraft, instrument: InstrumentSummary):
   return {
     alert: `We watch ${validity} and tell you once, in your inbox and by e-mail.`,
     single: `We watch ${validity} and place one ${product} order when the trigger trades. No funds are blocked, so keep enough for that day.`,
-    oco: `We watch ${validity} and exit your ${product} quantity at market at whichever price trades first. It never opens a position.`,
+    oco: `We watch ${validity} and exit your ${product} quantity at market at whichever price trades first. One price is enough. It never opens a position.`,
   }[kind];
 }
 
@@ -58,17 +62,24 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
   const navigation = useNavigation();
   const guard = useOrderActionGuard();
   const ltp = useQuote(instrument.token)?.ltp;
+  const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
+  const initialDraft = createInstructionDraft(terms, instrument);
   const [draft, setDraft] = useResumableState(() => ({
-    ...createInstructionDraft(terms, instrument),
+    ...initialDraft,
     // One ID for the life of the form, so that saving again after a lost reply adds no second one.
     clientInstructionId: createRandomId(),
   }));
   const mutation = useSaveInstruction(instrument.token, draft.clientInstructionId, id);
 
   const errors = ltp === undefined ? {} : findInstructionErrors(draft, instrument, ltp);
+  // An OCO only exits, which the server allows in an inactive segment.
+  const isEntryBlocked = draft.kind === 'single' && !isSegmentEnabled;
   const blockerMessage =
     ltp === undefined ? 'Waiting for a price' : Object.values(errors).find(Boolean);
   const noun = draft.kind === 'alert' ? 'alert' : 'GTT';
+
+  const isEdited = !shallow(draft, { ...draft, ...initialDraft });
+  useUndoableDiscard(isEdited && mutation.isIdle, `Your ${noun} is not saved`);
 
   function changeDraft(changes: Partial<InstructionDraft>) {
     mutation.reset();
@@ -91,21 +102,23 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
       title={getInstrumentTitle(instrument)}
       subtitle={<QuoteLine instrument={instrument} />}
       footer={
-        <>
-          {mutation.error && (
-            <Note icon="error-outline" color="loss">
-              {getErrorMessage(mutation.error)}
-            </Note>
-          )}
-          <ConfirmBar
-            isReady
-            label={`${id ? 'Save' : 'Set'} ${noun}`}
-            variant={draft.kind !== 'alert' && draft.side === 'SELL' ? 'danger' : 'primary'}
-            blocker={blockerMessage ? { message: blockerMessage } : undefined}
-            isSubmitting={mutation.isPending}
-            onConfirm={() => guard(saveInstruction)}
-          />
-        </>
+        !isEntryBlocked && (
+          <>
+            {mutation.error && (
+              <Note icon="error-outline" color="loss">
+                {getErrorMessage(mutation.error)}
+              </Note>
+            )}
+            <ConfirmBar
+              isReady
+              label={`${id ? 'Save' : 'Set'} ${noun}`}
+              variant={draft.kind !== 'alert' && draft.side === 'SELL' ? 'danger' : 'primary'}
+              blocker={blockerMessage ? { message: blockerMessage } : undefined}
+              isSubmitting={mutation.isPending}
+              onConfirm={() => guard(saveInstruction)}
+            />
+          </>
+        )
       }
     >
       {instrument.instType !== 'INDEX' && (
@@ -117,34 +130,40 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
           onChange={(kind) => changeDraft(kind === 'oco' ? { kind, side: 'SELL' } : { kind })}
         />
       )}
-      <Note>{explainKind(draft, instrument)}</Note>
-      {draft.kind !== 'alert' && (
-        <SegmentedControl
-          label="Side"
-          layout="equal"
-          options={SIDE_OPTIONS}
-          value={draft.side}
-          onChange={(side) => changeDraft({ side })}
-        />
+      {isEntryBlocked ? (
+        <InactiveSegmentNote segment={instrument.segment} />
+      ) : (
+        <>
+          <Note>{explainKind(draft, instrument)}</Note>
+          {draft.kind !== 'alert' && (
+            <SegmentedControl
+              label="Side"
+              layout="equal"
+              options={SIDE_OPTIONS}
+              value={draft.side}
+              onChange={(side) => changeDraft({ side })}
+            />
+          )}
+          {draft.kind === 'single' && (
+            <SegmentedControl
+              label="Order type"
+              layout="equal"
+              options={ORDER_TYPE_OPTIONS}
+              value={draft.isLimit ? 'LIMIT' : 'MARKET'}
+              onChange={(type) =>
+                changeDraft({ isLimit: type === 'LIMIT', price: draft.price || draft.trigger })
+              }
+            />
+          )}
+          <InstructionFields
+            instrument={instrument}
+            draft={draft}
+            errors={errors}
+            ltp={ltp}
+            onChange={changeDraft}
+          />
+        </>
       )}
-      {draft.kind === 'single' && (
-        <SegmentedControl
-          label="Order type"
-          layout="equal"
-          options={ORDER_TYPE_OPTIONS}
-          value={draft.isLimit ? 'LIMIT' : 'MARKET'}
-          onChange={(type) =>
-            changeDraft({ isLimit: type === 'LIMIT', price: draft.price || draft.trigger })
-          }
-        />
-      )}
-      <InstructionFields
-        instrument={instrument}
-        draft={draft}
-        errors={errors}
-        ltp={ltp}
-        onChange={changeDraft}
-      />
     </Screen>
   );
 }

@@ -27,9 +27,10 @@ function BasketChoiceSheet({ ticket, onClose }: { ticket: Ticket; onClose: () =>
     setIsNaming(false);
     const action = { label: 'View', onPress: () => navigation.navigate('Basket', { basketId }) };
     const onSuccess = () => {
-      pushToast({ message: `Added to ${name}`, tone: 'success', action });
       onClose();
       navigation.goBack();
+      // After going back, so that it replaces the ticket's offer to undo.
+      pushToast({ message: `Added to ${name}`, tone: 'success', action });
     };
     saveLeg.mutate({ basketId, body: ticket.request }, { onSuccess });
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { useSaveBasketLeg } from '@/hooks/queries/baskets';
+import { useUndoableDiscard } from '@/hooks/useUndoableDiscard';
 
 import { TicketChoices } from './TicketChoices';
 import { TicketFields } from './TicketFields';
@@ -19,6 +20,7 @@ export function BasketLegTicket({ basketId, legId, ...props }: BasketLegTicketPr
   const ticket = useTicket(props);
   const saveLeg = useSaveBasketLeg();
   const { request, firstError } = ticket;
+  useUndoableDiscard(ticket.isEdited && saveLeg.isIdle, 'Order not saved');
 
   function saveToBasket() {
     if (!request) return;

@@ -10,10 +10,12 @@ import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { OrderSummary } from '@/components/orders/OrderCard';
 import { createDraft, type OrderDraft } from '@/domain/orders/draft';
 import { getStatusLabel, hasModifiableStatus } from '@/domain/orders/status';
+import { isBracketProduct } from '@/domain/orders/terms';
 import { useOrderPreview } from '@/hooks/queries/orderPreview';
 import { useModifyOrder, useOrders } from '@/hooks/queries/orders';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { playConfirmHaptic } from '@/hooks/useOrderSubmission';
+import { useUndoableDiscard } from '@/hooks/useUndoableDiscard';
 import type { Order } from '@/stores/orderUpdates';
 
 import { PreviewCard } from './PreviewCard';
@@ -25,7 +27,7 @@ import { useTicketBlocker } from './useTicketBlocker';
 /** Only the quantity, price and trigger can change, so a bracket's own fields are left out. */
 function createModificationDraft(order: Order): OrderDraft {
   const { side, qty, positionProduct, instrument } = order;
-  const product = positionProduct === 'BO' || positionProduct === 'CO' ? 'MIS' : positionProduct;
+  const product = isBracketProduct(positionProduct) ? 'MIS' : positionProduct;
   if (order.status === 'triggerPending') {
     const { orderType, price, trigger } = order;
     return createDraft({ side, product, qty, orderType, price, trigger }, instrument);
@@ -43,6 +45,7 @@ function ModificationForm({ order, ...props }: TicketProps & { order: Order }) {
   const { request } = ticket;
   const previewState = useOrderPreview(request && { ...request, modifyOrderId: order.id });
   const blocker = useTicketBlocker(ticket, previewState);
+  useUndoableDiscard(ticket.isEdited && modify.isIdle, 'Changes not sent');
 
   function confirmChanges() {
     if (!request) return;

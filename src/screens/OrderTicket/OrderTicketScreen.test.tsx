@@ -207,3 +207,10 @@ it('reuses the clientOrderId of an attempt that was not placed', async () => {
     expect(api.getRequests('POST /orders')).toMatchObject([{ body: { clientOrderId } }]),
   );
 });
+
+it('hides Buy and Sell in an inactive segment', async () => {
+  await renderTicket({ side: 'SELL' }, { 'GET /client': { ...CLIENT, segmentsEnabled: ['COM'] } });
+
+  expect(await screen.findByText(/^Equity trading is not active/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Buy' })).toBeNull();
+});

@@ -33,10 +33,9 @@ export function OrderTicketScreen({ route: { params } }: StaticScreenProps<Order
       <ModificationTicket instrument={instrument} orderId={modifyOrderId} resumedDraft={draft} />
     );
   }
-  const props = { instrument, initialDraft: draft ?? createDraft(params, instrument) };
-  return basketId ? (
-    <BasketLegTicket {...props} basketId={basketId} legId={legId} />
-  ) : (
-    <PlacementTicket {...props} clientOrderId={params.clientOrderId} />
-  );
+  if (basketId) {
+    const initialDraft = draft ?? createDraft(params, instrument);
+    return <BasketLegTicket {...{ instrument, initialDraft, basketId, legId }} />;
+  }
+  return <PlacementTicket instrument={instrument} params={params} />;
 }

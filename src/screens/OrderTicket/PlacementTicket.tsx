@@ -4,18 +4,22 @@ import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { getPricePlaces } from '@/domain/decimal';
 import { formatRupees } from '@/domain/numberFormat';
 import { describeOrder, formatSize } from '@/domain/orders/descriptions';
-import { changeProduct } from '@/domain/orders/draft';
+import { changeProduct, createDraft } from '@/domain/orders/draft';
 import { useOrderPreview } from '@/hooks/queries/orderPreview';
 import { placeOrder } from '@/hooks/queries/orders';
 import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
+import { useUndoableDiscard } from '@/hooks/useUndoableDiscard';
+import { saveLastProduct } from '@/stores/lastProducts';
 
 import { AddToBasketButton } from './AddToBasketButton';
 import { CostLine } from './CostLine';
 import { PreviewCard } from './PreviewCard';
 import { TicketChoices } from './TicketChoices';
 import { TicketFields } from './TicketFields';
+import type { OrderTicketParams } from './ticketParams';
 import { TicketScreenFrame } from './TicketScreenFrame';
+import { useDefaultProduct } from './useDefaultProduct';
 import { type Ticket, type TicketProps, useTicket, useTicketParamsSetter } from './useTicket';
 import { useTicketBlocker } from './useTicketBlocker';
 
@@ -28,27 +32,34 @@ function getConfirmLabel({ terms, instrument, firstError }: Ticket): string {
   return `${action} · ${formatSize(terms.qty, instrument)} at ${price}`;
 }
 
-export function PlacementTicket({
-  clientOrderId,
-  ...props
-}: TicketProps & { clientOrderId?: string }) {
-  const { instrument } = props;
+interface PlacementTicketProps extends Pick<TicketProps, 'instrument'> {
+  params: OrderTicketParams;
+}
+
+export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
   const navigation = useNavigation();
   const setParams = useTicketParamsSetter();
   const openOrdersTab = useOpenOrdersTab();
-  const ticket = useTicket(props);
+  const defaultProduct = useDefaultProduct(instrument, params.side);
+  const initialDraft =
+    params.draft ??
+    createDraft({ ...params, product: params.product ?? defaultProduct }, instrument);
+  const ticket = useTicket({ instrument, initialDraft });
   const previewState = useOrderPreview(ticket.request);
   const blocker = useTicketBlocker(ticket, previewState, {
     label: 'Use AMO',
     onPress: () => ticket.setDraft(changeProduct(ticket.draft, 'AMO', '')),
   });
   const { submit, isSubmitting } = useOrderSubmission();
+  useUndoableDiscard(ticket.isEdited && !isSubmitting, 'Order not sent');
 
   async function confirmOrder() {
     const { request, draft } = ticket;
     if (!request) return;
+    // An exit takes its position's product, which says nothing about the next entry.
+    const isEntry = previewState.preview?.exitQty === 0;
     const outcome = await submit({
-      clientOrderId,
+      clientOrderId: params.clientOrderId,
       description: describeOrder({ ...request, instrument }),
       ticket: { token: instrument.token, draft },
       send: (key) => {
@@ -56,6 +67,7 @@ export function PlacementTicket({
         return placeOrder({ ...request, ...key });
       },
     });
+    if (outcome.kind === 'answered' && isEntry) saveLastProduct(instrument.segment, draft.product);
     if (outcome.kind === 'blocked' || !navigation.isFocused()) return;
     if (outcome.kind === 'refused') {
       setParams({ isSubmitted: false });

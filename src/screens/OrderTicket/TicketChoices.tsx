@@ -2,6 +2,7 @@ import { Note } from '@/components/common/Note';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { SegmentedControl, type SegmentOption } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
+import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { SIDE_COLORS, SIDE_OPTIONS } from '@/components/orders/OrderPills';
 import { changeOrderType, changeProduct, toPriceText } from '@/domain/orders/draft';
 import { getProductHint, ORDER_TYPE_HINTS } from '@/domain/orders/hints';
@@ -16,6 +17,7 @@ import {
   PRODUCTS,
 } from '@/domain/orders/terms';
 import { formatShortTime } from '@/domain/time';
+import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import { useMarketState } from '@/hooks/useMarketState';
 import { useUpcomingSession } from '@/hooks/useUpcomingSession';
 import { useSettings } from '@/stores/settings';
@@ -44,6 +46,7 @@ function Choice<Value extends string>({ hint, ...controlProps }: ChoiceProps<Val
 /** The side, product and order type. */
 export function TicketChoices({ ticket }: { ticket: Ticket }) {
   const { instrument, draft, setDraft, getLastPrice } = ticket;
+  const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const marketState = useMarketState(instrument);
   const session = useUpcomingSession(instrument.segment);
   const squareOffTime = session && formatShortTime(session.squareOffAt);
@@ -63,13 +66,17 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
 
   return (
     <>
-      <SegmentedControl
-        label="Side"
-        layout="equal"
-        options={SIDE_OPTIONS}
-        value={draft.side}
-        onChange={(side) => setDraft({ ...draft, side })}
-      />
+      {isSegmentEnabled ? (
+        <SegmentedControl
+          label="Side"
+          layout="equal"
+          options={SIDE_OPTIONS}
+          value={draft.side}
+          onChange={(side) => setDraft({ ...draft, side })}
+        />
+      ) : (
+        <InactiveSegmentNote segment={instrument.segment} />
+      )}
       <Choice
         label="Product"
         options={listProductOptions(PRODUCTS)}

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type OrderDraft, parseDraft, serializeTerms } from '@/domain/orders/draft';
+import {
+  hasEditedFields,
+  type OrderDraft,
+  parseDraft,
+  serializeTerms,
+} from '@/domain/orders/draft';
 import { findFieldErrors, hasCircuitError } from '@/domain/orders/fieldChecks';
 import { useCircuitLimitPolling } from '@/hooks/queries/instruments';
 import { useQuoteSubscription } from '@/hooks/useQuote';
@@ -26,6 +31,7 @@ export function useTicketParamsSetter() {
 /** Holds the draft and checks it against the live price. A tick renders only if an error changes. */
 export function useTicket({ instrument, initialDraft }: TicketProps) {
   const setParams = useTicketParamsSetter();
+  const [draftAtMount] = useState(initialDraft);
   const [draft, setDraft] = useState(initialDraft);
   const { token } = instrument;
   useQuoteSubscription([token]);
@@ -43,6 +49,7 @@ export function useTicket({ instrument, initialDraft }: TicketProps) {
     getLastPrice: () => useQuoteStore.getState().quotes[token]?.ltp,
     draft,
     setDraft,
+    isEdited: hasEditedFields(draft, draftAtMount),
     terms,
     errors,
     firstError,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { StateMessage } from '@/components/common/StateMessage';
 import type { OrderGroup } from '@/domain/orders/status';
+import { useMarketState } from '@/hooks/useMarketState';
 import { useHasUnresolvedRequest } from '@/stores/pendingOrders';
 
 const MESSAGES = {
@@ -22,13 +23,18 @@ const MESSAGES = {
   },
 } as const;
 
+const MARKET_CLOSED_MESSAGE =
+  'The share market is closed. Place an AMO, and it waits here for the next open.';
+
 export function OrdersEmptyMessage({ group }: { group: OrderGroup }) {
   const navigation = useNavigation();
+  const isClosed = useMarketState({ segment: 'EQ' }) === 'closed';
   // An order that is being checked may belong here, and an empty list would invite a repeat.
   if (useHasUnresolvedRequest()) return null;
   const action =
     group === 'open'
       ? { label: 'Find something to trade', onPress: () => navigation.navigate('Search') }
       : { label: 'See earlier orders', onPress: () => navigation.navigate('OrderHistory') };
-  return <StateMessage {...MESSAGES[group]} action={action} />;
+  const message = group === 'open' && isClosed ? MARKET_CLOSED_MESSAGE : MESSAGES[group].message;
+  return <StateMessage {...MESSAGES[group]} message={message} action={action} />;
 }

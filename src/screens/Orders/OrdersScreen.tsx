@@ -1,9 +1,7 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryState } from '@/components/common/QueryState';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
@@ -13,6 +11,7 @@ import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { useOrderActions } from '@/components/orders/OrderActionDialogs';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { PendingRequestCards } from '@/components/orders/PendingRequestCards';
+import { RefreshableContent } from '@/components/orders/RefreshableContent';
 import { StopWarnings } from '@/components/orders/StopWarnings';
 import {
   GROUP_LABELS,
@@ -95,15 +94,12 @@ export function OrdersScreen() {
         onChange={(nextGroup) => setParams({ group: nextGroup, followedOrderId: undefined })}
       />
       {orders.length === 0 ? (
-        <ScrollView
-          contentContainerStyle={{ flexGrow: 1, gap: spacing.md }}
-          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        >
+        <RefreshableContent onRefresh={query.refetch}>
           {alerts}
           <QueryState query={query} skeleton={<CardSkeletons />}>
             {() => <OrdersEmptyMessage group={group} />}
           </QueryState>
-        </ScrollView>
+        </RefreshableContent>
       ) : (
         <QueryState query={query}>
           {() => (

@@ -85,6 +85,34 @@ describe('positions', () => {
     });
   });
 
+  it.each([
+    ['Exit at a limit price', 'open', { product: 'CNC', orderType: 'LIMIT', price: '100.00' }],
+    ['Exit with an AMO', 'closed', { product: 'AMO' }],
+  ] as const)('opens an exit ticket from "%s"', async (buttonName, marketState, expected) => {
+    const { onNavigate } = await renderPortfolio({
+      'GET /positions': { items: [buildPosition({ product: 'CNC' })] },
+    });
+    goLive({ EQ: marketState });
+    await openPositionAction('Square off');
+
+    pressButton(buttonName);
+
+    expect(onNavigate.mock.lastCall).toMatchObject([
+      'OrderTicket',
+      { draft: { side: 'SELL', qty: '40', ...expected } },
+    ]);
+  });
+
+  it('offers Square off but not Add in an inactive segment', async () => {
+    await renderPortfolio({ 'GET /client': { ...CLIENT, segmentsEnabled: ['COM'] } });
+
+    fireEvent.press(await screen.findByTestId('position-row'));
+
+    await screen.findByText(/^Equity trading is not active/);
+    expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Square off' })).toBeEnabled();
+  });
+
   it('keeps one native modal while the sheets replace each other', async () => {
     await renderPortfolio();
     fireEvent.press(await screen.findByTestId('position-row'));
@@ -146,15 +174,15 @@ describe('positions', () => {
 });
 
 describe('holdings', () => {
-  it('hides Buy, and keeps Sell, when equity is not active on the account', async () => {
+  it('offers only an exit when equity is not active on the account', async () => {
     await renderPortfolio({ 'GET /client': { ...CLIENT, segmentsEnabled: ['COM'] } });
     openHoldings();
 
     fireEvent.press(await screen.findByTestId('holding-row'));
 
     expect(await screen.findByText(/^Equity trading is not active/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Buy' })).toBeNull();
-    expect(screen.getByRole('button', { name: 'Sell' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /^(Buy|Sell)$/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Exit holding' })).toBeEnabled();
   });
 
   it('opens a CNC sell ticket for the unpledged shares', async () => {

@@ -57,8 +57,8 @@ export function PlanScreen() {
             <SectionLabel>Selling from holdings</SectionLabel>
             <Card>
               <ValueRow
-                label="Depository charge, before GST"
-                value={formatRupees(plan.depositoryCharge)}
+                label="Depository charge"
+                value={`${formatRupees(plan.depositoryCharge)} + GST`}
               />
             </Card>
             <Note icon="info-outline">

@@ -26,13 +26,10 @@ const STATUS_COLORS: Record<StandingInstruction['status'], ColorName> = {
 function listStats(instruction: StandingInstruction): { label: string; value: string }[] {
   const { kind, side, instrument, lowerTrigger, upperTrigger, price } = instruction;
   if (kind === 'oco' && side) {
-    return listInstructionFields({ kind, side, isLimit: false }).map(([field, label]) => ({
-      label,
-      value: formatInstrumentPrice(
-        field === 'lowerTrigger' ? lowerTrigger : upperTrigger,
-        instrument,
-      ),
-    }));
+    return listInstructionFields({ kind, side, isLimit: false }).flatMap(([field, label]) => {
+      const level = field === 'lowerTrigger' ? lowerTrigger : upperTrigger;
+      return level ? [{ label, value: formatInstrumentPrice(level, instrument) }] : [];
+    });
   }
   const trigger = {
     label: lowerTrigger ? 'Falls to' : 'Rises to',
@@ -70,7 +67,7 @@ export function InstructionCard({ instruction, onCancel }: InstructionCardProps)
         details={listDetails(instruction)}
         trailing={<Pill label={status.toUpperCase()} color={STATUS_COLORS[status]} />}
       />
-      <Row gap="sm" align="flex-start">
+      <Row wrap gap="sm" align="flex-start">
         {listStats(instruction).map((stat) => (
           <Stat key={stat.label} {...stat} />
         ))}

@@ -53,12 +53,13 @@ export function HoldingSheet({ holding, snapshotPrice, onClose }: HoldingSheetPr
       footer={
         <Row gap="sm" align="stretch">
           <Button grow variant="secondary" label="Quote" onPress={openQuote} />
-          {/* The server accepts exits in an inactive segment, so Sell stays. */}
+
           {isSegmentEnabled && <Button grow label="Buy" onPress={() => openTicket('BUY')} />}
           <Button
             grow
             variant="danger"
-            label="Sell"
+            // An inactive segment has no Buy or Sell, but the server accepts an exit in it.
+            label={isSegmentEnabled ? 'Sell' : 'Exit holding'}
             disabled={unpledgedQty === 0}
             onPress={() => openTicket('SELL', unpledgedQty)}
           />

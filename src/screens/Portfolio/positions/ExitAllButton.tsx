@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { formatCount } from '@/domain/numberFormat';
+import { exitAllPositions } from '@/hooks/queries/positions';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
-import { api } from '@/services/api/client';
 import { spacing } from '@/theme/themes';
 
 const EXPLANATION =
@@ -18,10 +18,7 @@ export function ExitAllButton({ openCount }: { openCount: number }) {
   const { submit, isSubmitting } = useOrderSubmission();
 
   async function exitAll() {
-    await submit({
-      description: 'Exit all positions',
-      send: async (body) => (await api.post('/positions/exit-all', { body })).items,
-    });
+    await submit({ description: 'Exit all positions', send: exitAllPositions });
     setIsConfirming(false);
   }
 

@@ -1,30 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/common/Button';
-import { Divider } from '@/components/common/Card';
-import { ValueRow } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
 import { Sheet } from '@/components/common/Sheet';
 import { Column, Row } from '@/components/common/Stack';
-import { getPnlColor } from '@/components/portfolio/getPnlColor';
-import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
-import { type DecimalValue, parseDecimal } from '@/domain/decimal';
+import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
-import {
-  formatInstrumentPrice,
-  formatQuantity,
-  formatRupees,
-  formatSignedRupees,
-} from '@/domain/numberFormat';
-import {
-  describeNetQty,
-  getConversionProduct,
-  isBracketProduct,
-  isPositionOpen,
-} from '@/domain/portfolio/positions';
+import { isBracketProduct } from '@/domain/orders/terms';
+import { getConversionProduct, isPositionOpen } from '@/domain/portfolio/positions';
+import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import type { Position } from '@/hooks/queries/positions';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 
-import { usePositionPnl } from './usePositionPnl';
+import { PositionFigures } from './PositionFigures';
 
 export type PositionAction = 'squareOff' | 'convert' | 'protect';
 
@@ -42,6 +30,8 @@ export function PositionDetailSheet({ position, onAction, onClose }: PositionDet
   const navigation = useNavigation();
   const { token, instrument, product, netQty } = position;
   const isOpen = isPositionOpen(position);
+  const guard = useOrderActionGuard();
+  const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
 
   function openQuote() {
     onClose();
@@ -64,7 +54,9 @@ export function PositionDetailSheet({ position, onAction, onClose }: PositionDet
         <Column gap="sm">
           <Row gap="sm" align="stretch">
             <Button {...secondaryButton} label="Quote" onPress={openQuote} />
-            {isOpen && <Button {...secondaryButton} label="Add" onPress={openTicket} />}
+            {isOpen && isSegmentEnabled && (
+              <Button {...secondaryButton} label="Add" onPress={() => guard(openTicket)} />
+            )}
             {getConversionProduct(position) && (
               <Button {...secondaryButton} label="Convert" onPress={() => onAction('convert')} />
             )}
@@ -96,58 +88,7 @@ export function PositionDetailSheet({ position, onAction, onClose }: PositionDet
         </Note>
       )}
       <PositionFigures position={position} />
+      {!isSegmentEnabled && <InactiveSegmentNote segment={instrument.segment} />}
     </Sheet>
-  );
-}
-
-function PositionFigures({ position }: { position: Position }) {
-  const { instrument, protection, buyQty, sellQty } = position;
-  const { ltp, pnl, isStale } = usePositionPnl(position);
-  const isOpen = isPositionOpen(position);
-  const showPrice = (price: DecimalValue | null) => formatInstrumentPrice(price, instrument);
-
-  return (
-    <Column gap="sm">
-      <HeadlineAmount
-        label="P&L before charges"
-        value={formatSignedRupees(pnl.overall)}
-        color={getPnlColor(pnl.overall, isStale)}
-      />
-      {position.carryForward && (
-        <ValueRow label="Today's P&L" value={formatSignedRupees(pnl.today)} />
-      )}
-      <ValueRow label="Realised" value={formatSignedRupees(pnl.realised)} />
-      <ValueRow label="Charges today" value={formatSignedRupees(-pnl.charges)} />
-      <Divider />
-      {isOpen && (
-        <ValueRow
-          label={describeNetQty(position)}
-          value={`avg ${showPrice(position.averagePrice)}`}
-        />
-      )}
-      {buyQty > 0 && (
-        <ValueRow
-          label={`${formatQuantity(buyQty)} bought today`}
-          value={`avg ${showPrice(position.buyAvg)}`}
-        />
-      )}
-      {sellQty > 0 && (
-        <ValueRow
-          label={`${formatQuantity(sellQty)} sold today`}
-          value={`avg ${showPrice(position.sellAvg)}`}
-        />
-      )}
-      <ValueRow label="Last price" value={showPrice(ltp)} />
-      {protection?.stopLoss && (
-        <ValueRow
-          label={protection.trailStep ? 'Trailing stop-loss' : 'Stop-loss'}
-          value={showPrice(protection.stopLoss)}
-        />
-      )}
-      {protection?.target && <ValueRow label="Target" value={showPrice(protection.target)} />}
-      {parseDecimal(position.margin) > 0 && (
-        <ValueRow label="Margin used" value={formatRupees(position.margin)} />
-      )}
-    </Column>
   );
 }

@@ -3,7 +3,8 @@ import { AmountRow } from '@/components/portfolio/AmountRow';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import { formatInstrumentPrice, formatQuantity, formatSignedDecimal } from '@/domain/numberFormat';
-import { describeNetQty, isIntradayProduct, isPositionOpen } from '@/domain/portfolio/positions';
+import { isIntradayProduct } from '@/domain/orders/terms';
+import { describeNetQty, isPositionOpen } from '@/domain/portfolio/positions';
 import type { Position } from '@/hooks/queries/positions';
 
 import { usePositionPnl } from './usePositionPnl';

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { Column } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { PendingRequestCards } from '@/components/orders/PendingRequestCards';
+import { RefreshableContent } from '@/components/orders/RefreshableContent';
 import { SummarySkeleton } from '@/components/portfolio/SummarySkeleton';
 import { isPositionOpen } from '@/domain/portfolio/positions';
 import { type Position, usePositions } from '@/hooks/queries/positions';
@@ -51,22 +52,27 @@ export function PositionsView() {
   const [selectedKey, setSelectedKey] = useState<string>();
   const selected = query.data?.find((position) => getPositionKey(position) === selectedKey);
 
+  if (!query.data?.length) {
+    return (
+      <RefreshableContent onRefresh={query.refetch}>
+        <PendingRequestCards />
+        <QueryState query={query} skeleton={<SummarySkeleton />}>
+          {() => (
+            <StateMessage
+              icon="business-center"
+              title="No positions"
+              message="Today’s trades and the contracts that you carry forward appear here."
+              action={{ label: 'Find an instrument', onPress: () => navigation.navigate('Search') }}
+            />
+          )}
+        </QueryState>
+      </RefreshableContent>
+    );
+  }
+
   return (
     <>
-      <PendingRequestCards />
-      <QueryState
-        query={query}
-        skeleton={<SummarySkeleton />}
-        isEmpty={(positions) => positions.length === 0}
-        empty={
-          <StateMessage
-            icon="business-center"
-            title="No positions"
-            message="Today's trades and the contracts that you carry forward appear here."
-            action={{ label: 'Find an instrument', onPress: () => navigation.navigate('Search') }}
-          />
-        }
-      >
+      <QueryState query={query}>
         {(positions) => (
           <FlashList
             data={listRows(positions)}
@@ -75,7 +81,12 @@ export function PositionsView() {
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{ paddingBottom: spacing.lg }}
             refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-            ListHeaderComponent={<PositionsSummary positions={positions} />}
+            ListHeaderComponent={
+              <Column gap="md">
+                <PendingRequestCards />
+                <PositionsSummary positions={positions} />
+              </Column>
+            }
             ListFooterComponent={openCount > 0 ? <ExitAllButton openCount={openCount} /> : null}
             renderItem={({ item: { position, title, isFirst, isLast } }) => (
               <Column gap="sm" style={isFirst && { paddingTop: spacing.lg }}>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '@/components/common/Button';
 import { ValueRow } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
@@ -6,18 +8,22 @@ import { Column } from '@/components/common/Stack';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { getInstrumentTitle } from '@/domain/instrument';
 import { formatInstrumentPrice, formatQuantity, formatSignedRupees } from '@/domain/numberFormat';
-import { SIDE_LABELS } from '@/domain/orders/terms';
+import { createDraft } from '@/domain/orders/draft';
+import { isBracketProduct, isIntradayProduct, SIDE_LABELS } from '@/domain/orders/terms';
 import { describeNetQty, getExitSide } from '@/domain/portfolio/positions';
-import type { Position } from '@/hooks/queries/positions';
+import { type Position, squareOffPosition } from '@/hooks/queries/positions';
 import { useMarketState } from '@/hooks/useMarketState';
+import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
-import { api } from '@/services/api/client';
+import { useQuoteStore } from '@/stores/quotes';
 
 import { PartQuantityField, usePartQuantity } from './PartQuantityField';
-import { usePositionPnl } from './usePositionPnl';
+import { getPositionPrice, usePositionPnl } from './usePositionPnl';
 
 export function SquareOffSheet({ position, onClose }: { position: Position; onClose: () => void }) {
   const { token, product, instrument } = position;
+  const navigation = useNavigation();
+  const guard = useOrderActionGuard();
   const quantity = usePartQuantity(position);
   const { qty, maxQty, error } = quantity;
   const { submit, isSubmitting } = useOrderSubmission();
@@ -30,11 +36,23 @@ export function SquareOffSheet({ position, onClose }: { position: Position; onCl
     const body = { token, product, qty: qty === maxQty ? undefined : qty };
     const { kind } = await submit({
       description: `Square off ${title}`,
-      send: async (key) =>
-        (await api.post('/positions/square-off', { body: { ...key, ...body } })).items,
+      send: (key) => squareOffPosition({ ...key, ...body }),
     });
     if (kind === 'answered' || kind === 'unconfirmed') onClose();
   }
+
+  function openExitTicket() {
+    const price = getPositionPrice(position, useQuoteStore.getState().quotes[token]);
+    const draft = createDraft(
+      { side, qty, price, product: isClosed ? 'AMO' : product, amoProduct: product },
+      instrument,
+    );
+    onClose();
+    navigation.navigate('OrderTicket', { token, side, draft });
+  }
+
+  // A ticket cannot exit a BO or CO, and an intraday position does not last until an AMO is sent.
+  const canExitByTicket = !(isClosed ? isIntradayProduct(product) : isBracketProduct(product));
 
   return (
     <Sheet
@@ -43,24 +61,35 @@ export function SquareOffSheet({ position, onClose }: { position: Position; onCl
       subtitle={`${describeNetQty(position)} · ${product}`}
       onClose={onClose}
       footer={
-        <Button
-          variant={side === 'SELL' ? 'danger' : 'primary'}
-          label={`${SIDE_LABELS[side]} ${formatQuantity(qty)} at market`}
-          disabled={error !== undefined || isClosed}
-          loading={isSubmitting}
-          onPress={squareOff}
-        />
+        <Column gap="xs">
+          <Button
+            variant={side === 'SELL' ? 'danger' : 'primary'}
+            label={`${SIDE_LABELS[side]} ${formatQuantity(qty)} at market`}
+            disabled={error !== undefined || isClosed}
+            loading={isSubmitting}
+            onPress={squareOff}
+          />
+          {canExitByTicket && (
+            <Button
+              variant="text"
+              size="small"
+              label={isClosed ? 'Exit with an AMO' : 'Exit at a limit price'}
+              disabled={error !== undefined || isSubmitting}
+              onPress={() => guard(openExitTicket)}
+            />
+          )}
+        </Column>
       }
     >
       <PartQuantityField state={quantity} />
       <ExitEstimate position={position} fraction={error ? 0 : qty / maxQty} />
       {isClosed ? (
         <Note icon="schedule" color="warning">
-          The market is closed. Square off when it opens, or place an AMO from the quote.
+          The market is closed. You can square off when it opens.
         </Note>
       ) : (
         <Note icon="info-outline" color="foregroundMuted">
-          We first cancel any open exit orders for this position, so it cannot be closed twice.
+          A market exit first cancels this position’s open exit orders, so it cannot close twice.
         </Note>
       )}
     </Sheet>
