@@ -1,4 +1,4 @@
-import { PIN, TRADING_DAY } from './support/devServer';
+import { TRADING_DAY } from './support/devServer';
 import { expect, test as base } from './support/fixtures';
 import {
   createBasket,
@@ -196,10 +196,50 @@ test('keeps an unsent ticket across a new sign-in', async ({ app, page, server, 
 
   await client.request('POST', '/auth/sign-out');
   await app.submitClientIdAndCode(client.clientId);
-  await page.getByLabel('PIN', { exact: true }).fill(PIN);
+  await app.enterPin();
   await app.pressButton(/^I understand/);
 
   await expect(screens.confirmButton).toHaveText('Confirm buy · 37 at ₹98.50');
+  await expect(screens.getChoice('MIS')).toBeChecked();
+});
+
+test('reopens an unsent ticket after a cold start', async ({ app, server, screens }) => {
+  const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
+  await app.signIn(await server.createClient());
+  await screens.openTicket(symbol);
+  await screens.selectChoices('Limit');
+  await screens.fillFields({ Quantity: '37', Price: '98.5' });
+
+  await app.launch();
+  await app.enterPin();
+
+  await expect(screens.confirmButton).toHaveText('Confirm buy · 37 at ₹98.50');
+});
+
+test('reopens a closed ticket with Undo', async ({ app, server, screens }) => {
+  const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
+  await app.signIn(await server.createClient());
+  await screens.openTicket(symbol);
+  await screens.fillFields({ Quantity: '37' });
+
+  await app.pressButton('Close');
+  await app.pressButton('Undo');
+
+  await expect(screens.getField('Quantity')).toHaveValue('37');
+});
+
+test('opens the next ticket with the last product', async ({ app, server, screens }) => {
+  const first = await createUniqueInstrument(server, { ltp: '100' });
+  const second = await createUniqueInstrument(server, { ltp: '100' });
+  await app.signIn(await server.createClient());
+  await screens.openTicket(first.symbol);
+  await screens.selectChoices('MIS');
+  await screens.confirmButton.click();
+  await screens.getChoice('Executed 1').waitFor();
+
+  await app.relaunch();
+  await screens.openTicket(second.symbol);
+
   await expect(screens.getChoice('MIS')).toBeChecked();
 });
 
@@ -262,6 +302,7 @@ test.describe('with a clock that moves', () => {
 
     await server.setClock(`${TRADING_DAY}T18:00:00+05:30`);
     // The jump passes through the close, so the open ticket's last heartbeat may be hours old.
+    await app.pressButton('Close');
     await app.relaunch();
     await screens.openTicket(symbol);
     await screens.selectChoices('AMO');

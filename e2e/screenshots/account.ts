@@ -49,7 +49,7 @@ test('blocked account', async ({ app, page, server, capture }) => {
 test('PIN entry and reset', async ({ app, page, server, capture }) => {
   await app.launch();
   await app.submitClientIdAndCode((await server.createClient()).clientId);
-  await page.getByLabel('PIN', { exact: true }).fill('1111');
+  await app.enterPin('1111');
   await expect(page.getByText('4 tries left')).toBeVisible();
   await capture('wrong-pin');
 
@@ -93,11 +93,19 @@ test('offline', async ({ app, page, server, capture }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(/^Last updated/).filter({ visible: true })).toBeVisible();
   await capture('account-offline');
+});
 
-  await app.openSettings();
-  await app.pressButton('Signed-in devices');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await capture('devices-error');
+test('PIN entry after the session has expired offline', async ({ app, page, server, capture }) => {
+  const client = await server.createClient();
+  await app.saveSession({ ...client, expiresAt: server.startTime });
+  await page.route(
+    ({ port }) => port === String(server.port),
+    (route) => route.abort(),
+  );
+  await app.launch();
+  await app.enterPin();
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await capture('pin-expired-offline');
 });
 
 test.describe('with its own clock', () => {

@@ -1,7 +1,8 @@
 import { getMaxFontScale, MAX_BUTTON_FONT_SCALE, textVariants } from '@/theme/typography';
 
-import { OrderScreens, placeOrder } from '../support/orders';
-import { fillOrder } from '../support/portfolio';
+import { createLargeAccount } from '../support/largeAccount';
+import { OrderScreens } from '../support/orders';
+import { openScreen, returnToTabs, type ScreenName, waitForContent } from '../support/screenPaths';
 import { expect, test } from '../support/screenshots';
 import { storeWatchlist } from '../support/watchlist';
 
@@ -22,13 +23,50 @@ const LARGE_TEXT_CSS = Object.values(textVariants)
   })
   .join('\n');
 
-test('text at 200%', async ({ app, page, server, capture }) => {
-  const share = await server.createInstrument({ symbol: 'HDFCBANK', ltp: '968.35', close: '972' });
-  const holdings = [{ token: share.token, qty: 120, avgCost: '842.10' }];
-  const client = await server.createClient({ holdings });
-  await fillOrder(client, share.token, 'BUY', 50);
-  await placeOrder(client, share.token, { qty: 100, price: '960' });
+const SCREEN_NAMES: ScreenName[] = [
+  'orders',
+  'order-detail',
+  'trades',
+  'gtt',
+  'gtt-editor',
+  'basket',
+  'risk-limits',
+  'positions',
+  'position-detail',
+  'square-off',
+  'protect',
+  'holdings',
+  'holding-detail',
+  'account',
+  'inbox',
+  'funds',
+  'add-funds',
+  'withdraw',
+  'ledger',
+  'reports',
+  'settings',
+  'devices',
+  'plan',
+];
+
+test('sign-in at 200%', async ({ app, page, server, capture }) => {
+  await app.launch();
+  await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  await page.getByLabel('Client ID').fill(await server.createAccount());
+  await capture('client-id');
+
+  await app.pressButton('Send code');
+  await page.getByLabel('Code', { exact: true }).fill('481');
+  await capture('code');
+});
+
+test('a large account at 200%', async ({ app, page, server, capture }) => {
+  const { client, share } = await createLargeAccount(server);
   await storeWatchlist(page, client, [share]);
+  // Every client of the dev server has the same short name.
+  const profile = await client.request<object>('GET', '/client');
+  const json = { ...profile, name: 'Venkatanarasimha Subramaniam Krishnamurthy' };
+  await page.route(/\/client$/, (route) => route.fulfill({ json }));
   await app.signIn(client);
   await page.addStyleTag({ content: LARGE_TEXT_CSS });
   await capture('watchlist');
@@ -38,20 +76,11 @@ test('text at 200%', async ({ app, page, server, capture }) => {
   await app.pressButton('Buy');
   await expect(new OrderScreens(page, app).confirmButton).toBeEnabled();
   await capture('ticket');
-  await app.pressButton('Close');
-  await app.pressButton('Back');
 
-  await app.openTab('Orders');
-  await capture('orders');
-  await app.openTab('Portfolio');
-  await capture('positions');
-  await page.getByTestId('position-row').click();
-  await capture('position-detail');
-  await app.pressButton('Close');
-  await page.getByRole('radio', { name: /^Holdings/ }).click();
-  await capture('holdings');
-  await app.openTab('Account');
-  await capture('account');
-  await app.pressButton(/^Funds/);
-  await capture('funds');
+  for (const name of SCREEN_NAMES) {
+    await returnToTabs(page);
+    await openScreen(app, page, name);
+    await waitForContent(page);
+    await capture(name);
+  }
 });

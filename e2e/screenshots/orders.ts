@@ -234,6 +234,24 @@ test('baskets and risk limits', async ({ app, page, server, screens, capture }) 
   await capture('risk-limits-scheduled');
 });
 
+test.describe('after the close', () => {
+  test.use({ serverOptions: { startTime: `${TRADING_DAY}T18:00:00+05:30` } });
+
+  test('orders', async ({ app, page, server, screens, capture }) => {
+    await server.createInstrument({ symbol: 'RELIANCE', ltp: '1412.60' });
+    await app.signIn(await server.createClient());
+    await app.openTab('Orders');
+    await expect(page.getByText('The share market is closed')).toBeVisible();
+    await capture('orders-market-closed');
+
+    await screens.openTicket('RELIANCE');
+    await screens.selectChoices('AMO');
+    await screens.confirmButton.click();
+    await expect(screens.getStatus('PENDING')).toBeVisible();
+    await capture('orders-amo');
+  });
+});
+
 test('refused stop', async ({ app, page, server, capture }) => {
   const client = await server.createClient();
   const { token } = await server.createInstrument({ symbol: 'RELIANCE', ltp: '1412.60' });

@@ -42,6 +42,7 @@ async function findFreePort(): Promise<number> {
 export class DevServer {
   private constructor(
     readonly port: number,
+    readonly startTime: string,
     readonly stop: () => Promise<void>,
   ) {}
 
@@ -57,7 +58,7 @@ export class DevServer {
       { env: { ...process.env, CORS_ORIGINS: corsOrigin }, stdio: ['ignore', 'ignore', 'inherit'] },
     );
     const exit = once(child, 'exit');
-    const server = new DevServer(port, async () => {
+    const server = new DevServer(port, startTime, async () => {
       child.kill('SIGTERM');
       await exit;
     });

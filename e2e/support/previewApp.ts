@@ -5,6 +5,8 @@ import type { SavedSession } from '@/services/auth/savedSession';
 
 import { PIN, type DevServer, type TestClient } from './devServer';
 
+export type TabName = 'Watchlist' | 'Markets' | 'Orders' | 'Portfolio' | 'Account';
+
 /** The browser preview of the app, pointed at one dev server. */
 export class PreviewApp {
   constructor(
@@ -18,12 +20,19 @@ export class PreviewApp {
   }
 
   /** Launches the app as a client who has signed in before, and enters the PIN. */
-  async signIn({ clientId, token, expiresAt }: TestClient): Promise<void> {
+  async signIn(client: TestClient): Promise<void> {
+    await this.saveSession(client);
+    await this.relaunch();
+  }
+
+  /** Stores the session as an earlier sign-in would have. */
+  async saveSession({ clientId, token, expiresAt }: TestClient): Promise<void> {
     const pinHash = hashSync(PIN, 4);
     const session: SavedSession = {
       ...{ clientId, token, expiresAt, pinHash },
       wrongPinCount: 0,
       hasAcceptedRisk: true,
+      clockOffsetMs: Date.parse(this.server.startTime) - Date.now(),
     };
     // Any small file of the preview's origin gives access to its storage without starting the app.
     await this.page.goto(`${this.previewUrl}/metadata.json`);
@@ -31,14 +40,17 @@ export class PreviewApp {
       localStorage.setItem('sauda.session', sessionText);
       localStorage.setItem('sauda/@device/install', JSON.stringify({ version: 1, data: true }));
     }, JSON.stringify(session));
-    await this.relaunch();
   }
 
   /** A cold start: memory is lost, storage is kept, and the PIN is asked. */
   async relaunch(): Promise<void> {
     await this.launch();
-    await this.page.getByLabel('PIN', { exact: true }).fill(PIN);
+    await this.enterPin();
     await this.page.getByRole('tab', { name: 'Account' }).waitFor();
+  }
+
+  async enterPin(pin = PIN): Promise<void> {
+    await this.page.getByLabel('PIN', { exact: true }).fill(pin);
   }
 
   /** Goes through the first two steps of sign-in. */
@@ -55,7 +67,7 @@ export class PreviewApp {
     await this.page.getByLabel('Repeat PIN').fill(pin);
   }
 
-  async openTab(name: 'Watchlist' | 'Markets' | 'Orders' | 'Portfolio' | 'Account'): Promise<void> {
+  async openTab(name: TabName): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }
 
