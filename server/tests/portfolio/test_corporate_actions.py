@@ -8,7 +8,7 @@ from sauda.domain.enums import CandleInterval
 from sauda.models.base import db
 from sauda.models.candle import Candle
 from sauda.models.corporate_action import CorporateAction, CorporateActionKind
-from sauda.services.day_end.corporate_actions import apply_corporate_actions
+from sauda.services.corporate_actions.application import apply_corporate_actions
 from sauda.services.jobs.scheduler import run_due_jobs
 from tests.support.orders import get_funds, get_order, place_order
 from tests.support.portfolio import advance_clock, list_holdings

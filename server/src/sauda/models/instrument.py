@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sauda.domain.enums import FUTURE_TYPES, Exchange, InstrumentType, OptionType, Segment
@@ -53,6 +53,8 @@ class Instrument(Base):
     """Whether the exchange moves a circuit limit out during the day when the price nears it."""
     terms_date: Mapped[date | None]
     """The date of the exchange file that last set the lot size, tick size and freeze limit."""
+    is_delisted: Mapped[bool] = mapped_column(server_default=false())
+    """An option whose strike a split or bonus has replaced. It is treated as expired."""
 
     @property
     def is_option(self) -> bool:

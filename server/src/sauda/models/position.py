@@ -77,6 +77,11 @@ class Position(Base):
         self.underlying_cost = exposure.underlying_cost
 
     @property
+    def opening_qty(self) -> int:
+        """`net_qty` before the day's trades."""
+        return self.net_qty - self.buy_qty + self.sell_qty
+
+    @property
     def protection_levels(self) -> ProtectionLevels:
         return ProtectionLevels(
             self.stop_price, self.target_price, self.trail_step, self.trail_price

@@ -29,7 +29,8 @@ def get_instruments(tokens: Collection[int]) -> dict[int, Instrument]:
 
 
 def build_unexpired_filter() -> ColumnElement[bool]:
-    return or_(Instrument.expiry.is_(None), Instrument.expiry >= get_today())
+    is_unexpired = or_(Instrument.expiry.is_(None), Instrument.expiry >= get_today())
+    return is_unexpired & ~Instrument.is_delisted
 
 
 def build_option_filter(instrument: Instrument) -> ColumnElement[bool]:

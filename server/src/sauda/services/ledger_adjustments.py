@@ -1,4 +1,4 @@
-"""Corrections that the back office posts, such as an expiry's difference or a delivery's value."""
+"""Corrections that the back office posts, such as the value of a physical delivery."""
 
 from decimal import Decimal
 

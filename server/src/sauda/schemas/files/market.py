@@ -68,11 +68,15 @@ class InstrumentRowSchema(InstrumentIdentityRowSchema):
     band_percent = PercentCell(load_default=None, validate=POSITIVE)
     close = NumberCell(load_default=None, validate=POSITIVE)
     close_date = DateCell(load_default=None)
+    settlement_price = NumberCell(load_default=None, validate=POSITIVE)
+    """The final settlement price of an expired future, or of an expired option's underlying."""
 
     @validates_schema
     def check_terms(self, row: dict[str, Any], **_: Any) -> None:
         if (row["close"] is None) != (row["close_date"] is None):
             raise ValidationError("Must be filled together with close.", "close_date")
+        if row["settlement_price"] is not None and row["expiry"] is None:
+            raise ValidationError("Must be empty for a share or an index.", "settlement_price")
         if row["max_order_qty"] is not None and row["max_order_qty"] < row["lot_size"]:
             raise ValidationError("Must be at least one lot.", "max_order_qty")
 

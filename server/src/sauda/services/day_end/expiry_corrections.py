@@ -1,6 +1,5 @@
 """Moves an expiry from the feed's last price to the exchange's final settlement price."""
 
-from collections.abc import Mapping
 from decimal import Decimal
 
 from sqlalchemy import select
@@ -9,6 +8,7 @@ from sauda.domain.charges import calculate_exercise_tax
 from sauda.domain.money import ZERO, format_decimal
 from sauda.models.base import db
 from sauda.models.expired_position import ExpiredPosition
+from sauda.models.expiry_price import ExpiryPrice
 from sauda.models.funds import LedgerKind
 from sauda.models.pnl_adjustment import AdjustmentKind
 from sauda.services.charges import get_statutory_rates
@@ -18,19 +18,23 @@ from sauda.services.orders.account import REFRESH, Account, lock_account
 from sauda.services.orders.ledger import post_ledger_entry
 from sauda.services.portfolio_changes import publish_portfolio_change, record_pnl_adjustment
 
+SELECT_UNCORRECTED = (
+    select(ExpiredPosition, ExpiryPrice.price)
+    .join(ExpiryPrice, ExpiryPrice.token == ExpiredPosition.token)
+    .where(ExpiredPosition.price != ExpiryPrice.price)
+)
 
-def correct_expiry_prices(price_by_token: Mapping[int, Decimal]) -> None:
-    """Post the differences. An option's price is its intrinsic value. A repeat posts nothing."""
-    has_price = ExpiredPosition.token.in_(price_by_token)
+
+def correct_expired_positions() -> None:
+    """Post the differences. It runs after an import and after a settlement: either may be first."""
 
     def correct_client(client_id: str) -> None:
         with lock_account(client_id) as account:
-            query = select(ExpiredPosition).filter_by(client_id=client_id).where(has_price)
-            for expired in db.session.scalars(query, execution_options=REFRESH).all():
-                if expired.price != price_by_token[expired.token]:
-                    _correct_position(account, expired, price_by_token[expired.token])
+            query = SELECT_UNCORRECTED.where(ExpiredPosition.client_id == client_id)
+            for expired, price in db.session.execute(query, execution_options=REFRESH).all():
+                _correct_position(account, expired, price)
 
-    run_for_clients(select(ExpiredPosition.client_id).where(has_price), correct_client)
+    run_for_clients(SELECT_UNCORRECTED.with_only_columns(ExpiredPosition.client_id), correct_client)
 
 
 def _correct_position(account: Account, expired: ExpiredPosition, price: Decimal) -> None:

@@ -7,7 +7,8 @@ from datetime import date
 from decimal import Decimal
 
 from sauda.domain.charges import calculate_exercise_tax
-from sauda.domain.enums import OptionType, Product
+from sauda.domain.enums import Product
+from sauda.domain.expiry import calculate_expiry_price
 from sauda.domain.money import ZERO, format_decimal
 from sauda.domain.orders.positions import Exposure
 from sauda.domain.orders.terms import INTRADAY_PRODUCTS
@@ -134,10 +135,9 @@ def _get_expiry_price(instrument: Instrument, close: SessionClose) -> Decimal:
     if instrument.expiry is not None and instrument.expiry < close.trading_date:
         # The expiry day's settlement failed for this client, and the market has moved since.
         price_by_token = get_settlement_prices([token], instrument.expiry)
-    if strike is None or token == instrument.token:
+    if token == instrument.token:
         return price_by_token[token]
-    call_value = price_by_token[token] - strike
-    return max(call_value if instrument.opt_type is OptionType.CE else -call_value, ZERO)
+    return calculate_expiry_price(price_by_token[token], strike, instrument.opt_type)
 
 
 def post_settlement(

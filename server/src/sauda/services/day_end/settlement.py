@@ -12,7 +12,8 @@ from sauda.models.instrument import Instrument
 from sauda.models.position import Position
 from sauda.models.settled_session import SettledSession
 from sauda.services.calendar import get_calendar
-from sauda.services.day_end.corporate_actions import apply_corporate_actions
+from sauda.services.corporate_actions.application import apply_corporate_actions
+from sauda.services.day_end.expiry_corrections import correct_expired_positions
 from sauda.services.day_end.positions import SessionClose, settle_position
 from sauda.services.day_end.prices import get_settlement_prices
 from sauda.services.day_end.recharge import recharge_equity_orders, select_delivery_traders
@@ -46,6 +47,7 @@ def settle_session(session: Session) -> None:
         else client_ids,
         lambda client_id: _settle_client(client_id, segment, close),
     )
+    correct_expired_positions()
 
 
 def _settle_t1_holdings(trading_date: date) -> None:

@@ -8,7 +8,8 @@ from sqlalchemy import update
 
 from sauda.adapters.files.table import Row, Table
 from sauda.domain import instrument_defaults as defaults
-from sauda.domain.enums import CandleInterval, InstrumentType, OptionType, Segment
+from sauda.domain.enums import CandleInterval, InstrumentType, Segment
+from sauda.domain.expiry import calculate_expiry_price
 from sauda.domain.money import ZERO
 from sauda.domain.quotes import Quote, roll_over
 from sauda.domain.time import combine_ist
@@ -17,11 +18,12 @@ from sauda.models.candle import Candle
 from sauda.models.instrument import Instrument
 from sauda.services.bulk_writes import update_rows, upsert_rows
 from sauda.services.daily_values import refresh_daily_values
-from sauda.services.day_end.expiry_corrections import correct_expiry_prices
+from sauda.services.day_end.expiry_corrections import correct_expired_positions
 from sauda.services.imports.closing_prices import (
     get_closing_time,
     reject_future_rows,
     save_closing_quotes,
+    save_expiry_prices,
     select_current_rows,
 )
 from sauda.services.imports.instrument_master import (
@@ -48,17 +50,15 @@ def import_cash_bhavcopy(table: Table) -> None:
 def import_derivatives_bhavcopy(table: Table) -> None:
     creator = InstrumentCreator()
     row_by_index_symbol = {}
-    expiry_price_by_token = {}
     for batch in table.read_batches():
         rows = [_describe_contract(row) for row in _reject_future_rows(table, batch)]
-        _store_day(creator, rows, updated_columns=["lot_size"])
+        _store_day(creator, rows, updated_columns=["lot_size", "is_delisted"])
         row_by_index_symbol.update({row["symbol"]: row for row in rows if row["is_index"]})
-        for row in rows:
-            if row["expiry"] == row["trade_date"]:
-                expiry_price_by_token[row["token"]] = _get_settlement_price(row)
+        expiring_rows = [row for row in rows if row["expiry"] == row["trade_date"]]
+        save_expiry_prices(expiring_rows, "final_price")
     _store_indices(row_by_index_symbol)
     link_underlyings()
-    run_after_commit(lambda: correct_expiry_prices(expiry_price_by_token))
+    run_after_commit(correct_expired_positions)
     run_after_commit(refresh_daily_values)
 
 
@@ -72,27 +72,29 @@ def _describe_share(row: Row) -> Row:
 
 
 def _describe_contract(row: Row) -> Row:
+    is_option = row["inst_type"] is InstrumentType.OPT
     tick_size = defaults.derive_contract_tick(
         row["underlying_price"],
         is_index=row["is_index"],
-        is_option=row["inst_type"] is InstrumentType.OPT,
+        is_option=is_option,
     )
     contract = row | {
         "segment": Segment.FO,
+        "is_delisted": False,
+        "final_price": row["underlying_price" if is_option else "settlement_price"],
         "tick_size": _fit_tick(tick_size, row),
         # The file counts volume in lots and open interest in units.
         "volume": row["volume"] * row["lot_size"],
     }
     if row["volume"] == 0:
         # An untraded contract's closing prices date from its last trade, which can be weeks old.
-        contract |= {"close": _get_settlement_price(row), "previous_close": ZERO}
+        contract |= {"close": _get_settlement_price(contract), "previous_close": ZERO}
     return contract
 
 
 def _get_settlement_price(row: Row) -> Decimal:
-    if row["inst_type"] is InstrumentType.OPT and row["expiry"] == row["trade_date"]:
-        distance: Decimal = row["underlying_price"] - row["strike"]
-        return max(ZERO, distance if row["opt_type"] is OptionType.CE else -distance)
+    if row["expiry"] == row["trade_date"]:
+        return calculate_expiry_price(row["final_price"], row["strike"], row["opt_type"])
     return Decimal(row["settlement_price"])
 
 

@@ -15,10 +15,12 @@ from sauda.services.bulk_writes import build_row_source, update_rows, upsert_row
 from sauda.services.circuit_limits import refresh_circuit_limits
 from sauda.services.context import get_today
 from sauda.services.daily_values import refresh_daily_values
+from sauda.services.day_end.expiry_corrections import correct_expired_positions
 from sauda.services.imports.closing_prices import (
     build_newer_quotes,
     reject_future_rows,
     save_closing_quotes,
+    save_expiry_prices,
 )
 from sauda.services.imports.instrument_master import (
     SHARE_IDENTITY,
@@ -29,6 +31,7 @@ from sauda.services.imports.instrument_master import (
 )
 from sauda.services.transactions import run_after_commit
 
+INSTRUMENT_COLUMNS = ("lot_size", "tick_size", "price_multiplier", "is_delisted")
 OPTIONAL_INSTRUMENT_COLUMNS = ("name", "series", "max_order_qty", "band_percent")
 
 
@@ -44,12 +47,14 @@ def import_instruments(table: Table) -> None:
             row["symbol"] for row in batch if row["inst_type"] is InstrumentType.INDEX
         }
         rows = [
-            row | {"is_index": row["segment"] is Segment.FO and row["symbol"] in index_symbols}
+            row
+            | {"is_index": row["segment"] is Segment.FO and row["symbol"] in index_symbols}
+            | {"is_delisted": False}
             for row in batch
         ]
         assign_tokens(rows)
         existing_rows = [row for row in rows if row["token"] is not None]
-        update_rows(Instrument, existing_rows, ["lot_size", "tick_size", "price_multiplier"])
+        update_rows(Instrument, existing_rows, INSTRUMENT_COLUMNS)
         for name in OPTIONAL_INSTRUMENT_COLUMNS:
             update_rows(Instrument, [row for row in existing_rows if row[name] is not None], [name])
         refresh_circuit_limits([row["token"] for row in existing_rows])
@@ -58,7 +63,12 @@ def import_instruments(table: Table) -> None:
         priced_rows = [row for row in rows if row["close"] is not None]
         priced_rows = reject_future_rows(table, priced_rows, "close_date", "close_date")
         save_closing_quotes(build_newer_quotes(priced_rows))
+
+        settled_rows = [row for row in rows if row["settlement_price"] is not None]
+        settled_rows = reject_future_rows(table, settled_rows, "expiry", "expiry")
+        save_expiry_prices(settled_rows, "settlement_price")
     link_underlyings()
+    run_after_commit(correct_expired_positions)
 
 
 def import_candles(table: Table) -> None:

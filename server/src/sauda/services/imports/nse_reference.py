@@ -21,7 +21,7 @@ from sauda.services.imports.instrument_master import (
 )
 from sauda.services.quotes.store import save_quotes
 
-MASTER_COLUMNS = ("lot_size", "tick_size", "max_order_qty", "terms_date")
+MASTER_COLUMNS = ("lot_size", "tick_size", "max_order_qty", "terms_date", "is_delisted")
 
 
 def import_contract_master(table: Table) -> None:
@@ -55,6 +55,7 @@ def _describe_contract(row: Row) -> Row:
     return row | {
         "exchange": Exchange.NSE,
         "segment": Segment.FO,
+        "is_delisted": False,
         "max_order_qty": row["freeze_qty"] - 1,
         "close": row["base_price"],
         # The base price is known on the evening that NSE writes the file, for the next session.

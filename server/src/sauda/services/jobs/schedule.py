@@ -12,7 +12,7 @@ from sauda.domain.session_expiry import DAILY_EXPIRY_TIME
 from sauda.domain.time import combine_ist, get_ist_date
 from sauda.services.auth.sessions import sweep_expired_sessions
 from sauda.services.calendar import get_calendar
-from sauda.services.day_end.corporate_actions import apply_corporate_actions
+from sauda.services.corporate_actions.application import apply_corporate_actions
 from sauda.services.day_end.intraday import close_overdue_positions, square_off_intraday
 from sauda.services.day_end.lapse import lapse_session_orders
 from sauda.services.day_end.prices import refresh_reference_prices

@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
 from functools import cached_property
 
-from sqlalchemy import ColumnElement, TextClause, bindparam, select
+from sqlalchemy import ColumnElement, CompoundSelect, TextClause, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sauda.domain.enums import Product
@@ -127,7 +127,7 @@ def lock_account(client_id: str) -> Iterator[Account]:
                 publish_client_event(client_id, ORDER_EVENT, ORDER_SCHEMA.dump(order))
 
 
-def lock_accounts(client_ids: Collection[str]) -> dict[str, Account]:
+def lock_accounts(client_ids: Collection[str] | CompoundSelect[str]) -> dict[str, Account]:
     """Lock many accounts until the enclosing transaction ends, for work that changes no order."""
     new_rows = select(Client.id).where(Client.id.in_(client_ids)).order_by(Client.id)
     db.session.execute(insert(Funds).from_select(["client_id"], new_rows).on_conflict_do_nothing())

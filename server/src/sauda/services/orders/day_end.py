@@ -53,8 +53,7 @@ def move_position(account: Account, source: Position, product: Product, qty: int
     if is_new:
         destination.carry_forward = source.carry_forward
     if is_new and source.is_protected:
-        destination.stop_price, destination.target_price = source.stop_price, source.target_price
-        destination.trail_step, destination.trail_price = source.trail_step, source.trail_price
+        destination.protection_levels = source.protection_levels
         arm_protection(destination)
     is_still_open = destination.net_qty * moved.net_qty > 0
     if source.is_protected and is_still_open and not destination.is_protected:

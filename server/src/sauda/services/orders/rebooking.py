@@ -1,9 +1,10 @@
-"""Changes one of today's trades, and books its position's day again.
+"""Books a position's trades of today again, after a change to one of them or to its opening.
 
-The trades that came after it realised their P&L against its price, so they change with it.
+Each trade realised its P&L against the quantity before it, so one change reaches all later ones.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import replace
 from decimal import Decimal
 
@@ -19,15 +20,18 @@ from sauda.models.order import Order, Trade
 from sauda.models.position import Position
 from sauda.services.orders.account import REFRESH, Account
 from sauda.services.orders.assessment import get_underlying_price
-from sauda.services.orders.fills import apply_fill, describe_trade
+from sauda.services.orders.fills import apply_fill
 from sauda.services.orders.ledger import post_ledger_entry
 from sauda.services.orders.positions import add_to_holding
 from sauda.services.orders.protection import arm_protection, clear_protection
 
 
-def rebook_trade(account: Account, trade: Trade, qty: int, price: Decimal) -> None:
-    """Give `trade` these terms, where a `qty` of 0 busts it, and post the differences."""
-    position = account.get_or_create_position(trade.instrument, trade.product)
+@contextmanager
+def rebook_day(account: Account, position: Position, description: str) -> Iterator[None]:
+    """Inside the block, `position` is as it opened. Then book its trades and post the differences.
+
+    The block may change its exposure, or a trade's price and quantity. A quantity of 0 is a bust.
+    """
     trades = _list_day_trades(position)
     _check_is_rebookable(position, trades)
     previous_qty, warning, levels = position.net_qty, position.warning, position.protection_levels
@@ -35,8 +39,8 @@ def rebook_trade(account: Account, trade: Trade, qty: int, price: Decimal) -> No
 
     clear_protection(position)
     _restore_opening_exposure(account, position)
-    description = f"Exchange revised: {describe_trade(trade)}"
-    trade.qty, trade.price = qty, price
+    yield
+    position.carry_forward = position.net_qty != 0
     _book_trades(account, trades, description)
 
     # The position may have passed through zero on the way, which drops what is attached to it.
@@ -69,8 +73,7 @@ def _check_is_rebookable(position: Position, trades: Sequence[Trade]) -> None:
         raise ValueError(f"{subject}: the position was converted today")
     if sum(trade.qty for trade in trades) != position.buy_qty + position.sell_qty:
         raise ValueError(f"{subject}: the position includes a fill of an earlier day's order")
-    opening_qty = position.net_qty - position.buy_qty + position.sell_qty
-    if position.product is Product.CNC and opening_qty != position.holding_sold_qty:
+    if position.product is Product.CNC and position.opening_qty != position.holding_sold_qty:
         raise ValueError(f"{subject}: an earlier day's buy has not reached the holding")
 
 
@@ -91,7 +94,6 @@ def _restore_opening_exposure(account: Account, position: Position) -> None:
         underlying_cost = instrument.contract.calculate_value(-opening.net_qty, underlying_price)
         opening = replace(opening, underlying_cost=underlying_cost)
     position.exposure = opening
-    position.carry_forward = opening.net_qty != 0
     position.reset_day_totals(position.trading_date)
 
 

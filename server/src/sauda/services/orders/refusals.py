@@ -14,6 +14,7 @@ from sauda.services.orders.risk_limits import get_risk_limits
 from sauda.services.orders.valuation import calculate_day_pnl
 
 MAX_OPEN_ENTRY_COUNT = 2000
+DELISTED_REASON = "A split or bonus has replaced this strike. Choose one from the option chain."
 
 
 class Refusal(NamedTuple):
@@ -33,6 +34,8 @@ def _check_market(account: Account, assessment: Assessment) -> Refusal | None:
     instrument = assessment.instrument
     if instrument.expiry is not None and instrument.expiry < assessment.trading_date:
         return Refusal("CONTRACT_EXPIRED", "This contract has expired. Choose a later expiry.")
+    if instrument.is_delisted:
+        return Refusal("CONTRACT_EXPIRED", DELISTED_REASON)
     is_open = get_calendar().is_open(instrument.segment, account.now)
     is_new_amo = assessment.terms.product is Product.AMO and assessment.existing_order is None
     if is_open and is_new_amo:

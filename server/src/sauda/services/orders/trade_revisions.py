@@ -18,7 +18,7 @@ from sauda.services.orders.account import REFRESH, Account
 from sauda.services.orders.dependents import update_dependent_orders
 from sauda.services.orders.fills import add_to_bracket, describe_trade
 from sauda.services.orders.lifecycle import end_order, record_change, request_cancel
-from sauda.services.orders.rebooking import rebook_trade
+from sauda.services.orders.rebooking import rebook_day
 from sauda.services.portfolio_changes import publish_portfolio_change
 
 REVISED_REASON = "Cancelled because the exchange changed one of its trades."
@@ -50,7 +50,9 @@ def revise_trade(account: Account, order: Order, report: ExecutionReport) -> Non
             ts=report.ts,
         )
     )
-    rebook_trade(account, trade, report.fill_qty, report.fill_price or trade.price)
+    position = account.get_or_create_position(order.instrument, order.position_product)
+    with rebook_day(account, position, f"Exchange revised: {describe_trade(trade)}"):
+        trade.qty, trade.price = report.fill_qty, report.fill_price or trade.price
     add_to_bracket(account, order, added_qty)
     if account.get_order(order.parent_id or order.id).bracket_qty < 0:
         raise ValueError(f"{subject}: the bracket's legs closed more than its entry now opened")

@@ -20,6 +20,7 @@ from sauda.services.orders.account import REFRESH, Account, lock_account
 from sauda.services.orders.allocation import get_closable_qty
 from sauda.services.orders.assessment import get_order_instrument
 from sauda.services.orders.prices import get_last_price
+from sauda.services.orders.refusals import DELISTED_REASON
 from sauda.services.standing_instructions.ending import IS_ACTIVE, end_instruction
 from sauda.services.triggers.store import TriggerLevel, arm_triggers
 
@@ -107,6 +108,8 @@ def arm_instruction(
 def _check_terms(account: Account, instrument: Instrument, terms: InstructionTerms) -> None:
     if instrument.expiry is not None and instrument.expiry < account.today:
         raise InvalidFieldsError({"token": "This contract has expired. Choose a later expiry"})
+    if instrument.is_delisted:
+        raise InvalidFieldsError({"token": DELISTED_REASON})
     ltp = get_last_price(instrument.token)
     if ltp is None:
         raise InvalidFieldsError({"token": "There is no price for this instrument yet"})

@@ -1,5 +1,6 @@
 """Ends GTT orders and alerts, and tells the client when the server did it."""
 
+from collections.abc import Collection
 from datetime import date
 
 from sqlalchemy import ColumnElement, select
@@ -46,8 +47,8 @@ def expire_instructions(today: date) -> None:
     _end_all(StandingInstruction.expires_on < today, InstructionStatus.EXPIRED, EXPIRY_OUTCOME)
 
 
-def cancel_instructions_on(token: int, reason: str) -> None:
-    _end_all(StandingInstruction.token == token, InstructionStatus.CANCELLED, reason)
+def cancel_instructions_on(tokens: Collection[int], reason: str) -> None:
+    _end_all(StandingInstruction.token.in_(tokens), InstructionStatus.CANCELLED, reason)
 
 
 def _end_all(condition: ColumnElement[bool], status: InstructionStatus, outcome: str) -> None:
