@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sauda.domain.orders.pricing import calculate_average_price
@@ -14,6 +14,9 @@ class Holding(Base):
 
     __tablename__ = "holdings"
     __table_args__ = (
+        # For a token that its statistics lack, PostgreSQL prefers this index to the primary key.
+        # Without client_id, finding one holding would then read every holder's row.
+        Index(None, "token", "client_id"),
         CheckConstraint(
             "t1_qty >= 0 AND collateral_qty >= 0 AND t1_qty + collateral_qty <= qty",
             name="quantities",
@@ -21,9 +24,7 @@ class Holding(Base):
     )
 
     client_id: Mapped[str] = mapped_column(ForeignKey("clients.id"), primary_key=True)
-    token: Mapped[int] = mapped_column(
-        ForeignKey("instruments.token"), primary_key=True, index=True
-    )
+    token: Mapped[int] = mapped_column(ForeignKey("instruments.token"), primary_key=True)
     qty: Mapped[BigInt]
     """The total, of which `t1_qty` and `collateral_qty` are parts."""
     t1_qty: Mapped[BigInt] = mapped_column(default=0)
