@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from sauda.domain.enums import Exchange, InstrumentType, OptionType
+from sauda.services.context import build_redis_key, get_redis
+from sauda.services.quotes.cache import QUOTES_KEY
 from tests.support.database import record_statements
 from tests.support.markets import insert_contract, insert_instrument, list_symbols, save_quote
 from tests.support.server import START_TIME, run_in_parallel
@@ -50,6 +52,14 @@ def test_only_instruments_traded_today_in_the_universe_are_ranked(client):
     save_quote(insert_instrument("FRIDAY"), 110, ts=START_TIME - timedelta(days=3))
     save_quote(insert_instrument("ONBSE", exchange=Exchange.BSE), 110)
     save_quote(insert_instrument("NIFTY", inst_type=InstrumentType.INDEX), 110)
+
+    assert list_symbols(client.get("/movers", kind="value")) == ["TRADED"]
+
+
+def test_quotes_that_redis_lost_are_ranked(client):
+    save_quote(insert_instrument("TRADED"), 101)
+    save_quote(insert_instrument("FRIDAY"), 110, ts=START_TIME - timedelta(days=3))
+    get_redis().delete(build_redis_key(QUOTES_KEY))
 
     assert list_symbols(client.get("/movers", kind="value")) == ["TRADED"]
 

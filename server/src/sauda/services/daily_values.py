@@ -45,7 +45,9 @@ def refresh_daily_values(tokens: Iterable[int] | None = None) -> None:
 def _refresh_batch(tokens: Sequence[int]) -> None:
     with transaction():
         rows = [row for token, bars in _load_bars(tokens) for row in _build_rows(token, bars)]
-        db.session.execute(delete(DailyValues).where(DailyValues.token.in_(tokens)))
+        # Without the range, PostgreSQL scans the whole table until it has statistics for it.
+        is_in_range = DailyValues.token.between(min(tokens), max(tokens))
+        db.session.execute(delete(DailyValues).where(is_in_range, DailyValues.token.in_(tokens)))
         if rows:
             # A conflict is a concurrent refresh, which read the same candles.
             db.session.connection().execute(insert(DailyValues).on_conflict_do_nothing(), rows)

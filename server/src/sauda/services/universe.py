@@ -6,7 +6,7 @@ from sauda.domain.universe import ContractType, Universe
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.services.instruments import build_unexpired_filter
-from sauda.services.quotes.store import get_quotes
+from sauda.services.quotes.store import get_trading_date, list_quotes_traded_on
 
 # Other requests run during each batch's Redis call, so 87,000 options do not stall the process.
 BATCH_SIZE = 2500
@@ -28,4 +28,5 @@ def list_traded_quotes(universe: Universe) -> list[Quote]:
         )
     ).all()
     batches = (tokens[start : start + BATCH_SIZE] for start in range(0, len(tokens), BATCH_SIZE))
-    return [quote for batch in batches for quote in get_quotes(batch).values() if quote.volume > 0]
+    trading_date = get_trading_date(universe.segment)
+    return [quote for batch in batches for quote in list_quotes_traded_on(trading_date, batch)]

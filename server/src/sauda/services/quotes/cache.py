@@ -20,7 +20,7 @@ def read_quote_records(tokens: Sequence[int]) -> dict[int, str]:
 
 
 def write_quotes(quotes: Iterable[Quote]) -> None:
-    _write_hash(QUOTES_KEY, {quote.token: _format_quote_record(quote) for quote in quotes})
+    _write_hash(QUOTES_KEY, {quote.token: format_quote_record(quote) for quote in quotes})
 
 
 def write_missing_quotes(quotes: Iterable[Quote]) -> None:
@@ -28,7 +28,7 @@ def write_missing_quotes(quotes: Iterable[Quote]) -> None:
     key = build_redis_key(QUOTES_KEY)
     with get_redis().pipeline(transaction=False) as pipeline:
         for quote in quotes:
-            pipeline.hsetnx(key, str(quote.token), _format_quote_record(quote))
+            pipeline.hsetnx(key, str(quote.token), format_quote_record(quote))
         pipeline.execute()
 
 
@@ -57,7 +57,13 @@ def parse_quote_record(token: int, record: str) -> Quote:
     )
 
 
-def _format_quote_record(quote: Quote) -> str:
+def has_traded_since(record: str, start: datetime) -> bool:
+    """Much faster than parsing `record`, and most options do not trade on a given day."""
+    _, _, ts, _, _, _, _, volume, _, _ = record.split(",")
+    return int(volume) > 0 and datetime.fromisoformat(ts) >= start
+
+
+def format_quote_record(quote: Quote) -> str:
     trade = (quote.segment, quote.ltp, quote.ts.isoformat())
     day = (quote.open, quote.high, quote.low, quote.close, quote.volume, quote.traded_value)
     return ",".join("" if value is None else str(value) for value in (*trade, *day, quote.oi))

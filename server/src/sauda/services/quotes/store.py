@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from sauda.domain.enums import Segment
 from sauda.domain.quotes import Quote, roll_over
+from sauda.domain.time import combine_ist
 from sauda.models.base import db
 from sauda.models.stored_quote import StoredQuote
 from sauda.services.array_filter import build_array_filter
@@ -33,14 +34,18 @@ def get_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
 
 def get_last_quotes(tokens: Iterable[int]) -> dict[int, Quote]:
     """Return quotes as they stood on their last trade's day, without the rollover."""
-    unique_tokens = list(set(tokens))
-    records = cache.read_quote_records(unique_tokens)
-    quotes = {token: cache.parse_quote_record(token, record) for token, record in records.items()}
-    if missing_tokens := [token for token in unique_tokens if token not in quotes]:
-        stored_quotes = load_stored_quotes(missing_tokens)
-        cache.write_missing_quotes(stored_quotes)
-        quotes.update((quote.token, quote) for quote in stored_quotes)
-    return quotes
+    records = _read_records(list(set(tokens)))
+    return {token: cache.parse_quote_record(token, record) for token, record in records.items()}
+
+
+def list_quotes_traded_on(trading_date: date, tokens: Sequence[int]) -> list[Quote]:
+    """Return the quotes of `tokens` that have a volume on `trading_date`, the current one."""
+    start = combine_ist(trading_date)
+    return [
+        cache.parse_quote_record(token, record)
+        for token, record in _read_records(tokens).items()
+        if cache.has_traded_since(record, start)
+    ]
 
 
 def get_trading_date(segment: Segment) -> date:
@@ -65,3 +70,13 @@ def load_stored_quotes(tokens: Sequence[int]) -> list[Quote]:
     columns = [getattr(StoredQuote, name) for name in QUOTE_FIELD_NAMES]
     is_requested = build_array_filter(StoredQuote.token, tokens)
     return [Quote(*row) for row in db.session.execute(select(*columns).where(is_requested))]
+
+
+def _read_records(tokens: Sequence[int]) -> dict[int, str]:
+    """Read from Redis, and refill it from PostgreSQL with what it lacks."""
+    records = cache.read_quote_records(tokens)
+    if missing_tokens := [token for token in tokens if token not in records]:
+        stored_quotes = load_stored_quotes(missing_tokens)
+        cache.write_missing_quotes(stored_quotes)
+        records.update((quote.token, cache.format_quote_record(quote)) for quote in stored_quotes)
+    return records
