@@ -118,7 +118,8 @@ class FaultRun:
             time.sleep(5)
         if error_count := self._count_statuses()[500]:
             problems.append(f"{error_count} replies had status 500")
-        if self._count_orders() < self._size.order_count:
+        # A plain load test is meant to last until its timeout.
+        if self._size.fault_count and self._count_orders() < self._size.order_count:
             problems.append(f"The timeout ended the run after {self._count_orders()} orders")
         return problems
 

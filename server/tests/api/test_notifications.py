@@ -51,6 +51,14 @@ def test_message_is_mailed_once(server, client, share):
     assert len(server.list_messages(client.id)) == 1
 
 
+def test_notifying_does_not_wait_for_the_task_queue(server, client, share):
+    with patch("celery.Task.apply_async") as apply_async:
+        place_unaffordable_order(client, share)
+
+    apply_async.assert_not_called()
+    assert len(server.list_messages(client.id)) == 1
+
+
 def test_failed_mail_is_sent_after_a_delay(server, client, share):
     place_unaffordable_order(client, share)
     poll_mail_during_outage(server, client)

@@ -15,15 +15,7 @@ from dev.server.app import create_dev_app
 from sauda.adapters import smtp_mail
 from sauda.adapters.http_sms import HttpSmsSender
 from sauda.adapters.smtp_mail import SmtpMailSender
-
-
-class Inbox:
-    def __init__(self):
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name
-        self.envelopes.append(envelope)
-        return "250 OK"
+from tests.support.smtp_inbox import Inbox
 
 
 @pytest.fixture
