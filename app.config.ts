@@ -63,10 +63,13 @@ const config: ExpoConfig = {
       // Declared by the biometric library behind expo-secure-store, whose prompts are not used.
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      // Declared by NetInfo, which checks for it and otherwise omits only the Wi-Fi details.
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   plugins: [
     './plugins/withHiddenRecents',
+    './plugins/withoutImageCodecs',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
