@@ -78,9 +78,6 @@ class Charges:
     def __add__(self, other: "Charges") -> "Charges":
         return Charges(*(getattr(self, f.name) + getattr(other, f.name) for f in fields(self)))
 
-    def __sub__(self, other: "Charges") -> "Charges":
-        return Charges(*(getattr(self, f.name) - getattr(other, f.name) for f in fields(self)))
-
 
 def get_charge_category(
     segment: Segment, instrument_type: InstrumentType, product: Product

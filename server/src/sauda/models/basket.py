@@ -1,13 +1,13 @@
 from dataclasses import fields
-from decimal import Decimal
 
 from sqlalchemy import ForeignKey, Identity, UniqueConstraint
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
-from sauda.domain.enums import OrderType, Product, Side
+from sauda.domain.enums import Product
 from sauda.domain.orders.terms import OrderTerms
 from sauda.models.base import Base, BigInt
 from sauda.models.instrument import Instrument
+from sauda.models.order_terms import OrderTermColumns
 
 MAX_LEG_COUNT = 20
 
@@ -27,20 +27,12 @@ class Basket(Base):
     )
 
 
-class BasketLeg(Base):
+class BasketLeg(OrderTermColumns, Base):
     __tablename__ = "basket_legs"
 
     id: Mapped[BigInt] = mapped_column(Identity(), primary_key=True)
     basket_id: Mapped[BigInt] = mapped_column(ForeignKey("baskets.id"), index=True)
     token: Mapped[int] = mapped_column(ForeignKey("instruments.token"))
-    side: Mapped[Side]
-    product: Mapped[Product]
-    order_type: Mapped[OrderType]
-    qty: Mapped[int]
-    price: Mapped[Decimal | None]
-    trigger: Mapped[Decimal | None]
-    target: Mapped[Decimal | None]
-    stop_loss: Mapped[Decimal | None]
     amo_product: Mapped[Product | None]
 
     terms: Mapped[OrderTerms] = composite(*(field.name for field in fields(OrderTerms)))

@@ -12,6 +12,7 @@ from sauda.domain.orders.states import WORKING_STATUSES
 from sauda.domain.orders.terms import OrderRole, OrderTerms
 from sauda.models.base import Base, BigInt
 from sauda.models.instrument import Instrument
+from sauda.models.order_terms import OrderTermColumns
 
 # Literal SQL, because PostgreSQL cannot match a partial index against bound parameters.
 IS_WORKING = text(
@@ -20,7 +21,7 @@ IS_WORKING = text(
 HAS_BRACKET_QTY = text("orders.bracket_qty > 0")
 
 
-class Order(Base):
+class Order(OrderTermColumns, Base):
     __tablename__ = "orders"
     __table_args__ = (
         UniqueConstraint("client_id", "client_order_id"),
@@ -41,16 +42,7 @@ class Order(Base):
     token: Mapped[int] = mapped_column(ForeignKey("instruments.token"))
     parent_id: Mapped[BigInt | None] = mapped_column(ForeignKey("orders.id"))
     role: Mapped[OrderRole]
-
-    side: Mapped[Side]
-    product: Mapped[Product]
     position_product: Mapped[Product]
-    order_type: Mapped[OrderType]
-    qty: Mapped[int]
-    price: Mapped[Decimal | None]
-    trigger: Mapped[Decimal | None]
-    target: Mapped[Decimal | None]
-    stop_loss: Mapped[Decimal | None]
     limit_price: Mapped[Decimal | None]
     """The limit at the exchange: `price`, or the protection limit of a MARKET or SLM order."""
 

@@ -13,7 +13,7 @@ from sauda.schemas.transfers import (
     TransferQuerySchema,
     TransferRequestSchema,
 )
-from sauda.services.orders.queries import Overlay
+from sauda.services.overlay import Overlay
 from sauda.services.rate_limits import limiter
 from sauda.services.transfers import pay_ins, records, withdrawals
 

@@ -9,7 +9,7 @@ from sauda.domain.money import ZERO
 from sauda.domain.quotes import Quote
 from sauda.models.base import db
 from sauda.models.holding import Holding
-from sauda.services.orders.queries import Overlay
+from sauda.services.overlay import Overlay
 from sauda.services.paging import build_page
 from sauda.services.quotes.store import get_quotes, get_trading_date
 

@@ -20,6 +20,7 @@ from sauda.services.orders.valuation import (
     get_funds_statement,
     value_positions,
 )
+from sauda.services.overlay import Overlay
 from sauda.services.paging import build_page
 from sauda.services.physical_delivery import find_tokens_near_delivery
 
@@ -31,16 +32,6 @@ CONDITION_BY_GROUP: dict[str, Condition] = {
     | ((Order.status == OrderStatus.CANCELLED) & (Order.filled_qty > 0)),
     "closed": Order.status.in_([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
 }
-
-
-class Overlay:
-    """A row with further attributes, for a schema that serialises both as one object."""
-
-    def __init__(self, row: object, **attributes: object) -> None:
-        vars(self).update(attributes, _row=row)
-
-    def __getattr__(self, name: str) -> Any:
-        return getattr(self._row, name)
 
 
 def find_orders_by_request(client_id: str, client_order_id: uuid.UUID) -> dict[str, Any]:

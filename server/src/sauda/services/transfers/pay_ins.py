@@ -18,7 +18,7 @@ from sauda.models.fund_transfer import (
 from sauda.services.context import get_config, get_now
 from sauda.services.jobs.client_batch import run_for_clients
 from sauda.services.orders.account import lock_account
-from sauda.services.orders.queries import Overlay
+from sauda.services.overlay import Overlay
 from sauda.services.transfers.records import (
     create_transfer,
     find_repeated_transfer,
