@@ -46,6 +46,10 @@ class Counterparty:
                 ],
             )
 
+    def bust_last_fill(self, order_index: int) -> None:
+        with self._lock:
+            self.book.bust_last_fill(self.book.orders[order_index])
+
     def hold_reports(self) -> None:
         """Keep acting on requests, but send no reply until `release_reports`."""
         with self._lock:

@@ -34,6 +34,8 @@ class VenueOrder:
     filled_qty: int = 0
     filled_value: Decimal = Decimal(0)
     is_triggered: bool = False
+    last_fill: Request | None = None
+    """The ExecID, LastShares and LastPx of its latest fill."""
 
     @property
     def open_qty(self) -> int:
@@ -70,6 +72,17 @@ class OrderBook:
         for order in list(self._open_orders.values()):
             if order.request[tags.SYMBOL] == symbol:
                 self._match_order(order, max_fill_qty)
+
+    def bust_last_fill(self, order: VenueOrder) -> None:
+        """Cancel the fill. A filled order is not reinstated."""
+        fill, order.last_fill = order.last_fill, None
+        assert fill is not None, f"order_id={order.order_id} has no fill to bust"
+        order.filled_qty -= int(fill[tags.LAST_SHARES])
+        order.filled_value -= int(fill[tags.LAST_SHARES]) * Decimal(fill[tags.LAST_PX])
+        if order.status is State.FILLED:
+            order.status = State.CANCELED
+        fields = {tags.EXEC_TRANS_TYPE: "1", tags.EXEC_REF_ID: fill[tags.EXEC_ID]}
+        self._send_report(order, State.PARTIALLY_FILLED, fields)
 
     def _add_order(self, request: Request) -> None:
         # A repeated ClOrdID becomes a second order, so that a test sees the duplicate.
@@ -148,9 +161,12 @@ class OrderBook:
         if order.open_qty == 0:
             order.status = State.FILLED
             del self._open_orders[order.order_id]
-        self._send_report(
-            order, order.status, {tags.LAST_SHARES: str(qty), tags.LAST_PX: str(price)}
-        )
+        order.last_fill = {
+            tags.EXEC_ID: str(next(self._execution_ids)),
+            tags.LAST_SHARES: str(qty),
+            tags.LAST_PX: str(price),
+        }
+        self._send_report(order, order.status, order.last_fill)
 
     def _send_report(
         self, order: VenueOrder, exec_type: State, extra: Request | None = None

@@ -84,6 +84,18 @@ def test_orders_and_prices_make_the_round_trip(deployment, counterparty, token):
     assert decoder.get_ltp(token) == 102.5
 
 
+def test_trade_bust_undoes_the_position(deployment, counterparty, token):
+    api, _ = deployment.start_processes("api", "gateway")
+    client = RemoteClient(deployment, api)
+    order_id = client.buy(token, price=101)
+    client.wait_for_order(order_id, status="filled")
+
+    counterparty.bust_last_fill(order_index=0)
+
+    client.wait_for_order(order_id, status="cancelled", filledQty=0)
+    assert [row["netQty"] for row in client.send_request("GET", "/positions")["items"]] == [0]
+
+
 def test_gateway_killed_before_the_report_neither_loses_nor_repeats(
     deployment, counterparty, token
 ):
