@@ -65,3 +65,14 @@ def test_an_amo_is_checked_again_at_release(server, client, share):
 
     assert get_order(client, order)["status"] == "rejected"
     assert get_funds(client)["usedMargin"] == 0
+
+
+def test_a_market_amo_waits_for_the_opening_price(server, client, share):
+    advance_clock(server, client, "2027-01-11 18:00")
+    order = place_order(client, share, "BUY", 10, product="AMO")
+    server.advance_clock("2027-01-12 09:15:00")
+
+    server.publish_trade(share["token"], 104)
+    advance_clock(server, client, "2027-01-12 09:16")
+
+    assert get_order(client, order)["avgPrice"] == "104.00"

@@ -13,7 +13,7 @@ from sauda.services.orders import prices
 from sauda.services.orders.reports import apply_report
 from sauda.services.quotes.ingestion import ingest_ticks
 from sauda.services.triggers.firing import fire_price_triggers
-from tests.support.orders import get_position, list_orders, place_order
+from tests.support.orders import build_order, get_position, list_orders, place_order
 from tests.support.portfolio import advance_clock, convert_position, list_holdings
 from tests.support.server import START_TIME, expect_success
 
@@ -99,6 +99,30 @@ def test_a_jumped_stop_is_announced_when_the_exchange_reports_no_trigger(server,
 
     assert list_orders(client, group="open")[0]["status"] == "triggerPending"
     assert list_titles(client) == ["Exit not filled"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_titles"),
+    [({"orderType": "SLM"}, ["Order not filled"]), ({"orderType": "SL", "price": "106"}, [])],
+)
+def test_a_resting_entry_is_announced_unless_it_has_a_price(
+    server, client, share, fields, expected_titles
+):
+    expect_success(client.post("/orders", build_order(share, "BUY", 10, trigger="105") | fields))
+    server.publish_trade(share["token"], 120)
+
+    server.advance_clock("2027-01-11 11:05")
+
+    assert list_titles(client) == expected_titles
+
+
+@pytest.mark.parametrize(("price", "expected"), [(95, "Stop-loss filled"), (105, "Target filled")])
+def test_a_bracket_leg_that_fills_is_announced(server, client, share, price, expected):
+    place_order(client, share, "BUY", 100, 100, "BO", target="5", stopLoss="5")
+
+    server.publish_trade(share["token"], price)
+
+    assert list_titles(client) == [expected]
 
 
 def test_waiting_exits_are_not_announced(server, client, share):

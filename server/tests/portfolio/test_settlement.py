@@ -172,6 +172,15 @@ def test_delivery_warning_starts_four_trading_days_before_a_share_contract_expir
     assert get_position(client, future)["isDeliveryNear"] is expected
 
 
+@pytest.mark.parametrize(("symbol", "expected"), [("GOLD", True), ("CRUDEOIL", False)])
+def test_delivery_warning_spares_a_cash_settled_commodity(server, client, symbol, expected):
+    future = server.create_instrument(symbol=symbol, instType="COM", ltp="100", expiry="2027-01-13")
+
+    place_order(client, future, "BUY", 1, product="NRML")
+
+    assert get_position(client, future)["isDeliveryNear"] is expected
+
+
 def test_delivery_buy_becomes_a_t1_holding_and_leaves_positions(server, client, share):
     place_order(client, share, "BUY", 10, product="CNC")
     assert list_holdings(client) == []

@@ -75,7 +75,7 @@ def test_bracket_is_closed_with_its_legs(server, client, share):
     assert list_orders(client, group="open") == []
 
 
-def test_unfilled_exit_is_repriced_after_the_market_moves_away(server, client, share):
+def test_unfilled_order_is_repriced_after_the_market_moves_away(server, client, share):
     place_order(client, share, "BUY", 10)
     server.advance_clock("2027-01-11 15:19")
     server.stand_ins.exchange.is_order_link_up = False

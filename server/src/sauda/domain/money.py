@@ -28,9 +28,14 @@ def format_decimal(value: Decimal) -> str:
     return f"{whole}.{fraction.rstrip('0').ljust(2, '0')}"
 
 
+def format_grouped_price(price: Decimal) -> str:
+    """Return `price` for a client to read, in Indian digit grouping: 1,23,456.00."""
+    whole, fraction = format_decimal(price).split(".")
+    grouped = re.sub(r"(\d)(?=(\d\d)*\d{3}$)", r"\1,", whole)
+    return f"{grouped}.{fraction}"
+
+
 def format_rupees(amount: Decimal) -> str:
     """Return `amount` in Indian digit grouping, without paise when it has none: ₹1,23,456."""
-    whole, fraction = f"{abs(round_to_paisa(amount)):f}".split(".")
-    grouped = re.sub(r"(\d)(?=(\d\d)*\d{3}$)", r"\1,", whole)
     sign = "−" if amount < 0 else ""
-    return f"{sign}₹{grouped}" if fraction == "00" else f"{sign}₹{grouped}.{fraction}"
+    return f"{sign}₹{format_grouped_price(abs(round_to_paisa(amount))).removesuffix('.00')}"

@@ -19,7 +19,7 @@ from sauda.services.orders.outbox import (
     start_overdue_sweep,
     start_recovery_sweep,
 )
-from sauda.services.orders.unfilled_exits import UNFILLED_TIMEOUT, announce_unfilled_exits
+from sauda.services.orders.unfilled_orders import UNFILLED_TIMEOUT, announce_unfilled_orders
 from sauda.services.quotes.ingestion import ingest_ticks, store_last_prices
 from sauda.services.triggers.firing import fire_price_triggers
 
@@ -46,7 +46,7 @@ def run_gateway_cycle() -> int:
         command_count = _send_commands()
         report_count = dependencies.exchange_gateway.deliver_reports(apply_or_store_report)
         get_app_state(GatewayState).has_report_backlog = report_count > 0
-        _check_unfilled_exits()
+        _check_unfilled_orders()
         return command_count + report_count
     finally:
         # The loop is long-lived: hold no transaction while idle, and no row into the next pass.
@@ -92,11 +92,11 @@ def _recover_orders(state: GatewayState) -> int:
     return state.sweep.request_next_statuses() if state.sweep else 0
 
 
-def _check_unfilled_exits() -> None:
+def _check_unfilled_orders() -> None:
     state, now = get_app_state(GatewayState), get_now()
     is_due = state.next_exit_check_at is None or now >= state.next_exit_check_at
     # With a backlog or a lost link, an exit may have filled without the server knowing.
     if is_due and not state.has_report_backlog and not state.needs_recovery:
         state.next_exit_check_at = now + UNFILLED_TIMEOUT
-        if announce_unfilled_exits():
+        if announce_unfilled_orders():
             state.next_exit_check_at = now

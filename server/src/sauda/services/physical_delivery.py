@@ -9,6 +9,10 @@ from sauda.services.calendar import get_calendar
 from sauda.services.instruments import get_instruments
 
 WARNING_TRADING_DAY_COUNT = 4
+# MCX settles its energy and index futures in cash.
+CASH_SETTLED_COMMODITIES = frozenset(
+    {"CRUDEOIL", "CRUDEOILM", "NATURALGAS", "NATGASMINI", "ELECDMBL", "MCXBULLDEX", "MCXMETLDEX"}
+)
 
 
 def find_tokens_near_delivery(instruments: Iterable[Instrument], today: date) -> set[int]:
@@ -31,5 +35,6 @@ def find_tokens_near_delivery(instruments: Iterable[Instrument], today: date) ->
     return {
         row.token
         for row in expiring
-        if row.inst_type is InstrumentType.COM or row.underlying_token in share_tokens
+        if (row.inst_type is InstrumentType.COM and row.symbol not in CASH_SETTLED_COMMODITIES)
+        or row.underlying_token in share_tokens
     }

@@ -5,7 +5,7 @@ from decimal import Decimal
 from sqlalchemy import select
 
 from sauda.domain.charges import calculate_exercise_tax
-from sauda.domain.money import ZERO, format_decimal
+from sauda.domain.money import ZERO, format_grouped_price
 from sauda.models.base import db
 from sauda.models.expired_position import ExpiredPosition
 from sauda.models.expiry_price import ExpiryPrice
@@ -44,7 +44,7 @@ def _correct_position(account: Account, expired: ExpiredPosition, price: Decimal
     expired.price = price
 
     pnl = final_value - posted_value
-    description = f"{instrument.display_name} expiry revised to {format_decimal(price)}"
+    description = f"{instrument.display_name} expiry revised to {format_grouped_price(price)}"
     post_settlement(account, trading_date, pnl, max(pnl, ZERO), description)
     tax = ZERO
     if instrument.is_option and expired.net_qty > 0:

@@ -9,7 +9,7 @@ from decimal import Decimal
 from sauda.domain.charges import calculate_exercise_tax
 from sauda.domain.enums import Product
 from sauda.domain.expiry import calculate_expiry_price
-from sauda.domain.money import ZERO, format_decimal
+from sauda.domain.money import ZERO, format_grouped_price
 from sauda.domain.orders.positions import Exposure
 from sauda.domain.orders.terms import INTRADAY_PRODUCTS
 from sauda.models.base import db
@@ -74,7 +74,7 @@ def _mark_to_close(account: Account, position: Position, close: SessionClose) ->
     pnl = mark_position(position, price, close.trading_date)
     # An option's premium is already in cash, so its mark only restarts the day's P&L.
     if not position.instrument.is_option:
-        description = f"Settled {position.instrument.display_name} at {format_decimal(price)}"
+        description = f"Settled {position.instrument.display_name} at {format_grouped_price(price)}"
         post_settlement(account, close.trading_date, pnl, max(pnl, ZERO), description)
 
 
@@ -106,7 +106,7 @@ def _expire_position(account: Account, position: Position, close: SessionClose) 
         )
     )
     effect = close_position(account, position, price)
-    description = f"{instrument.display_name} expired at {format_decimal(price)}"
+    description = f"{instrument.display_name} expired at {format_grouped_price(price)}"
     post_settlement(
         account, close.trading_date, effect.cash_amount, effect.unsettled_amount, description
     )

@@ -18,14 +18,14 @@ from sauda.services.day_end.lapse import lapse_session_orders
 from sauda.services.day_end.prices import refresh_reference_prices
 from sauda.services.day_end.settlement import settle_session
 from sauda.services.notifications import delete_old_notifications
-from sauda.services.orders.release import release_amo_orders
+from sauda.services.orders.release import OPENING_PRICE_TIMEOUT, release_amo_orders
 from sauda.services.standing_instructions.ending import expire_instructions
 from sauda.services.transfers.pay_ins import fail_unconfirmed_pay_ins
 
 ONE_DAY = timedelta(days=1)
 REPRICE_INTERVAL = timedelta(minutes=2)
-# The second run sends an AMO that was accepted before the open and committed after the first.
-AMO_RELEASE_DELAYS = [timedelta(0), timedelta(seconds=15)]
+# The second run sends the AMOs that were still committing, or waiting for an opening price.
+AMO_RELEASE_DELAYS = [timedelta(0), OPENING_PRICE_TIMEOUT]
 OVERDUE_EXIT_DELAYS = [timedelta(minutes=minutes) for minutes in (0, 2, 15)]
 # The exchange publishes its closing prices in the minutes after the close.
 SETTLEMENT_DELAY = timedelta(minutes=10)

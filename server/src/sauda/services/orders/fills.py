@@ -4,12 +4,14 @@ from decimal import Decimal
 
 from sauda.domain.enums import OrderStatus, Side
 from sauda.domain.exchange_messages import ExecutionReport
-from sauda.domain.money import ZERO, format_decimal
-from sauda.domain.orders.terms import BRACKET_PRODUCTS
+from sauda.domain.money import ZERO, format_grouped_price
+from sauda.domain.orders.terms import BRACKET_PRODUCTS, OrderRole
 from sauda.models.base import db
 from sauda.models.funds import LedgerKind
+from sauda.models.notification import NotificationKind
 from sauda.models.order import Order, Trade
 from sauda.services.charges import calculate_order_charges
+from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.assessment import owes_depository_charge
 from sauda.services.orders.ledger import post_ledger_entry
@@ -55,9 +57,11 @@ def book_fill(account: Account, order: Order, report: ExecutionReport) -> None:
     status = OrderStatus.FILLED if order.filled_qty == order.qty else OrderStatus.PARTIALLY_FILLED
     if order.is_working and status is OrderStatus.FILLED:
         order.reject_reason = None
-    note = f"Filled {qty} at {format_decimal(price)}"
+    note = f"Filled {qty} at {format_grouped_price(price)}"
     record_change(account, order, note, status if order.is_working else None)
     add_to_bracket(account, order, qty)
+    if order.is_leg and status is OrderStatus.FILLED:
+        _announce_filled_leg(order)
 
 
 def apply_fill(account: Account, order: Order, trade: Trade) -> TradeEffect:
@@ -88,7 +92,9 @@ def add_to_bracket(account: Account, order: Order, filled_qty: int) -> None:
 
 def describe_trade(trade: Trade) -> str:
     verb = "Bought" if trade.side is Side.BUY else "Sold"
-    return f"{verb} {trade.qty} {trade.instrument.display_name} at {format_decimal(trade.price)}"
+    return (
+        f"{verb} {trade.qty} {trade.instrument.display_name} at {format_grouped_price(trade.price)}"
+    )
 
 
 def _add_to_order(account: Account, order: Order, qty: int, value: Decimal) -> Decimal:
@@ -106,3 +112,18 @@ def _add_to_order(account: Account, order: Order, qty: int, value: Decimal) -> D
         has_depository_charge=order.has_depository_charge,
     ).total
     return order.charges - previous_charges
+
+
+def _announce_filled_leg(leg: Order) -> None:
+    """A leg fills while the app may be closed, so its order event alone could go unseen."""
+    assert leg.avg_price is not None, f"order id={leg.id} has no fill"
+    name = "Target" if leg.role is OrderRole.TARGET else "Stop-loss"
+    notify_client(
+        leg.client_id,
+        NotificationKind.PROTECTION,
+        leg.token,
+        f"{name} filled: {leg.instrument.display_name}",
+        f"We closed {leg.filled_qty} of your {leg.product} position"
+        f" at {format_grouped_price(leg.avg_price)}.",
+        leg,
+    )

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from sauda.domain.enums import OrderStatus
 from sauda.domain.exchange_messages import CommandKind
-from sauda.domain.money import ZERO, format_decimal
+from sauda.domain.money import ZERO, format_grouped_price
 from sauda.domain.orders.margin import calculate_order_margin, is_fully_paid
 from sauda.domain.orders.states import check_transition
 from sauda.domain.orders.terms import OrderRole, OrderTerms, get_position_product
@@ -178,8 +178,8 @@ def announce_ended_order(order: Order) -> None:
 
 
 def describe_terms(terms: OrderTerms) -> str:
-    price = "market" if terms.price is None else format_decimal(terms.price)
-    trigger = "" if terms.trigger is None else f", trigger {format_decimal(terms.trigger)}"
+    price = "market" if terms.price is None else format_grouped_price(terms.price)
+    trigger = "" if terms.trigger is None else f", trigger {format_grouped_price(terms.trigger)}"
     return f"{terms.qty} at {price}{trigger}"
 
 

@@ -7,7 +7,7 @@ open, which is why protection follows the position's size and can never open one
 from decimal import Decimal
 
 from sauda.domain.enums import Product
-from sauda.domain.money import format_decimal
+from sauda.domain.money import format_grouped_price
 from sauda.domain.orders.fields import check_beyond, check_ticks
 from sauda.errors import ApiError, InvalidFieldsError, NotFoundError
 from sauda.models.base import db
@@ -55,9 +55,9 @@ def handle_protection_trigger(account: Account, trigger: PriceTrigger, price: De
         return
     sign = position.exposure.side.sign
     if position.stop_price is not None and (price - position.stop_price) * sign <= 0:
-        note = f"Stop-loss {format_decimal(position.stop_price)} reached"
+        note = f"Stop-loss {format_grouped_price(position.stop_price)} reached"
     elif position.target_price is not None and (price - position.target_price) * sign >= 0:
-        note = f"Target {format_decimal(position.target_price)} reached"
+        note = f"Target {format_grouped_price(position.target_price)} reached"
     else:
         _trail_stop(position, price)
         return

@@ -159,8 +159,10 @@ def _check_funds(account: Account, assessment: Assessment) -> Refusal | None:
     total = assessment.required_margin + assessment.charges.total
     if total <= assessment.available:
         return None
+    is_one_lot = assessment.terms.qty == assessment.instrument.lot_size
+    alternative = "" if is_one_lot else " or reduce the quantity"
     return Refusal(
         "INSUFFICIENT_FUNDS",
         f"Not enough funds: this order needs {format_rupees(total)} with charges."
-        f" Add {format_rupees(total - assessment.available)} or reduce the quantity.",
+        f" Add {format_rupees(total - assessment.available)}{alternative}.",
     )

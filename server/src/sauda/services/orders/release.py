@@ -1,9 +1,13 @@
 """Sends the orders that wait on the server: AMOs, and a basket's sales behind their hedges."""
 
+from datetime import timedelta
+
 from sqlalchemy import select
 
-from sauda.domain.enums import OrderStatus, Product, Segment, Side
+from sauda.domain.calendar import Session
+from sauda.domain.enums import OrderStatus, OrderType, Product, Segment, Side
 from sauda.domain.orders.terms import BRACKET_PRODUCTS
+from sauda.domain.time import get_ist_date
 from sauda.errors import InvalidFieldsError
 from sauda.models.instrument import Instrument
 from sauda.models.order import IS_WORKING, Order
@@ -17,7 +21,9 @@ from sauda.services.orders.hedges import list_unfilled_hedges
 from sauda.services.orders.lifecycle import end_order, record_change
 from sauda.services.orders.placement import reserve_order, submit_assessed_order
 from sauda.services.orders.refusals import find_refusal
+from sauda.services.quotes.store import get_quote
 
+OPENING_PRICE_TIMEOUT = timedelta(seconds=15)
 HEDGE_UNFILLED_REASON = (
     "Not sent: a buy in this basket did not fill in full, so this sale had no hedge."
     " Check your positions."
@@ -26,7 +32,8 @@ HEDGE_UNFILLED_REASON = (
 
 def release_amo_orders(segment: Segment) -> None:
     """Check each waiting AMO of `segment` again and send it. Does nothing while it is closed."""
-    if not get_calendar().is_open(segment, get_now()):
+    session = get_calendar().get_open_session(segment, get_now())
+    if session is None:
         return
     conditions = (
         IS_WORKING,
@@ -38,7 +45,7 @@ def release_amo_orders(segment: Segment) -> None:
     def release_client_orders(client_id: str) -> None:
         with lock_account(client_id) as account:
             for order in account.list_orders(*conditions):
-                if order.is_held:
+                if order.is_held and not _needs_opening_price(account, order, session):
                     _release_order(account, order, "Sent at the open")
 
     run_for_clients(select(Order.client_id).where(*conditions), release_client_orders)
@@ -54,6 +61,15 @@ def release_basket_sales(account: Account, ended_buy: Order) -> None:
     ):
         if sale.is_held:
             _release_order(account, sale, "Sent after the basket's buys filled")
+
+
+def _needs_opening_price(account: Account, order: Order, session: Session) -> bool:
+    """A protection limit around the previous close would miss a market that opens with a gap."""
+    is_timed_out = account.now >= session.opens_at + OPENING_PRICE_TIMEOUT
+    if order.order_type is not OrderType.MARKET or is_timed_out:
+        return False
+    quote = get_quote(order.token)
+    return quote is None or get_ist_date(quote.ts) < session.trading_date
 
 
 def _release_order(account: Account, order: Order, note: str) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from sauda.domain.enums import OrderStatus
 from sauda.domain.exchange_messages import ExecutionReport
-from sauda.domain.money import format_decimal
+from sauda.domain.money import format_grouped_price
 from sauda.models.base import db
 from sauda.models.notification import NotificationKind
 from sauda.models.order import Order, Trade
@@ -88,7 +88,7 @@ def _get_trades_by_execution_id(order: Order) -> dict[str | None, Trade]:
 def _describe_revision(trade: Trade, report: ExecutionReport) -> str:
     if report.fill_price is None:
         return f"The exchange cancelled this trade: {describe_trade(trade)}"
-    terms = f"{report.fill_qty} at {format_decimal(report.fill_price)}"
+    terms = f"{report.fill_qty} at {format_grouped_price(report.fill_price)}"
     return f"The exchange corrected this trade to {terms}: {describe_trade(trade)}"
 
 

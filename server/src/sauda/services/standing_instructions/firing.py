@@ -4,7 +4,7 @@ import uuid
 from decimal import Decimal
 
 from sauda.domain.enums import OrderStatus, OrderType, Product, Side
-from sauda.domain.money import format_decimal
+from sauda.domain.money import format_grouped_price
 from sauda.domain.orders.terms import OrderTerms
 from sauda.domain.standing_instructions import InstructionKind
 from sauda.errors import ApiError
@@ -27,9 +27,9 @@ def handle_instruction_trigger(account: Account, trigger: PriceTrigger, price: D
         return
 
     direction = "rose" if trigger.is_above else "fell"
-    event = f"The price {direction} to {format_decimal(price)}."
+    event = f"The price {direction} to {format_grouped_price(price)}."
     if instruction.side is None or instruction.qty is None:
-        level = format_decimal(trigger.price)
+        level = format_grouped_price(trigger.price)
         end_and_notify(
             instruction, InstructionStatus.TRIGGERED, f"{event} Your alert was at {level}."
         )

@@ -1,11 +1,11 @@
-"""Tells a client that a triggered stop or a market exit rests at its limit, unfilled."""
+"""Tells a client that a triggered stop or a market order rests at its limit, unfilled."""
 
 from datetime import timedelta
 
 from sqlalchemy import exists, select
 
 from sauda.domain.enums import OrderStatus, OrderType, Side
-from sauda.domain.money import format_decimal
+from sauda.domain.money import format_grouped_price
 from sauda.domain.orders.terms import OrderRole
 from sauda.models.base import db
 from sauda.models.notification import NotificationKind
@@ -27,15 +27,19 @@ HAS_PRICE_PASSED_LIMIT = exists().where(
 IS_RESTING_AT_LIMIT = Order.status.in_([OrderStatus.OPEN, OrderStatus.PARTIALLY_FILLED]) | (
     (Order.status == OrderStatus.TRIGGER_PENDING) & HAS_PRICE_PASSED_LIMIT
 )
+IS_EXIT = (Order.exit_qty > 0) | (Order.role != OrderRole.REGULAR)
+# An SL entry that rests does so at the client's own price, and leaves no position exposed.
+IS_MEANT_TO_FILL_AT_ONCE = Order.order_type.in_([OrderType.MARKET, OrderType.SLM]) | (
+    (Order.order_type == OrderType.SL) & IS_EXIT
+)
 
 
-def announce_unfilled_exits() -> int:
+def announce_unfilled_orders() -> int:
     """Notify one batch of clients, once for each order, and return the batch's size."""
     is_unfilled = (
         IS_WORKING,
         IS_RESTING_AT_LIMIT,
-        Order.order_type != OrderType.LIMIT,
-        (Order.exit_qty > 0) | (Order.role != OrderRole.REGULAR),
+        IS_MEANT_TO_FILL_AT_ONCE,
         Order.is_cancel_requested.is_(False),
         Order.updated_at <= get_now() - UNFILLED_TIMEOUT,
         Order.unfilled_notice_at.is_(None),
@@ -46,19 +50,21 @@ def announce_unfilled_exits() -> int:
         with lock_account(client_id) as account:
             for order in account.list_orders(*is_unfilled):
                 order.unfilled_notice_at = account.now
-                _notify_of_unfilled_exit(order)
+                _notify_of_unfilled_order(order)
     return len(client_ids)
 
 
-def _notify_of_unfilled_exit(order: Order) -> None:
+def _notify_of_unfilled_order(order: Order) -> None:
     assert order.limit_price is not None, f"order id={order.id} was never submitted"
-    notify_client(
-        order.client_id,
-        NotificationKind.PROTECTION,
-        order.token,
-        f"Exit not filled: {order.instrument.display_name}",
+    waiting = (
         f"Your order to {order.side.lower()} {order.open_qty} is waiting at its limit of"
-        f" {format_decimal(order.limit_price)}, so your position is still open."
-        " Square off to exit at the current price.",
-        order,
+        f" {format_grouped_price(order.limit_price)}"
     )
+    if order.exit_qty > 0 or order.is_reduce_only:
+        kind, title = NotificationKind.PROTECTION, "Exit not filled"
+        body = f"{waiting}, so your position is still open. Square off to exit at market."
+    else:
+        kind, title = NotificationKind.ALERT, "Order not filled"
+        body = f"{waiting}, because the price moved away. Leave it, or cancel it and order again."
+    name = order.instrument.display_name
+    notify_client(order.client_id, kind, order.token, f"{title}: {name}", body, order)
