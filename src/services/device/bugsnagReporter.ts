@@ -3,7 +3,8 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 import type { CrashReporter } from './deviceServices';
 
 const BUGSNAG_URL = 'https://notify.bugsnag.com';
-const PROBE_TIMEOUT_MS = 2000;
+// DNS, TCP, TLS and the request are four round trips, or 2 s on a weak signal.
+const PROBE_TIMEOUT_MS = 5000;
 
 // A session token, a PIN hash, and anything as long as a PIN or a code.
 const SECRET_PATTERN = /eyJ[\w.-]+|\$2[aby]\$[\w$./]+|\b\d{4,6}\b/g;
