@@ -12,6 +12,7 @@ const MAX_AGE_MS = 7 * DAY_MS;
 const masterRecord = defineRecord({
   name: 'instrumentMaster',
   version: 1,
+  isCache: true,
   schema: z.object({ master: instrumentMasterSchema, savedAt: z.number() }),
 });
 

@@ -9,6 +9,7 @@ import { createClientStore } from './createClientStore';
 const dataUsageStore = createClientStore({
   name: 'dataUsage',
   version: 1,
+  isCache: true,
   schema: z.object({ date: z.string(), byteCount: z.number().nonnegative() }),
   initialData: { date: '', byteCount: 0 },
 });

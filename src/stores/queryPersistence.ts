@@ -15,7 +15,6 @@ export const SAVE_DELAY_MS = 2000;
 /** Restores one client's cache, then saves it after changes. Returns the function that stops it. */
 function persistClientCache(clientId: string, appVersion: string): () => void {
   let isStopped = false;
-  let hasSaveFailed = false;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   const restoring = readSnapshot(clientId, appVersion).then((entries) => {
@@ -26,9 +25,7 @@ function persistClientCache(clientId: string, appVersion: string): () => void {
     clearTimeout(saveTimer);
     saveTimer = undefined;
     await restoring;
-    // One failure is reported; repeating it after every reply would hide the toasts of orders.
-    if (isStopped || hasSaveFailed) return;
-    hasSaveFailed = !(await saveSnapshot(queryClient, clientId, appVersion));
+    if (!isStopped) await saveSnapshot(queryClient, clientId, appVersion);
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {

@@ -12,6 +12,7 @@ const integer = z.number().int().safe();
 const savedQuotesRecord = defineRecord({
   name: 'quotes',
   version: 1,
+  isCache: true,
   schema: z.object({
     lastConfirmedAt: integer,
     quotes: z.array(

@@ -33,13 +33,19 @@ const savedCandlesSchema = z.object({
 
 // Each series has a record of its own, so that a save neither reads nor rewrites the others.
 function defineSeriesRecord(seriesId: string) {
-  return defineRecord({ name: `candles/${seriesId}`, version: 1, schema: savedCandlesSchema });
+  return defineRecord({
+    name: `candles/${seriesId}`,
+    version: 1,
+    isCache: true,
+    schema: savedCandlesSchema,
+  });
 }
 
 /** The IDs of the saved series, newest first. */
 const seriesIndex = createClientStore({
   name: 'candleSeries',
   version: 1,
+  isCache: true,
   schema: z.array(z.string()),
   initialData: [],
 });

@@ -14,7 +14,12 @@ const snapshotSchema = z.object({
   ),
 });
 
-const snapshotRecord = defineRecord({ name: 'queries', version: 1, schema: snapshotSchema });
+const snapshotRecord = defineRecord({
+  name: 'queries',
+  version: 1,
+  isCache: true,
+  schema: snapshotSchema,
+});
 
 export type CacheEntry = z.infer<typeof snapshotSchema>['entries'][number];
 

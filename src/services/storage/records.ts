@@ -8,6 +8,8 @@ export interface RecordDefinition<Data> {
   /** `migrations[n]` converts the data of version n to version n + 1. */
   migrations?: Record<number, (data: unknown) => unknown>;
   schema: z.ZodType<Data, z.ZodTypeDef, unknown>;
+  /** The app writes it unasked, and often, so a failed write notifies no listener. */
+  isCache?: boolean;
 }
 
 /** `owner` is a client ID, or DEVICE_OWNER for a record that belongs to the phone. */
@@ -29,20 +31,10 @@ export function onStorageWriteFailure(listener: (error: unknown) => void): () =>
   return () => void writeFailureListeners.delete(listener);
 }
 
-async function runWrite(write: () => Promise<void>): Promise<boolean> {
-  try {
-    await write();
-    return true;
-  } catch (error) {
-    writeFailureListeners.forEach((listener) => listener(error));
-    return false;
-  }
-}
-
 const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
 
 export function defineRecord<Data>(definition: RecordDefinition<Data>): StoredRecord<Data> {
-  const { name, version, schema, migrations } = definition;
+  const { name, version, schema, migrations, isCache } = definition;
   const getKey = (owner: string) => `sauda/${owner}/${name}`;
 
   function parseEnvelope(envelope: z.infer<typeof envelopeSchema>): Data | null {
@@ -50,6 +42,16 @@ export function defineRecord<Data>(definition: RecordDefinition<Data>): StoredRe
     const migrate = migrations?.[envelope.version];
     if (!migrate) return null;
     return parseEnvelope({ version: envelope.version + 1, data: migrate(envelope.data) });
+  }
+
+  async function runWrite(write: () => Promise<void>): Promise<boolean> {
+    try {
+      await write();
+      return true;
+    } catch (error) {
+      if (!isCache) writeFailureListeners.forEach((listener) => listener(error));
+      return false;
+    }
   }
 
   return {
