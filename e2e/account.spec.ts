@@ -72,7 +72,7 @@ test('a forgotten PIN is reset with a new code and the PAN', async ({ app, page,
   await app.launch();
   await app.pressButton('Forgot PIN?');
   await app.pressButton('Reset PIN');
-  await app.submitClientIdAndCode(client.clientId);
+  await app.submitCode(client.clientId);
 
   await page.getByLabel('PAN').fill(TEST_PAN);
   await app.pressButton('Continue');

@@ -1,4 +1,4 @@
-import { TRADING_DAY } from './support/devServer';
+import { type TestClient, TRADING_DAY } from './support/devServer';
 import { expect, test as base } from './support/fixtures';
 import {
   createBasket,
@@ -7,12 +7,21 @@ import {
   OrderScreens,
   placeOrder,
 } from './support/orders';
+import type { PreviewApp } from './support/previewApp';
 
 const test = base.extend<{ screens: OrderScreens }>({
   screens: ({ page, app }, use) => use(new OrderScreens(page, app)),
 });
 
 const FUTURE = { instType: 'FUT', segment: 'FO', lotSize: 50, ltp: '100' };
+
+/** Ends the session on the server, as its expiry does, and signs in with a new code. */
+async function signInAgain(app: PreviewApp, client: TestClient): Promise<void> {
+  await client.request('POST', '/auth/sign-out');
+  await app.submitClientIdAndCode(client.clientId);
+  await app.enterPin();
+  await app.pressButton(/^I understand/);
+}
 
 test('Acceptance check 3: Lot validation', async ({ app, page, server, screens }) => {
   const { symbol } = await createUniqueInstrument(server, FUTURE);
@@ -186,7 +195,7 @@ test('finds an order whose reply was lost, after a restart', async ({
   expect(await client.request('GET', '/funds')).toMatchObject({ usedMargin: '5000.00' });
 });
 
-test('keeps an unsent ticket across a new sign-in', async ({ app, page, server, screens }) => {
+test('keeps an unsent ticket across a new sign-in', async ({ app, server, screens }) => {
   const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
   const client = await server.createClient();
   await app.signIn(client);
@@ -194,13 +203,28 @@ test('keeps an unsent ticket across a new sign-in', async ({ app, page, server, 
   await screens.selectChoices('MIS', 'Limit');
   await screens.fillFields({ Quantity: '37', Price: '98.5' });
 
-  await client.request('POST', '/auth/sign-out');
-  await app.submitClientIdAndCode(client.clientId);
-  await app.enterPin();
-  await app.pressButton(/^I understand/);
+  await signInAgain(app, client);
 
   await expect(screens.confirmButton).toHaveText('Confirm buy · 37 at ₹98.50');
   await expect(screens.getChoice('MIS')).toBeChecked();
+});
+
+test('resumes on the tab that was opened after an order', async ({
+  app,
+  page,
+  server,
+  screens,
+}) => {
+  const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
+  const client = await server.createClient();
+  await app.signIn(client);
+  await screens.openTicket(symbol);
+  await screens.confirmButton.click();
+  await app.openTab('Portfolio');
+
+  await signInAgain(app, client);
+
+  await expect(page.getByRole('tab', { name: 'Portfolio', selected: true })).toBeVisible();
 });
 
 test('reopens an unsent ticket after a cold start', async ({ app, server, screens }) => {

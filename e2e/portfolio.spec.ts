@@ -51,7 +51,7 @@ test('a part conversion splits the position', async ({ app, page, server }) => {
   await page.getByLabel('Quantity', { exact: true }).fill('15');
   await app.pressButton('Convert 15 to CNC');
 
-  await expect(getPositionRows(page).filter({ hasText: 'CNC' })).toContainText('15 long');
+  await expect(getPositionRows(page).filter({ hasText: 'CNC' })).toContainText('15 shares');
   await expect(getPositionRows(page).filter({ hasText: 'MIS' })).toContainText('25 long');
 });
 

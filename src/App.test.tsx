@@ -10,6 +10,7 @@ import {
 } from '@testing-library/react-native';
 
 import { lockSession } from '@/stores/session';
+import { useSignInStore } from '@/stores/signIn';
 
 import { CLIENT, SESSION } from '../test/accountData';
 import { buildErrorReply, NO_REPLY, StubReply, type StubReplies } from '../test/apiStub';
@@ -18,6 +19,8 @@ import { setUpDevice } from '../test/render';
 import { App } from './App';
 
 jest.mock('@/stores/realtime', () => ({ startRealtime: () => () => undefined }));
+
+afterEach(() => useSignInStore.setState({ restart: null }));
 
 async function launchApp(replies: StubReplies = {}) {
   const device = await setUpDevice({
@@ -164,6 +167,18 @@ test('shows the whole message for a wrong PAN', async () => {
   await enterDigits('Repeat PIN', '2580');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('sends a new code at once when a locked client resets the PIN', async () => {
+  const { api } = await launchApp({ 'POST /auth/sign-out': {} });
+  await openAccountTab();
+  act(lockSession);
+
+  await pressButton('Forgot PIN?');
+  await pressButton('Reset PIN');
+
+  expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
+  expect(api.getRequests('POST /auth/code')).toHaveLength(2);
 });
 
 test('returns to the payment after a PIN lock during the UPI hand-off', async () => {

@@ -1,27 +1,9 @@
-import { getMaxFontScale, MAX_BUTTON_FONT_SCALE, textVariants } from '@/theme/typography';
-
 import { createLargeAccount } from '../support/largeAccount';
+import { enableLargeText } from '../support/largeText';
 import { OrderScreens } from '../support/orders';
 import { openScreen, returnToTabs, type ScreenName, waitForContent } from '../support/screenPaths';
 import { expect, test } from '../support/screenshots';
 import { storeWatchlist } from '../support/watchlist';
-
-// A browser has no text size setting, so this applies the limits of Text and Button. It cannot
-// set `fontScale`: layouts that stack by it, such as market depth, stay side by side here.
-const LARGE_TEXT_CSS = Object.values(textVariants)
-  .flatMap(({ fontSize, lineHeight }) => {
-    const selector = `[style*="font-size: ${fontSize}px"][style*="font-family: Inter"]`;
-    const createRule = (target: string, scale: number) => `${target} {
-      font-size: ${fontSize * scale}px !important;
-      line-height: ${lineHeight * scale}px !important;
-      min-width: 0;
-    }`;
-    return [
-      createRule(selector, getMaxFontScale(fontSize)),
-      createRule(`button > ${selector}[style*="text-align: center"]`, MAX_BUTTON_FONT_SCALE),
-    ];
-  })
-  .join('\n');
 
 const SCREEN_NAMES: ScreenName[] = [
   'orders',
@@ -49,9 +31,11 @@ const SCREEN_NAMES: ScreenName[] = [
   'plan',
 ];
 
+test.beforeEach(({ page }) => enableLargeText(page));
+
 test('sign-in at 200%', async ({ app, page, server, capture }) => {
   await app.launch();
-  await page.addStyleTag({ content: LARGE_TEXT_CSS });
+
   await page.getByLabel('Client ID').fill(await server.createAccount());
   await capture('client-id');
 
@@ -68,11 +52,9 @@ test('a large account at 200%', async ({ app, page, server, capture }) => {
   const json = { ...profile, name: 'Venkatanarasimha Subramaniam Krishnamurthy' };
   await page.route(/\/client$/, (route) => route.fulfill({ json }));
   await app.signIn(client);
-  await page.addStyleTag({ content: LARGE_TEXT_CSS });
-  await capture('watchlist');
 
   await page.getByTestId('watchlist-row').click();
-  await capture('quote');
+
   await app.pressButton('Buy');
   await expect(new OrderScreens(page, app).confirmButton).toBeEnabled();
   await capture('ticket');

@@ -78,9 +78,11 @@ test('orders and trades', async ({ app, page, server, screens, capture }) => {
   await capture('orders-open');
 
   await screens.pressCardButton('NIFTY', /^Modify/);
+  await screens.fillFields({ Price: '96.20' });
   await expect(screens.confirmButton).toBeEnabled();
   await capture('ticket-modify');
   await app.pressButton('Close');
+  await expect(page.getByText('Changes not sent')).toBeHidden();
 
   await screens.pressCardButton('HDFCBANK', /^Cancel the rest/);
   await capture('orders-cancel-the-rest');
@@ -245,7 +247,6 @@ test.describe('after the close', () => {
     await capture('orders-market-closed');
 
     await screens.openTicket('RELIANCE');
-    await screens.selectChoices('AMO');
     await screens.confirmButton.click();
     await expect(screens.getStatus('PENDING')).toBeVisible();
     await capture('orders-amo');

@@ -90,7 +90,7 @@ test.describe('with its own clock', () => {
     await app.pressButton('Go back');
 
     await page.getByRole('radio', { name: /^Holdings/ }).click();
-    await expect(page.getByText('PLEDGED 10')).toBeVisible();
+    await expect(page.getByText('PLEDGED: 10')).toBeVisible();
     await capture('holdings');
     await openRow(page, 'HDFCBANK');
     await capture('holding-detail');
@@ -108,7 +108,7 @@ test.describe('with its own clock', () => {
     await capture('position-carried');
     await app.pressButton('Close');
     await page.getByRole('radio', { name: 'Holdings 6' }).click();
-    await expect(page.getByText('T1 50')).toBeVisible();
+    await expect(page.getByText('T1: 50')).toBeVisible();
     await capture('holdings-market-closed');
     await page.getByRole('radio', { name: /^Positions/ }).click();
     await page.context().setOffline(true);

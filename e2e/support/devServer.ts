@@ -14,7 +14,7 @@ export interface DevServerOptions {
   startTime?: string;
 }
 
-export interface NewClient {
+interface NewClient {
   plan?: 'zero' | 'flat';
   cash?: string;
   holdings?: { token: string; qty: number; avgCost: string; [field: string]: unknown }[];

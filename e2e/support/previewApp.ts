@@ -57,6 +57,10 @@ export class PreviewApp {
   async submitClientIdAndCode(clientId: string): Promise<void> {
     await this.page.getByLabel('Client ID').fill(clientId);
     await this.pressButton('Send code');
+    await this.submitCode(clientId);
+  }
+
+  async submitCode(clientId: string): Promise<void> {
     const codeField = this.page.getByLabel('Code', { exact: true });
     await codeField.waitFor();
     await codeField.fill(await this.server.readLatestCode(clientId));

@@ -4,7 +4,7 @@ import { parsePrice, parseQty, toPriceText } from './orders/draft';
 import { checkBeyond, checkQty, checkTicks } from './orders/fieldChecks';
 import type { Contract, Side } from './orders/terms';
 
-export type InstructionKind = 'alert' | 'single' | 'oco';
+type InstructionKind = 'alert' | 'single' | 'oco';
 
 export interface InstructionTerms {
   kind: InstructionKind;
@@ -15,7 +15,7 @@ export interface InstructionTerms {
   price?: string | null;
 }
 
-export type InstructionPriceField = 'trigger' | 'lowerTrigger' | 'upperTrigger' | 'price';
+type InstructionPriceField = 'trigger' | 'lowerTrigger' | 'upperTrigger' | 'price';
 
 /** The form as typed. An OCO uses the lower and upper trigger; the other kinds use `trigger`. */
 export interface InstructionDraft extends Record<InstructionPriceField | 'qty', string> {

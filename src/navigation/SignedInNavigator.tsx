@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,6 @@ import { useOfflineExpiryLock } from '@/hooks/useOfflineExpiryLock';
 import { useOrderSync } from '@/hooks/useOrderSync';
 
 import { AddFundsScreen } from '@/screens/AddFunds/AddFundsScreen';
-import { BasketScreen } from '@/screens/Basket/BasketScreen';
 import { BasketOutcomeScreen } from '@/screens/BasketOutcome/BasketOutcomeScreen';
 import { BasketsScreen } from '@/screens/Baskets/BasketsScreen';
 import { EditWatchlistScreen } from '@/screens/EditWatchlist/EditWatchlistScreen';
@@ -46,13 +45,21 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useResumableNavigation } from './useResumableNavigation';
 
-// The chart and its indicator library are a few hundred modules that start-up need not evaluate.
+// These screens bring Skia and the indicator library, which start-up need not evaluate.
+const BasketScreen = lazy(async () => ({
+  default: (await import('@/screens/Basket/BasketScreen')).BasketScreen,
+}));
 const ChartScreen = lazy(async () => ({
   default: (await import('@/screens/Chart/ChartScreen')).ChartScreen,
 }));
 
-// From iOS 26 a swipe anywhere goes back, which would take over a drag across a chart.
-const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+const CANVAS_SCREEN_PROPS = {
+  layout: ({ children }: { children: ReactNode }) => (
+    <Suspense fallback={<Background />}>{children}</Suspense>
+  ),
+  // From iOS 26 a swipe anywhere goes back, which would take over a drag across the canvas.
+  options: { fullScreenGestureEnabled: false },
+};
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
@@ -89,7 +96,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
           <Stack.Screen name="Trades" component={TradesScreen} />
           <Stack.Screen name="Baskets" component={BasketsScreen} />
-          <Stack.Screen name="Basket" component={BasketScreen} options={EDGE_SWIPE_OPTIONS} />
+          <Stack.Screen name="Basket" component={BasketScreen} {...CANVAS_SCREEN_PROPS} />
           <Stack.Screen name="BasketOutcome" component={BasketOutcomeScreen} />
           <Stack.Screen name="RiskLimits" component={RiskLimitsScreen} />
           <Stack.Screen name="StandingInstructions" component={StandingInstructionsScreen} />
@@ -100,12 +107,7 @@ export function SignedInNavigator() {
           />
           <Stack.Screen name="Inbox" component={InboxScreen} />
 
-          <Stack.Screen
-            name="Chart"
-            component={ChartScreen}
-            layout={({ children }) => <Suspense fallback={<Background />}>{children}</Suspense>}
-            options={EDGE_SWIPE_OPTIONS}
-          />
+          <Stack.Screen name="Chart" component={ChartScreen} {...CANVAS_SCREEN_PROPS} />
           <Stack.Screen name="OptionChain" component={OptionChainScreen} />
           <Stack.Screen name="Funds" component={FundsScreen} />
           <Stack.Screen name="AddFunds" component={AddFundsScreen} />

@@ -21,6 +21,14 @@ function saveLastVisit(clientId: string | null, state: NavigationState | undefin
     void saveUnsentTicket(lastVisit.clientId, lastVisit.state);
 }
 
+/** The params of Tabs name the last tab that a screen asked for, which a new mount would open again. */
+function removeTabRequest(state: NavigationState): NavigationState {
+  const routes = state.routes.map((route) =>
+    route.name === 'Tabs' ? { ...route, params: undefined } : route,
+  );
+  return { ...state, routes };
+}
+
 useSessionStore.subscribe(({ status, endReason }, previous) => {
   if (status !== 'blocked' && endReason !== 'signOut') return;
   clearLastVisit();
@@ -52,7 +60,7 @@ export function useResumableNavigation() {
   const ref = useNavigationContainerRef();
   const [clientId] = useState(getClientId);
   const [initialState] = useState(() =>
-    lastVisit?.clientId === clientId ? lastVisit.state : undefined,
+    lastVisit?.clientId === clientId ? removeTabRequest(lastVisit.state) : undefined,
   );
 
   async function reopenUnsentTicket(): Promise<void> {

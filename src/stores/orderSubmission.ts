@@ -20,7 +20,7 @@ export const REQUEST_VALIDITY_MS = 30 * SECOND_MS;
 export const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
 /** The fields that make a request idempotent and give it a deadline. */
-export interface RequestKey {
+interface RequestKey {
   clientOrderId: string;
   validUntil: string;
 }

@@ -10,9 +10,9 @@ export interface Session {
 }
 
 /** `locked`: there is a session, and the PIN must be set or entered before it is used. */
-export type SessionStatus = 'signedOut' | 'locked' | 'active' | 'blocked';
+type SessionStatus = 'signedOut' | 'locked' | 'active' | 'blocked';
 
-export type SessionEndReason = 'signOut' | 'expired';
+type SessionEndReason = 'signOut' | 'expired';
 
 interface SessionState {
   status: SessionStatus;

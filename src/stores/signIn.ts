@@ -26,6 +26,8 @@ interface SignInRestart {
   clientId: string;
   notice: string;
   isResettingPin?: boolean;
+  /** The client asked for a new code, so sign-in sends it at once. */
+  isCodeRequested?: boolean;
 }
 
 interface SignInState {
@@ -200,10 +202,13 @@ export function signOut(): void {
 }
 
 /** Ends the session as an expiry does, and opens sign-in with the same client ID and `notice`. */
-export function restartSignIn(notice: string, { isResettingPin = false } = {}): void {
+export function restartSignIn(
+  notice: string,
+  options: Omit<SignInRestart, 'clientId' | 'notice'> = {},
+): void {
   const clientId = useSessionStore.getState().session?.clientId;
   if (!clientId) return;
   requestSignOut();
   endSession('expired');
-  useSignInStore.setState({ restart: { clientId, notice, isResettingPin } });
+  useSignInStore.setState({ restart: { clientId, notice, ...options } });
 }

@@ -22,7 +22,7 @@ export function PinField({ label, onSubmit }: PinFieldProps) {
   const [error, setError] = useState<string>();
   const isBusy = pin.length === PIN_LENGTH;
 
-  async function submit(completePin: string) {
+  async function submitPin(completePin: string) {
     try {
       await onSubmit(completePin);
     } catch (failure) {
@@ -46,7 +46,7 @@ export function PinField({ label, onSubmit }: PinFieldProps) {
           setPin(digits);
           setError(undefined);
         }}
-        onComplete={(digits) => !isBusy && void submit(digits)}
+        onComplete={(digits) => !isBusy && void submitPin(digits)}
       />
       {isBusy && <ActivityIndicator aria-label="Checking" color={colors.brand} />}
     </Column>

@@ -20,15 +20,12 @@ export function SessionExpiryBanner() {
   );
   const [isAsking, setIsAsking] = useState(false);
   if (!expiresAt || !isExpiring) return null;
+  const message = `Your session ends at ${formatShortTime(expiresAt)}. Tap to renew it.`;
 
   return (
     <>
-      <Touchable hitSlop={spacing.sm} onPress={() => setIsAsking(true)}>
-        <Banner
-          tone="warning"
-          icon="timer"
-          message={`Your session ends at ${formatShortTime(expiresAt)}. Tap to renew it.`}
-        />
+      <Touchable aria-label={message} hitSlop={spacing.sm} onPress={() => setIsAsking(true)}>
+        <Banner tone="warning" icon="timer" message={message} />
       </Touchable>
       <ConfirmDialog
         visible={isAsking}
@@ -36,7 +33,9 @@ export function SessionExpiryBanner() {
         message="We will send you a new code. Your orders keep working, and you come back to this screen."
         confirmLabel="Sign in again"
         cancelLabel="Later"
-        onConfirm={() => restartSignIn('Get a new code to renew your session.')}
+        onConfirm={() =>
+          restartSignIn('Get a new code to renew your session.', { isCodeRequested: true })
+        }
         onCancel={() => setIsAsking(false)}
       />
     </>

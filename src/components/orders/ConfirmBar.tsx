@@ -1,36 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button, type ButtonVariant } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { parseDecimal, SCALE } from '@/domain/decimal';
-import { ApiError, getErrorMessage } from '@/services/api/errors';
 
-/** Why an order cannot be confirmed, and the step that would resolve it. */
-export interface Blocker {
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
-
-export function getPreviewErrorBlocker(error: Error, refetch: () => unknown): Blocker {
-  const isInvalidInput = error instanceof ApiError && error.status === 422;
-  const action = isInvalidInput ? undefined : { label: 'Retry', onPress: () => refetch() };
-  return { message: getErrorMessage(error), action };
-}
-
-type Amounts = Record<'requiredMargin' | 'totalCharges' | 'available', string>;
-
-/** Returns a function that builds the Add funds step for a preview's shortfall, in whole rupees. */
-export function useAddFundsAction() {
-  const navigation = useNavigation();
-  return ({ requiredMargin, totalCharges, available }: Amounts): Blocker['action'] => {
-    const required = parseDecimal(requiredMargin) + parseDecimal(totalCharges);
-    const shortfall = Math.ceil((required - parseDecimal(available)) / SCALE);
-    const params = shortfall > 0 ? { amount: String(shortfall) } : undefined;
-    return { label: 'Add funds', onPress: () => navigation.navigate('AddFunds', params) };
-  };
-}
+import type { Blocker } from './blockers';
 
 interface ConfirmBarProps {
   label: string;
@@ -38,12 +11,14 @@ interface ConfirmBarProps {
   blocker?: Blocker;
   /** False until the preview matches the inputs. */
   isReady: boolean;
+  /** Disables the button when there is nothing to confirm, which needs no explanation. */
+  disabled?: boolean;
   isSubmitting: boolean;
   onConfirm: () => void;
 }
 
 export function ConfirmBar(props: ConfirmBarProps) {
-  const { label, variant, blocker, isReady, isSubmitting, onConfirm } = props;
+  const { label, variant, blocker, isReady, disabled, isSubmitting, onConfirm } = props;
   const isWaiting = !blocker && !isReady && !isSubmitting;
   return (
     <>
@@ -59,7 +34,7 @@ export function ConfirmBar(props: ConfirmBarProps) {
       <Button
         label={isWaiting ? 'Checking margin and charges…' : label}
         variant={variant}
-        disabled={Boolean(blocker) || !isReady}
+        disabled={disabled || Boolean(blocker) || !isReady}
         loading={isSubmitting}
         onPress={onConfirm}
       />

@@ -5,8 +5,10 @@ import { Card } from '@/components/common/Card';
 import { Note } from '@/components/common/Note';
 import { Touchable } from '@/components/common/Touchable';
 import { describeOrderKind } from '@/domain/orders/descriptions';
-import { isWorking } from '@/domain/orders/status';
+import { describeNextOpen } from '@/domain/orders/hints';
+import { getDisplayTime, isWorking } from '@/domain/orders/status';
 import { formatTimestamp } from '@/domain/time';
+import { useUpcomingSession } from '@/hooks/useUpcomingSession';
 import { getServerTime } from '@/services/realtime/serverTime';
 import type { Order } from '@/stores/orderUpdates';
 import { spacing } from '@/theme/themes';
@@ -27,17 +29,26 @@ function OrderReason({ order }: { order: Order }) {
   );
 }
 
+function AmoReleaseNote({ order }: { order: Order }) {
+  const session = useUpcomingSession(order.instrument.segment);
+  return <Note icon="schedule">{`We send it ${describeNextOpen(session)}.`}</Note>;
+}
+
 export function OrderSummary({ order }: { order: Order }) {
   return (
     <>
       <OrderHeading
         side={order.side}
         instrument={order.instrument}
-        details={[describeOrderKind(order), formatTimestamp(order.createdAt, getServerTime())]}
+        details={[
+          describeOrderKind(order),
+          formatTimestamp(getDisplayTime(order), getServerTime()),
+        ]}
         trailing={<OrderStatusPill order={order} />}
       />
       <OrderStats order={order} />
       <OrderReason order={order} />
+      {order.product === 'AMO' && order.status === 'pending' && <AmoReleaseNote order={order} />}
     </>
   );
 }

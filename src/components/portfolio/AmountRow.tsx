@@ -5,6 +5,7 @@ import { ROW_STYLE } from '@/components/common/ListRow';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type ColorName, spacing } from '@/theme/themes';
 
 interface AmountRowProps {
@@ -20,7 +21,7 @@ interface AmountRowProps {
   testID?: string;
 }
 
-/** A list row with a title and an amount, and captions below each. */
+/** A list row with a title and an amount, and captions below each. Large text stacks them all. */
 export function AmountRow({
   title,
   badges,
@@ -31,34 +32,33 @@ export function AmountRow({
   onPress,
   testID,
 }: AmountRowProps) {
+  const isStacked = useIsLargeText();
+  const Line = isStacked ? StackedLine : SplitLine;
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <Column grow style={{ gap: 2 }}>
-        <Row gap="sm" align="flex-start">
-          <Row grow wrap style={{ columnGap: spacing.sm }}>
-            <Text variant="body" weight="semibold">
-              {title}
-            </Text>
-            {badges}
-          </Row>
-          <Text numeric variant="body" weight="semibold" color={amountColor} style={END_STYLE}>
-            {amount}
-          </Text>
-        </Row>
-        {details.map(([start, end], index) => (
-          <Row key={index} gap="sm" align="flex-start">
-            <Text variant="caption" color="foregroundMuted" style={{ flex: 1 }}>
-              {start}
-            </Text>
-            {typeof end === 'string' ? (
-              <Text numeric variant="caption" color="foregroundMuted" style={END_STYLE}>
-                {end}
+        <Line
+          start={
+            <Row wrap style={{ columnGap: spacing.sm }}>
+              <Text variant="body" weight="semibold" fit={!title.includes(' ')}>
+                {title}
               </Text>
-            ) : (
-              end
-            )}
-          </Row>
+              {badges}
+            </Row>
+          }
+          end={
+            <Text fit numeric variant="body" weight="semibold" color={amountColor}>
+              {amount}
+            </Text>
+          }
+        />
+        {details.map(([start, end], index) => (
+          <Line
+            key={index}
+            start={<Caption text={start} />}
+            end={typeof end === 'string' ? <Caption numeric text={end} /> : end}
+          />
         ))}
       </Column>
     </>
@@ -71,4 +71,34 @@ export function AmountRow({
   );
 }
 
-const END_STYLE = { flexShrink: 0, maxWidth: '60%', textAlign: 'right' } as const;
+interface LineProps {
+  start: ReactNode;
+  end: ReactNode;
+}
+
+function SplitLine({ start, end }: LineProps) {
+  return (
+    <Row gap="sm" align="flex-start">
+      <Column grow>{start}</Column>
+      <Column style={{ maxWidth: '60%' }}>{end}</Column>
+    </Row>
+  );
+}
+
+function StackedLine({ start, end }: LineProps) {
+  return (
+    <Column>
+      {start}
+      <Row>{end}</Row>
+    </Column>
+  );
+}
+
+function Caption({ text, numeric }: { text: string; numeric?: boolean }) {
+  if (text === '') return null;
+  return (
+    <Text numeric={numeric} variant="caption" color="foregroundMuted">
+      {text}
+    </Text>
+  );
+}

@@ -18,7 +18,12 @@ export function HeadlineAmount({ label, value, color }: HeadlineAmountProps) {
       <Text variant="caption" color="foregroundMuted">
         {label}
       </Text>
-      <Text numeric variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} color={color}>
+      <Text
+        fit
+        numeric
+        variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+        color={color}
+      >
         {value}
       </Text>
     </Column>

@@ -64,7 +64,10 @@ export function getOrderNotice(order: OrderState, previous?: OrderState): OrderN
     return hasNewStatus ? { message, tone: 'error' } : null;
   }
   if (order.filledQty > (previous?.filledQty ?? 0) && order.status !== 'cancelled') {
-    return { message: describeFill(order), tone: 'success' };
+    return {
+      message: describeFill(order),
+      tone: order.role === 'stopLoss' ? 'warning' : 'success',
+    };
   }
   if (isWorking(order) && order.message && order.message !== previous?.message) {
     return { message: `${describeOrder(order)}: ${order.message}`, tone: 'error' };

@@ -44,7 +44,7 @@ export type OrderDraft = z.infer<typeof orderDraftSchema>;
 export type PriceField = 'price' | 'trigger' | 'target' | 'stopLoss';
 
 /** The values that a ticket opens with. An existing order has this shape too. */
-export interface DraftDefaults extends Partial<Record<PriceField, DecimalValue | null>> {
+interface DraftDefaults extends Partial<Record<PriceField, DecimalValue | null>> {
   side: Side;
   product?: Product;
   amoProduct?: Product | null;
@@ -55,7 +55,7 @@ export interface DraftDefaults extends Partial<Record<PriceField, DecimalValue |
 type Steps = Pick<Contract, 'instType' | 'lotSize' | 'tickSize'>;
 
 export function toPriceText(price: DecimalValue | null | undefined, contract: Steps): string {
-  if (price === null || price === undefined) return '';
+  if (price === null || price === undefined || price === '') return '';
   const tickSize = parseDecimal(contract.tickSize);
   return toDecimalString(roundToTick(parseDecimal(price), tickSize), getPricePlaces(tickSize));
 }
@@ -151,7 +151,11 @@ function stepToMultiple(value: number, step: number, direction: 1 | -1): number 
   return Math.max(stepCount, 1) * step;
 }
 
-export function stepQty(text: string, direction: 1 | -1, { lotSize }: Steps): string {
+export function stepQty(
+  text: string,
+  direction: 1 | -1,
+  { lotSize }: Pick<Contract, 'lotSize'>,
+): string {
   return String(stepToMultiple(parseQty(text) || 0, lotSize, direction));
 }
 

@@ -14,7 +14,7 @@ import {
 const MAX_QTY = 10_000_000;
 const MAX_PRICE = 10_000_000 * SCALE;
 
-export type FieldErrors = Partial<Record<keyof OrderTerms | 'token', string>>;
+type FieldErrors = Partial<Record<keyof OrderTerms | 'token', string>>;
 
 /** The prices that a trigger or a leg is compared with; undefined when unknown or invalid. */
 interface ReferencePrices {

@@ -9,7 +9,7 @@ export interface PayoffLeg {
   signedSize: number;
 }
 
-export interface PayoffPoint {
+interface PayoffPoint {
   price: number;
   profit: number;
 }
@@ -77,4 +77,9 @@ export function calculatePayoff(legs: PayoffLeg[], spot?: number): Payoff {
     maxProfit: finalSlope > 0 ? Infinity : Math.max(...profits),
     maxLoss: finalSlope < 0 ? Infinity : Math.max(0, -Math.min(...profits)),
   };
+}
+
+export function getPriceRange({ points }: Payoff) {
+  const prices = points.map(({ price }) => price);
+  return { low: Math.min(...prices), high: Math.max(...prices) };
 }

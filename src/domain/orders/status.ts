@@ -58,6 +58,13 @@ export function isLeg({ parentId, role }: OrderState): boolean {
   return parentId !== null && role !== 'exit';
 }
 
+/** A leg is created with its entry, so once it has ended, the time that matters is its end. */
+export function getDisplayTime(
+  order: OrderState & Record<'createdAt' | 'updatedAt', string>,
+): string {
+  return isLeg(order) && !isWorking(order) ? order.updatedAt : order.createdAt;
+}
+
 /** A cancelled order that has fills belongs to both `executed` and `closed`. */
 export function isInGroup(order: OrderState, group: OrderGroup): boolean {
   if (isWorking(order)) return group === 'open';

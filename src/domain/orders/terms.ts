@@ -8,7 +8,7 @@ export const ORDER_TYPES = ['MARKET', 'LIMIT', 'SL', 'SLM'] as const;
 
 export type Side = (typeof SIDES)[number];
 export type Product = (typeof PRODUCTS)[number];
-export type AmoProduct = (typeof AMO_PRODUCTS)[number];
+type AmoProduct = (typeof AMO_PRODUCTS)[number];
 export type OrderType = (typeof ORDER_TYPES)[number];
 
 /** An order as the client states it. `stopLoss` is a distance for BO and a price for CO. */

@@ -1,6 +1,6 @@
 import { parseDecimal, type Scaled } from '../decimal';
 
-export interface HoldingAmounts {
+interface HoldingAmounts {
   token: string;
   qty: number;
   cost: string;
@@ -25,7 +25,7 @@ export interface Valuation {
   todayPnl: Scaled;
 }
 
-export interface AllocationShare {
+interface AllocationShare {
   label: string;
   /** From 0 to 1. */
   fraction: number;

@@ -1,4 +1,5 @@
 import { parseDecimal, type Scaled, toFloat } from '../decimal';
+import { formatCount } from '../numberFormat';
 import { formatSize } from '../orders/descriptions';
 import {
   type Contract,
@@ -9,7 +10,7 @@ import {
 } from '../orders/terms';
 
 /** The fields of a position that its P&L depends on. Both costs are unsigned totals. */
-export interface PositionAmounts {
+interface PositionAmounts {
   netQty: number;
   /** At the entry prices. */
   cost: string;
@@ -21,7 +22,7 @@ export interface PositionAmounts {
   instrument: { priceMultiplier: string };
 }
 
-export interface PositionPnl {
+interface PositionPnl {
   realised: Scaled;
   unrealised: Scaled;
   /** Realised and unrealised since the entry, before charges. */
@@ -83,7 +84,8 @@ export function getConversionProduct({ netQty, product, instrument }: PositionKi
   return carryProduct === 'CNC' && netQty < 0 ? undefined : carryProduct;
 }
 
-/** "130 long", or "2 lots short" where the exchange counts in lots. */
-export function describeNetQty({ netQty, instrument }: PositionKind): string {
+/** "130 long", "10 shares" in CNC, or "2 lots short" where the exchange counts in lots. */
+export function describeNetQty({ netQty, product, instrument }: PositionKind): string {
+  if (product === 'CNC') return formatCount(netQty, 'share');
   return `${formatSize(Math.abs(netQty), instrument)} ${netQty > 0 ? 'long' : 'short'}`;
 }

@@ -9,7 +9,7 @@ export interface ProtectionLevels {
   trailStep?: Scaled;
 }
 
-export type ProtectionErrors = Partial<Record<keyof ProtectionLevels, string>>;
+type ProtectionErrors = Partial<Record<keyof ProtectionLevels, string>>;
 
 export function checkProtection(
   { stopLoss, target, trailStep }: ProtectionLevels,

@@ -4,9 +4,9 @@ export const MAX_UPI_AMOUNT = toScaled(500_000);
 
 const MIN_TRANSFER_AMOUNT = toScaled(1);
 
-export type UpiOutcome = 'success' | 'failure' | 'unknown';
+type UpiOutcome = 'success' | 'failure' | 'unknown';
 
-export type AmountCheck = { amount: Scaled; error?: never } | { amount?: never; error?: string };
+type AmountCheck = { amount: Scaled; error?: never } | { amount?: never; error?: string };
 
 /** Reads a UPI app's reply, whose keys vary in order and case and may be missing. */
 export function parseUpiOutcome(response: string | null): UpiOutcome {

@@ -33,8 +33,8 @@ export function useOrderPreview(request: Schema<'OrderPreviewRequest'> | null) {
     enabled: isSettled,
   });
   return {
-    /** The latest figures, which may be for older inputs. */
-    preview: query.data,
+    /** The latest figures, which may be for older inputs; none while the inputs have errors. */
+    preview: request ? query.data : undefined,
     isCurrent: query.data !== undefined && !query.isPlaceholderData,
     error: query.isFetching ? null : query.error,
     refetch: query.refetch,

@@ -25,7 +25,7 @@ export function ProfileCard({ client }: { client: Schema<'Client'> }) {
         <Column grow>
           <Text variant="heading">{client.name}</Text>
           <Text color="foregroundMuted" selectable>
-            {client.id} · {client.plan.name}
+            {client.id} · {client.plan.name} plan
           </Text>
         </Column>
       </Row>

@@ -48,14 +48,14 @@ export function AddFundsScreen({ route }: { route: { params?: AddFundsParams } }
   // `isPending` changes only on the next render, which a double tap can precede.
   const isPaying = useRef(false);
 
-  function startOver() {
+  function resetForm() {
     navigation.setParams({ transfer: undefined });
     payment.reset();
   }
 
   const transfer = payment.isIdle ? route.params?.transfer : payment.data;
   if (transfer) {
-    return <TransferResultScreen title={TITLE} transfer={transfer} onTryAgain={startOver} />;
+    return <TransferResultScreen title={TITLE} transfer={transfer} onTryAgain={resetForm} />;
   }
 
   function startPayment(paymentAmount: Scaled) {

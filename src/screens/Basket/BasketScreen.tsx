@@ -40,7 +40,8 @@ function formatAmount(amount: string | undefined): string {
 
 function FilledBasket({ basket, cachedDataNote, onAddLeg }: FilledBasketProps) {
   const guard = useOrderActionGuard();
-  const { legs, preview, blocker, refetch, place, isSubmitting } = useBasketPlacement(basket);
+  const { legs, preview, blocker, refetch, submitBasket, isSubmitting } =
+    useBasketPlacement(basket);
   const [isConfirming, setIsConfirming] = useState(false);
   const orderCount = formatCount(legs.length, 'order');
   const totals = (
@@ -89,10 +90,10 @@ function FilledBasket({ basket, cachedDataNote, onAddLeg }: FilledBasketProps) {
       <ConfirmDialog
         visible={isConfirming}
         title={`Place ${orderCount}?`}
-        message="We send the buys first, then the sales. One can fill while another waits."
+        message="We send the buys first. The sale of a contract waits until the buys on its symbol have filled."
         confirmLabel="Place basket"
         loading={isSubmitting}
-        onConfirm={() => place().finally(() => setIsConfirming(false))}
+        onConfirm={() => submitBasket().finally(() => setIsConfirming(false))}
         onCancel={() => setIsConfirming(false)}
       >
         {totals}

@@ -1,4 +1,3 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +11,12 @@ import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { toFloat, toScaled } from '@/domain/decimal';
 import { formatInstrumentPrice, formatRupees, formatSignedRupees } from '@/domain/numberFormat';
-import { calculatePayoff, calculateProfit, type PayoffLeg } from '@/domain/orders/payoff';
+import {
+  calculatePayoff,
+  calculateProfit,
+  getPriceRange,
+  type PayoffLeg,
+} from '@/domain/orders/payoff';
 import { getSign } from '@/domain/orders/terms';
 import type { Quote } from '@/domain/quote';
 import { formatShortDate } from '@/domain/time';
@@ -20,7 +24,7 @@ import type { BasketLeg } from '@/hooks/queries/baskets';
 import { useInstrument } from '@/hooks/queries/instruments';
 import { useQuote, useQuotes } from '@/hooks/useQuote';
 
-import { getPriceRange, PayoffScene } from './PayoffScene';
+import { PayoffCanvas } from './PayoffCanvas';
 
 const PICTURE_HEIGHT = 150;
 
@@ -80,9 +84,7 @@ function PayoffDetails({ legs, instrument }: { legs: PayoffLeg[]; instrument: In
           style={{ height: PICTURE_HEIGHT }}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          <Canvas style={{ flex: 1 }}>
-            <PayoffScene {...{ payoff, marker, width, colors }} height={PICTURE_HEIGHT} />
-          </Canvas>
+          <PayoffCanvas {...{ payoff, marker, width, colors }} height={PICTURE_HEIGHT} />
         </View>
       </GestureDetector>
       <Row aria-hidden justify="space-between">

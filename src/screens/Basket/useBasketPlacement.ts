@@ -5,7 +5,7 @@ import {
   type Blocker,
   getPreviewErrorBlocker,
   useAddFundsAction,
-} from '@/components/orders/ConfirmBar';
+} from '@/components/orders/blockers';
 import { formatCount } from '@/domain/numberFormat';
 import { AMO_PRODUCTS, isBracketProduct } from '@/domain/orders/terms';
 import {
@@ -58,7 +58,7 @@ export function useBasketPlacement(basket: Basket) {
     };
   }
 
-  async function place(): Promise<void> {
+  async function submitBasket(): Promise<void> {
     const outcome = await submit({
       description: `Basket ${basket.name}`,
       send: (key) => {
@@ -78,5 +78,12 @@ export function useBasketPlacement(basket: Basket) {
     }
   }
 
-  return { legs, preview, blocker: getBlocker(), refetch: query.refetch, place, isSubmitting };
+  return {
+    legs,
+    preview,
+    blocker: getBlocker(),
+    refetch: query.refetch,
+    submitBasket,
+    isSubmitting,
+  };
 }

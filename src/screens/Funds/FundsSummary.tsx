@@ -63,7 +63,7 @@ function Breakdown({ funds }: { funds: Funds }) {
     <Card>
       <ValueRow label="Cash" value={formatRupees(funds.cash)} />
       <ValueRow label="Collateral" value={formatRupees(funds.collateral)} />
-      <DeductionRow label="Margin in use" amount={funds.usedMargin} />
+      <DeductionRow label="Used margin" amount={funds.usedMargin} />
       {parseDecimal(funds.usedMargin) > 0 && (
         <Row gap="md" align="stretch" style={{ paddingLeft: spacing.xs }}>
           <Divider style={{ width: 2, height: 'auto' }} />

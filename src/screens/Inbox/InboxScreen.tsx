@@ -20,7 +20,7 @@ import type { ColorName } from '@/theme/themes';
 const BADGES: Record<InboxMessage['kind'], { name: IconName; color: ColorName }> = {
   alert: { name: 'notifications-active', color: 'highlight' },
   gtt: { name: 'bolt', color: 'brand' },
-  protection: { name: 'shield', color: 'gain' },
+  protection: { name: 'shield', color: 'warning' },
   rejection: { name: 'block', color: 'loss' },
   squareOff: { name: 'access-time', color: 'warning' },
 };

@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { OrderSummary } from '@/components/orders/OrderCard';
-import { createDraft, type OrderDraft } from '@/domain/orders/draft';
+import { createDraft, hasEditedFields, type OrderDraft } from '@/domain/orders/draft';
 import { getStatusLabel, hasModifiableStatus } from '@/domain/orders/status';
 import { isBracketProduct } from '@/domain/orders/terms';
 import { useOrderPreview } from '@/hooks/queries/orderPreview';
@@ -65,6 +65,7 @@ function ModificationForm({ order, ...props }: TicketProps & { order: Order }) {
           label="Confirm changes"
           blocker={blocker}
           isReady={previewState.isCurrent}
+          disabled={!hasEditedFields(ticket.draft, createModificationDraft(order))}
           isSubmitting={modify.isPending}
           onConfirm={() => guard(confirmChanges)}
         />

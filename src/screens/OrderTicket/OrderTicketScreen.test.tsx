@@ -13,7 +13,12 @@ jest.mock('expo-haptics');
 
 const CONFIRM_BUTTON = ['button', { name: /^Confirm/ }] as const;
 
-async function renderTicket(params: Partial<OrderTicketParams> = {}, replies: StubReplies = {}) {
+async function renderTicket(
+  params: Partial<OrderTicketParams> = {},
+  replies: StubReplies = {},
+  marketStates: Parameters<typeof goLive>[0] = {},
+) {
+  goLive(marketStates);
   const route = { params: { token: SHARE.token, side: 'BUY' as const, ...params } };
   const result = await renderScreen(<OrderTicketScreen route={route} />, {
     'GET /instruments/101': SHARE,
@@ -23,7 +28,6 @@ async function renderTicket(params: Partial<OrderTicketParams> = {}, replies: St
     'POST /orders': buildOrder({ status: 'pending' }),
     ...replies,
   });
-  goLive();
   publishQuote(route.params.token, 100);
   return result;
 }
@@ -213,4 +217,33 @@ it('hides Buy and Sell in an inactive segment', async () => {
 
   expect(await screen.findByText(/^Equity trading is not active/)).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Buy' })).toBeNull();
+});
+
+it('has nothing to confirm until a modified order differs', async () => {
+  const order = buildOrder();
+  await renderTicket({ modifyOrderId: order.id }, { 'GET /orders': { items: [order] } });
+
+  expect(await screen.findByRole('button', { name: 'Confirm changes' })).toBeDisabled();
+});
+
+it('shows no figures of the previous order while a field has an error', async () => {
+  await renderTicket();
+  await findEnabledConfirmButton();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'BO' }));
+
+  expect(screen.queryByLabelText(/^Required margin: ₹/)).toBeNull();
+});
+
+it('shows the proceeds of a sale of shares, after charges', async () => {
+  const preview = { ...PREVIEW, orderValue: '1000.00', totalCharges: '16.50' };
+  await renderTicket({ side: 'SELL' }, { 'POST /orders/preview': preview });
+
+  expect(await screen.findByText('You get about ₹983.50')).toBeOnTheScreen();
+});
+
+it('opens as an AMO while the market is closed', async () => {
+  await renderTicket({}, {}, { EQ: 'closed' });
+
+  expect(await screen.findByRole('radio', { name: 'AMO' })).toBeChecked();
 });

@@ -4,7 +4,7 @@ import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { getPricePlaces } from '@/domain/decimal';
 import { formatRupees } from '@/domain/numberFormat';
 import { describeOrder, formatSize } from '@/domain/orders/descriptions';
-import { changeProduct, createDraft } from '@/domain/orders/draft';
+import { changeProduct } from '@/domain/orders/draft';
 import { useOrderPreview } from '@/hooks/queries/orderPreview';
 import { placeOrder } from '@/hooks/queries/orders';
 import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
@@ -19,7 +19,7 @@ import { TicketChoices } from './TicketChoices';
 import { TicketFields } from './TicketFields';
 import type { OrderTicketParams } from './ticketParams';
 import { TicketScreenFrame } from './TicketScreenFrame';
-import { useDefaultProduct } from './useDefaultProduct';
+import { useInitialDraft } from './useInitialDraft';
 import { type Ticket, type TicketProps, useTicket, useTicketParamsSetter } from './useTicket';
 import { useTicketBlocker } from './useTicketBlocker';
 
@@ -40,10 +40,7 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
   const navigation = useNavigation();
   const setParams = useTicketParamsSetter();
   const openOrdersTab = useOpenOrdersTab();
-  const defaultProduct = useDefaultProduct(instrument, params.side);
-  const initialDraft =
-    params.draft ??
-    createDraft({ ...params, product: params.product ?? defaultProduct }, instrument);
+  const initialDraft = useInitialDraft(instrument, params);
   const ticket = useTicket({ instrument, initialDraft });
   const previewState = useOrderPreview(ticket.request);
   const blocker = useTicketBlocker(ticket, previewState, {
@@ -84,7 +81,11 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
       footer={
         <>
           {!blocker && (
-            <CostLine preview={previewState.preview} isCurrent={previewState.isCurrent} />
+            <CostLine
+              ticket={ticket}
+              preview={previewState.preview}
+              isCurrent={previewState.isCurrent}
+            />
           )}
           <ConfirmBar
             label={getConfirmLabel(ticket)}

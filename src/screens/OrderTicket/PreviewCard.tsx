@@ -6,7 +6,8 @@ import { Note } from '@/components/common/Note';
 import { Pill } from '@/components/common/Pill';
 import { Column } from '@/components/common/Stack';
 import { getPricePlaces, parseDecimal } from '@/domain/decimal';
-import { formatQuantity, formatRupees, MISSING_VALUE } from '@/domain/numberFormat';
+import { formatRupees, MISSING_VALUE } from '@/domain/numberFormat';
+import { formatSize } from '@/domain/orders/descriptions';
 import { useClient } from '@/hooks/queries/client';
 import type { OrderPreview } from '@/hooks/queries/orderPreview';
 import type { Schema } from '@/services/api/types';
@@ -18,14 +19,16 @@ interface PreviewCardProps {
   isCurrent: boolean;
 }
 
-function listPreviewNotes(preview: OrderPreview, pricePlaces: number): string[] {
+function listPreviewNotes(preview: OrderPreview, instrument: Schema<'Instrument'>): string[] {
+  const pricePlaces = getPricePlaces(instrument.tickSize);
   const { protectionLimit, sliceCount, exitQty } = preview;
   return [
     protectionLimit &&
       `Price protection: it fills at ${formatRupees(protectionLimit, pricePlaces)} or better. An unfilled part stays open at that price.`,
     sliceCount > 1 &&
       `Above the exchange’s freeze limit, so it goes as ${sliceCount} orders. The charges cover all of them.`,
-    exitQty > 0 && `No margin is needed to exit the ${formatQuantity(exitQty)} that you have.`,
+    exitQty > 0 &&
+      `No margin is needed to exit the ${formatSize(exitQty, instrument)} that you have.`,
   ].filter((note) => typeof note === 'string');
 }
 
@@ -41,7 +44,7 @@ export const PreviewCard = memo(function PreviewCard(props: PreviewCardProps) {
   return (
     <Column gap="md">
       {preview &&
-        listPreviewNotes(preview, pricePlaces).map((note) => (
+        listPreviewNotes(preview, instrument).map((note) => (
           <Note key={note} icon="info-outline" color="brand">
             {note}
           </Note>
@@ -49,6 +52,7 @@ export const PreviewCard = memo(function PreviewCard(props: PreviewCardProps) {
       <Card aria-busy={!isCurrent}>
         <ValueRow emphasis label="Required margin" {...getRowProps(preview?.requiredMargin)} />
         <ValueRow label="Available funds" {...getRowProps(preview?.available)} />
+        <ValueRow label="Order value" {...getRowProps(preview?.orderValue)} />
         <Divider />
         <ValueRow
           label="Brokerage"

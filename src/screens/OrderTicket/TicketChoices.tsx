@@ -4,8 +4,9 @@ import { SegmentedControl, type SegmentOption } from '@/components/common/Segmen
 import { Column } from '@/components/common/Stack';
 import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { SIDE_COLORS, SIDE_OPTIONS } from '@/components/orders/OrderPills';
+import { isDerivative } from '@/domain/instrument';
 import { changeOrderType, changeProduct, toPriceText } from '@/domain/orders/draft';
-import { getProductHint, ORDER_TYPE_HINTS } from '@/domain/orders/hints';
+import { getOrderTypeHint, getProductHint } from '@/domain/orders/hints';
 import {
   AMO_PRODUCTS,
   getProductLabel,
@@ -16,7 +17,6 @@ import {
   type Product,
   PRODUCTS,
 } from '@/domain/orders/terms';
-import { formatShortTime } from '@/domain/time';
 import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import { useMarketState } from '@/hooks/useMarketState';
 import { useUpcomingSession } from '@/hooks/useUpcomingSession';
@@ -49,8 +49,9 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
   const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const marketState = useMarketState(instrument);
   const session = useUpcomingSession(instrument.segment);
-  const squareOffTime = session && formatShortTime(session.squareOffAt);
+
   const getLtpText = () => toPriceText(getLastPrice(), instrument);
+  const isShareSale = draft.side === 'SELL' && !isDerivative(instrument);
   const color = SIDE_COLORS[draft.side];
 
   function listProductOptions<Value extends Product>(products: readonly Value[]) {
@@ -81,7 +82,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
         label="Product"
         options={listProductOptions(PRODUCTS)}
         value={draft.product}
-        hint={getProductHint(draft.product, squareOffTime)}
+        hint={getProductHint(draft.product, { isShareSale, session })}
         onChange={(product) => setDraft(changeProduct(draft, product, getLtpText()))}
       />
       {draft.product === 'AMO' && (
@@ -89,7 +90,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
           label="Send it as"
           options={listProductOptions(AMO_PRODUCTS)}
           value={draft.amoProduct}
-          hint={getProductHint(draft.amoProduct, squareOffTime)}
+          hint={getProductHint(draft.amoProduct, { isShareSale, session })}
           onChange={(amoProduct) => setDraft({ ...draft, amoProduct })}
         />
       )}
@@ -102,7 +103,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
           disabled: !isOrderTypeAllowed(orderType, draft.product),
         }))}
         value={draft.orderType}
-        hint={ORDER_TYPE_HINTS[draft.orderType]}
+        hint={getOrderTypeHint(draft.orderType, draft.product)}
         onChange={(orderType) => setDraft(changeOrderType(draft, orderType, getLtpText()))}
       />
     </>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/common/Stack';
 import { StepperField } from '@/components/common/StepperField';
@@ -18,7 +18,7 @@ const PRICE_LABELS = {
 };
 const MAX_INPUT_LENGTH = 13;
 // Fits "138420.00" between the two step buttons. Narrower cells wrap to one a row.
-const CELL_STYLE = { flexGrow: 1, flexBasis: 160 };
+const MIN_CELL_WIDTH = 158;
 
 function getQtyHint({ instrument, terms, errors }: Ticket): string | undefined {
   const { lotSize } = instrument;
@@ -34,13 +34,15 @@ function isDistanceField(field: PriceField, { draft }: Ticket): boolean {
 
 function getPriceHint(field: PriceField, ticket: Ticket): string {
   const { instrument, terms, errors } = ticket;
+  if (field === 'stopLoss' && terms.product === 'CO') return 'Trigger price';
   if (!isDistanceField(field, ticket)) {
     return `Tick ${formatInstrumentPrice(instrument.tickSize, instrument)}`;
   }
   const sign = getSign(terms.side) * (field === 'target' ? 1 : -1);
   const distance = terms[field];
-  if (!distance || !terms.price || errors[field]) return `₹ ${sign > 0 ? 'above' : 'below'} price`;
-  return `at ${formatInstrumentPrice(terms.price + sign * distance, instrument)}`;
+  if (!distance || !terms.price || errors[field]) return `₹ ${sign > 0 ? 'above' : 'below'} fill`;
+  // The distance counts from the fill, which can be better than the limit price.
+  return `near ${formatInstrumentPrice(terms.price + sign * distance, instrument)}`;
 }
 
 function PriceInput({ field, ticket }: { field: PriceField; ticket: Ticket }) {
@@ -64,10 +66,15 @@ function PriceInput({ field, ticket }: { field: PriceField; ticket: Ticket }) {
 /** The quantity, and the prices that the draft's product and order type need. */
 export function TicketFields({ ticket, isQtyFixed }: { ticket: Ticket; isQtyFixed?: boolean }) {
   const { instrument, draft, setDraft, errors } = ticket;
+  const cellStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_CELL_WIDTH * useWindowDimensions().fontScale,
+    maxWidth: '100%',
+  } as const;
   const setQty = (qty: string) => setDraft({ ...draft, qty });
   return (
-    <Row wrap gap="sm" align="flex-start" style={{ rowGap: 12 }}>
-      <View style={CELL_STYLE}>
+    <Row wrap gap="md" align="flex-start">
+      <View style={cellStyle}>
         <StepperField
           label="Quantity"
           inputMode="numeric"
@@ -81,7 +88,7 @@ export function TicketFields({ ticket, isQtyFixed }: { ticket: Ticket; isQtyFixe
         />
       </View>
       {!hasPrice(draft.orderType) && (
-        <View style={CELL_STYLE}>
+        <View style={cellStyle}>
           <TextField
             label="Price"
             value="At market"
@@ -91,7 +98,7 @@ export function TicketFields({ ticket, isQtyFixed }: { ticket: Ticket; isQtyFixe
         </View>
       )}
       {listPriceFields(draft).map((field) => (
-        <View key={field} style={CELL_STYLE}>
+        <View key={field} style={cellStyle}>
           <PriceInput field={field} ticket={ticket} />
         </View>
       ))}

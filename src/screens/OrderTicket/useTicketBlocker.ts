@@ -2,7 +2,7 @@ import {
   type Blocker,
   getPreviewErrorBlocker,
   useAddFundsAction,
-} from '@/components/orders/ConfirmBar';
+} from '@/components/orders/blockers';
 import type { OrderPreviewState } from '@/hooks/queries/orderPreview';
 
 import type { Ticket } from './useTicket';

@@ -14,12 +14,14 @@ import { PendingRequestCards } from '@/components/orders/PendingRequestCards';
 import { RefreshableContent } from '@/components/orders/RefreshableContent';
 import { StopWarnings } from '@/components/orders/StopWarnings';
 import {
+  getDisplayTime,
   GROUP_LABELS,
   isInGroup,
   listOrderActions,
   ORDER_GROUPS,
   type OrderGroup,
 } from '@/domain/orders/status';
+import { toEpochMs } from '@/domain/time';
 import { useOrders } from '@/hooks/queries/orders';
 import type { Order } from '@/stores/orderUpdates';
 import { spacing } from '@/theme/themes';
@@ -42,6 +44,17 @@ function listGroupOptions(orders: Order[]) {
   });
 }
 
+function listOrdersInGroup(orders: Order[], group: OrderGroup): Order[] {
+  return orders
+    .filter((order) => isInGroup(order, group))
+    .map((order) => ({ order, time: toEpochMs(getDisplayTime(order)) }))
+    .sort(
+      (first, second) =>
+        second.time - first.time || Number(second.order.id) - Number(first.order.id),
+    )
+    .map(({ order }) => order);
+}
+
 function getVisibleGroup(orders: Order[], { group, followedOrderId }: OrdersParams): OrderGroup {
   const followed = orders.find(({ id }) => id === followedOrderId);
   return (
@@ -56,7 +69,7 @@ export function OrdersScreen() {
   const query = useOrders();
   const { startAction, dialog } = useOrderActions();
   const group = getVisibleGroup(query.data ?? [], route.params ?? {});
-  const orders = query.data?.filter((order) => isInGroup(order, group)) ?? [];
+  const orders = listOrdersInGroup(query.data ?? [], group);
   const cancellableOrders = orders.filter((order) => listOrderActions(order).includes('cancel'));
   const alerts = (
     <>

@@ -57,7 +57,10 @@ function EnterPinStep({ clientId }: { clientId: string }) {
         message="You will sign in again with a new code, then confirm your PAN and choose a PIN."
         confirmLabel="Reset PIN"
         onConfirm={() =>
-          restartSignIn('Get a new code to reset your PIN.', { isResettingPin: true })
+          restartSignIn('Get a new code to reset your PIN.', {
+            isResettingPin: true,
+            isCodeRequested: true,
+          })
         }
         onCancel={() => setIsAskingToReset(false)}
       />

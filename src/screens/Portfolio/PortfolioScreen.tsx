@@ -21,9 +21,13 @@ function appendCount(label: string, count: number | undefined): string {
 
 export function PortfolioScreen() {
   const navigation = useNavigation();
-  const [section, setSection] = useState<'positions' | 'holdings'>('positions');
-  const openPositions = usePositions().data?.filter(isPositionOpen) ?? [];
+  const [chosenSection, setChosenSection] = useState<'positions' | 'holdings'>();
+  const positions = usePositions().data;
+  const openPositions = positions?.filter(isPositionOpen) ?? [];
   const holdingCount = useHoldings().data?.length;
+  // "No positions" would read to an investor as if the shares were gone.
+  const section =
+    chosenSection ?? (positions?.length === 0 && holdingCount ? 'holdings' : 'positions');
   const lateSegment = LATE_SEGMENTS.find((segment) =>
     openPositions.some(({ instrument }) => instrument.segment === segment),
   );
@@ -46,7 +50,7 @@ export function PortfolioScreen() {
         label="Portfolio section"
         layout="equal"
         value={section}
-        onChange={setSection}
+        onChange={setChosenSection}
         options={[
           { value: 'positions', label: appendCount('Positions', openPositions.length) },
           { value: 'holdings', label: appendCount('Holdings', holdingCount) },

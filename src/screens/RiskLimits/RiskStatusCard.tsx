@@ -3,8 +3,9 @@ import { Pill } from '@/components/common/Pill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { parseDecimal } from '@/domain/decimal';
-import { formatRupees, formatSignedRupees, getDirection } from '@/domain/numberFormat';
+import { formatRupees, formatSignedRupees } from '@/domain/numberFormat';
 import type { Schema } from '@/services/api/types';
 
 const WARNING_FRACTION = 0.8;
@@ -15,7 +16,6 @@ export function RiskStatusCard({ status }: { status: Schema<'RiskStatus'> }) {
   const loss = Math.max(-parseDecimal(dayPnl), 0);
   const usedFraction = limit ? Math.min(loss / limit, 1) : 0;
   const isBlocked = isKillSwitchOn || usedFraction === 1;
-  const direction = getDirection(dayPnl);
 
   return (
     <HeroCard>
@@ -29,7 +29,7 @@ export function RiskStatusCard({ status }: { status: Schema<'RiskStatus'> }) {
           color={isBlocked ? 'loss' : 'gain'}
         />
       </Row>
-      <Text numeric variant="display" color={direction === 'flat' ? undefined : direction}>
+      <Text fit numeric variant="display" color={getPnlColor(dayPnl)}>
         {formatSignedRupees(dayPnl)}
       </Text>
       {limit && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { SignInFrame } from '@/components/auth/SignInFrame';
 import { Button } from '@/components/common/Button';
@@ -23,9 +23,15 @@ export function ClientIdScreen() {
     onError: (error) => startWait(getRetryAfterSeconds(error)),
   });
 
+  const { mutate: requestCodeFor } = codeRequest;
+  const requestedClientId = restart?.isCodeRequested ? restart.clientId : undefined;
+  useEffect(() => {
+    if (requestedClientId) requestCodeFor(requestedClientId);
+  }, [requestCodeFor, requestedClientId]);
+
   const clientId = text.trim().toUpperCase();
   const canSubmit = clientId !== '' && waitSeconds === 0 && !codeRequest.isPending;
-  const submit = () => canSubmit && codeRequest.mutate(clientId);
+  const sendCode = () => canSubmit && codeRequest.mutate(clientId);
 
   return (
     <SignInFrame title="Sign in" description="Enter your client ID and we will send you a code.">
@@ -47,13 +53,13 @@ export function ClientIdScreen() {
           startWait(0);
           codeRequest.reset();
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={sendCode}
       />
       <Button
         label={waitSeconds > 0 ? `Try again in ${formatCountdown(waitSeconds)}` : 'Send code'}
         disabled={!canSubmit}
         loading={codeRequest.isPending}
-        onPress={submit}
+        onPress={sendCode}
       />
     </SignInFrame>
   );

@@ -55,20 +55,22 @@ export function StandingInstructionsScreen() {
   const [instructionToCancel, setInstructionToCancel] = useState<StandingInstruction>();
   const { actionLabel, newKind, empty } = TABS[tab];
 
-  const listInTab = (candidate: Tab) =>
+  const listTabInstructions = (candidate: Tab) =>
     query.data?.filter(({ kind }) => (kind === 'alert') === (candidate === 'alerts')) ?? [];
   const options = (['gtt', 'alerts'] as const).map((value) => {
-    const activeCount = listInTab(value).filter(({ status }) => status === 'active').length;
+    const activeCount = listTabInstructions(value).filter(
+      ({ status }) => status === 'active',
+    ).length;
     return { value, label: `${TABS[value].label}${activeCount ? ` ${activeCount}` : ''}` };
   });
-  const instructions = listInTab(tab);
-  const startNew = () => setIsPicking(true);
+  const instructions = listTabInstructions(tab);
+  const openPicker = () => setIsPicking(true);
 
   return (
     <Screen
       title="GTT and alerts"
       scroll={false}
-      actions={<IconButton icon="add" label={actionLabel} onPress={startNew} />}
+      actions={<IconButton icon="add" label={actionLabel} onPress={openPicker} />}
     >
       <SegmentedControl
         label="Kind"
@@ -82,7 +84,10 @@ export function StandingInstructionsScreen() {
         skeleton={<CardSkeletons />}
         isEmpty={() => instructions.length === 0}
         empty={
-          <StateMessage {...empty} action={{ label: 'Choose an instrument', onPress: startNew }} />
+          <StateMessage
+            {...empty}
+            action={{ label: 'Choose an instrument', onPress: openPicker }}
+          />
         }
       >
         {() => (

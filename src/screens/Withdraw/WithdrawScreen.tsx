@@ -66,13 +66,13 @@ export function WithdrawScreen() {
     });
   }
 
-  function startOver() {
+  function resetForm() {
     setClientTransferId(createRandomId());
     withdrawal.reset();
   }
 
   if (withdrawal.data) {
-    return <TransferResultScreen title={TITLE} transfer={withdrawal.data} onTryAgain={startOver} />;
+    return <TransferResultScreen title={TITLE} transfer={withdrawal.data} onTryAgain={resetForm} />;
   }
 
   return (

@@ -35,8 +35,8 @@ export function HoldingRow({ holding, snapshotPrice, showsToday, onPress }: Hold
       title={instrument.symbol}
       badges={
         <>
-          {t1Qty > 0 && <Pill label={`T1 ${formatQuantity(t1Qty)}`} color="highlight" />}
-          {collateralQty > 0 && <Pill label={`PLEDGED ${formatQuantity(collateralQty)}`} />}
+          {t1Qty > 0 && <Pill label={`T1: ${formatQuantity(t1Qty)}`} color="highlight" />}
+          {collateralQty > 0 && <Pill label={`PLEDGED: ${formatQuantity(collateralQty)}`} />}
         </>
       }
       amount={formatSignedDecimal(pnl)}

@@ -3,16 +3,22 @@ import { useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { formatCount } from '@/domain/numberFormat';
-import { exitAllPositions } from '@/hooks/queries/positions';
+import { exitAllPositions, type Position } from '@/hooks/queries/positions';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
+import { useConnectionStore } from '@/stores/connection';
 import { spacing } from '@/theme/themes';
 
 const EXPLANATION =
   'Each position whose market is open is closed at market, short options first. ' +
   'Your holdings are not sold.';
 
-export function ExitAllButton({ openCount }: { openCount: number }) {
+export function ExitAllButton({ openPositions }: { openPositions: Position[] }) {
+  const exitCount = useConnectionStore(
+    ({ marketStates }) =>
+      openPositions.filter(({ instrument }) => marketStates[instrument.segment] !== 'closed')
+        .length,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const guard = useOrderActionGuard();
   const { submit, isSubmitting } = useOrderSubmission();
@@ -22,6 +28,7 @@ export function ExitAllButton({ openCount }: { openCount: number }) {
     setIsConfirming(false);
   }
 
+  if (exitCount === 0) return null;
   return (
     <>
       <Button
@@ -33,7 +40,7 @@ export function ExitAllButton({ openCount }: { openCount: number }) {
       <ConfirmDialog
         destructive
         visible={isConfirming}
-        title={`Exit ${formatCount(openCount, 'position')}?`}
+        title={`Exit ${formatCount(exitCount, 'position')}?`}
         message={EXPLANATION}
         confirmLabel="Exit all at market"
         loading={isSubmitting}

@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
 import { StepperField } from '@/components/common/StepperField';
 import { formatQuantity } from '@/domain/numberFormat';
+import { parseQty, stepQty } from '@/domain/orders/draft';
 import { checkQty } from '@/domain/orders/fieldChecks';
 import type { Position } from '@/hooks/queries/positions';
 
@@ -19,7 +20,7 @@ export function usePartQuantity({ netQty, instrument }: Position) {
   // Until the client edits it, the quantity follows fills that change the position.
   const [editedText, setText] = useState<string>();
   const text = editedText ?? String(maxQty);
-  const qty = /^\d+$/.test(text) ? Number(text) : 0;
+  const qty = parseQty(text) || 0;
   const excessError = `You hold only ${formatQuantity(maxQty)}`;
   const error = qty > maxQty ? excessError : checkQty(qty, instrument);
   return { text, setText, qty, error, maxQty, lotSize: instrument.lotSize };
@@ -31,21 +32,20 @@ export function PartQuantityField({ state }: { state: ReturnType<typeof usePartQ
     ({ value }) => value % lotSize === 0,
   );
 
-  function stepQty(direction: 1 | -1) {
-    const lotCount = Math.round(qty / lotSize) + direction;
-    setText(String(Math.min(Math.max(lotCount, 1) * lotSize, maxQty)));
+  function stepWithinPosition(direction: 1 | -1) {
+    setText(String(Math.min(Number(stepQty(text, direction, { lotSize })), maxQty)));
   }
 
   return (
     <Column gap="sm">
       <StepperField
         label="Quantity"
-        hint={`of ${formatQuantity(maxQty)}${lotSize > 1 ? ` · lot ${lotSize}` : ''}`}
+        hint={`${formatQuantity(maxQty)} open${lotSize > 1 ? `, in lots of ${formatQuantity(lotSize)}` : ''}`}
         inputMode="numeric"
         value={text}
         error={error}
         onChangeText={setText}
-        onStep={stepQty}
+        onStep={stepWithinPosition}
       />
       {parts.length > 0 && (
         <SegmentedControl

@@ -13,13 +13,16 @@ import {
 import { describeNetQty, isPositionOpen } from '@/domain/portfolio/positions';
 import type { Position } from '@/hooks/queries/positions';
 
+import { ExitOrderRows } from './ExitOrderRows';
 import { usePositionPnl } from './usePositionPnl';
 
 export function PositionFigures({ position }: { position: Position }) {
   const { instrument, protection, buyQty, sellQty } = position;
   const { ltp, pnl, isStale } = usePositionPnl(position);
   const isOpen = isPositionOpen(position);
-  const showPrice = (price: DecimalValue | null) => formatInstrumentPrice(price, instrument);
+  // Until part of it is exited or carried, the day's trades are the open quantity itself.
+  const isSingleEntry = !position.carryForward && buyQty + sellQty === Math.abs(position.netQty);
+  const formatLevel = (price: DecimalValue | null) => formatInstrumentPrice(price, instrument);
 
   return (
     <Column gap="sm">
@@ -37,29 +40,30 @@ export function PositionFigures({ position }: { position: Position }) {
       {isOpen && (
         <ValueRow
           label={describeNetQty(position)}
-          value={`avg ${showPrice(position.averagePrice)}`}
+          value={`avg ${formatLevel(position.averagePrice)}`}
         />
       )}
-      {buyQty > 0 && (
+      {buyQty > 0 && !isSingleEntry && (
         <ValueRow
           label={`${formatQuantity(buyQty)} bought today`}
-          value={`avg ${showPrice(position.buyAvg)}`}
+          value={`avg ${formatLevel(position.buyAvg)}`}
         />
       )}
-      {sellQty > 0 && (
+      {sellQty > 0 && !isSingleEntry && (
         <ValueRow
           label={`${formatQuantity(sellQty)} sold today`}
-          value={`avg ${showPrice(position.sellAvg)}`}
+          value={`avg ${formatLevel(position.sellAvg)}`}
         />
       )}
-      <ValueRow label="Last price" value={showPrice(ltp)} />
+      <ValueRow label="Last price" value={formatLevel(ltp)} />
       {protection?.stopLoss && (
         <ValueRow
           label={protection.trailStep ? 'Trailing stop-loss' : 'Stop-loss'}
-          value={showPrice(protection.stopLoss)}
+          value={formatLevel(protection.stopLoss)}
         />
       )}
-      {protection?.target && <ValueRow label="Target" value={showPrice(protection.target)} />}
+      {protection?.target && <ValueRow label="Target" value={formatLevel(protection.target)} />}
+      {isOpen && <ExitOrderRows position={position} />}
       {parseDecimal(position.margin) > 0 && (
         <ValueRow label="Margin used" value={formatRupees(position.margin)} />
       )}

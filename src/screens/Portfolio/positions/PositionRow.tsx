@@ -9,10 +9,20 @@ import type { Position } from '@/hooks/queries/positions';
 
 import { usePositionPnl } from './usePositionPnl';
 
-function describePosition(position: Position): string {
+interface PositionRowProps {
+  position: Position;
+  /** The instrument's holding includes shares that were bought today. */
+  isInHoldings: boolean;
+  onPress: () => void;
+}
+
+function describePosition(position: Position, isInHoldings: boolean): string {
   const { instrument, buyQty, sellQty, averagePrice } = position;
   if (isPositionOpen(position)) {
     return `${describeNetQty(position)} · avg ${formatInstrumentPrice(averagePrice, instrument)}`;
+  }
+  if (isInHoldings && position.product === 'CNC' && buyQty > sellQty) {
+    return `${formatQuantity(buyQty - sellQty)} moved to Holdings`;
   }
   const sides = [
     buyQty > 0 && `${formatQuantity(buyQty)} bought`,
@@ -21,13 +31,13 @@ function describePosition(position: Position): string {
   return sides.filter(Boolean).join(' · ') || 'Settled';
 }
 
-export function PositionRow({ position, onPress }: { position: Position; onPress: () => void }) {
+export function PositionRow({ position, isInHoldings, onPress }: PositionRowProps) {
   const { instrument, product, carryForward } = position;
   const { ltp, pnl, isStale } = usePositionPnl(position);
   const isOpen = isPositionOpen(position);
   const productColor = isIntradayProduct(product) ? 'warning' : 'brand';
   const details: [string, string][] = [
-    [describePosition(position), `LTP ${formatInstrumentPrice(ltp, instrument)}`],
+    [describePosition(position, isInHoldings), `LTP ${formatInstrumentPrice(ltp, instrument)}`],
   ];
   // An option's title leaves out its expiry, and several expiries can be held at once.
   if (carryForward || instrument.instType === 'OPT') {

@@ -12,45 +12,42 @@ import { PendingRequestCards } from '@/components/orders/PendingRequestCards';
 import { RefreshableContent } from '@/components/orders/RefreshableContent';
 import { SummarySkeleton } from '@/components/portfolio/SummarySkeleton';
 import { isPositionOpen } from '@/domain/portfolio/positions';
-import { type Position, usePositions } from '@/hooks/queries/positions';
+import { useHoldings } from '@/hooks/queries/holdings';
+import { usePositions } from '@/hooks/queries/positions';
 import { spacing } from '@/theme/themes';
 
 import { useSnapshotInterval } from '../streamingLimits';
 import { ExitAllButton } from './ExitAllButton';
+import { getPositionKey, listPositionItems, type PositionListItem } from './positionListItems';
 import { PositionRow } from './PositionRow';
 import { PositionSheets } from './PositionSheets';
 import { PositionsSummary } from './PositionsSummary';
 
-const SECTION_TITLES = ['Today', 'Carried forward', 'Closed or moved today'] as const;
-
-function getPositionKey({ token, product }: Position): string {
-  return `${token}:${product}`;
-}
-
-function getSectionTitle(position: Position): (typeof SECTION_TITLES)[number] {
-  if (!isPositionOpen(position)) return 'Closed or moved today';
-  return position.carryForward ? 'Carried forward' : 'Today';
-}
-
-function listRows(positions: Position[]) {
-  return SECTION_TITLES.flatMap((title) =>
-    positions
-      .filter((position) => getSectionTitle(position) === title)
-      .map((position, index, section) => ({
-        position,
-        title,
-        isFirst: index === 0,
-        isLast: index === section.length - 1,
-      })),
-  );
-}
-
 export function PositionsView() {
   const navigation = useNavigation();
-  const openCount = usePositions().data?.filter(isPositionOpen).length ?? 0;
-  const query = usePositions({ refetchInterval: useSnapshotInterval(openCount) });
+  const openPositions = usePositions().data?.filter(isPositionOpen) ?? [];
+  const query = usePositions({ refetchInterval: useSnapshotInterval(openPositions.length) });
+  const holdings = useHoldings().data ?? [];
   const [selectedKey, setSelectedKey] = useState<string>();
   const selected = query.data?.find((position) => getPositionKey(position) === selectedKey);
+
+  function renderListItem(item: PositionListItem) {
+    if (item.type === 'exitAll') return <ExitAllButton openPositions={openPositions} />;
+    const { key, position, title, isFirst, isLast } = item;
+    const holding = holdings.find(({ token }) => token === position.token);
+    return (
+      <Column gap="sm" style={isFirst && { paddingTop: spacing.lg }}>
+        {isFirst && <SectionLabel>{title}</SectionLabel>}
+        <GroupedItem isFirst={isFirst} isLast={isLast}>
+          <PositionRow
+            position={position}
+            isInHoldings={Boolean(holding?.boughtTodayQty)}
+            onPress={() => setSelectedKey(key)}
+          />
+        </GroupedItem>
+      </Column>
+    );
+  }
 
   if (!query.data?.length) {
     return (
@@ -75,8 +72,9 @@ export function PositionsView() {
       <QueryState query={query}>
         {(positions) => (
           <FlashList
-            data={listRows(positions)}
-            keyExtractor={({ position }) => getPositionKey(position)}
+            data={listPositionItems(positions)}
+            keyExtractor={({ key }) => key}
+            getItemType={({ type }) => type}
             maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{ paddingBottom: spacing.lg }}
@@ -87,18 +85,7 @@ export function PositionsView() {
                 <PositionsSummary positions={positions} />
               </Column>
             }
-            ListFooterComponent={openCount > 0 ? <ExitAllButton openCount={openCount} /> : null}
-            renderItem={({ item: { position, title, isFirst, isLast } }) => (
-              <Column gap="sm" style={isFirst && { paddingTop: spacing.lg }}>
-                {isFirst && <SectionLabel>{title}</SectionLabel>}
-                <GroupedItem isFirst={isFirst} isLast={isLast}>
-                  <PositionRow
-                    position={position}
-                    onPress={() => setSelectedKey(getPositionKey(position))}
-                  />
-                </GroupedItem>
-              </Column>
-            )}
+            renderItem={({ item }) => renderListItem(item)}
           />
         )}
       </QueryState>

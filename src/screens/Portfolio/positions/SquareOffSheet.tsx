@@ -8,7 +8,7 @@ import { Column } from '@/components/common/Stack';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { getInstrumentTitle } from '@/domain/instrument';
 import { formatInstrumentPrice, formatQuantity, formatSignedRupees } from '@/domain/numberFormat';
-import { createDraft } from '@/domain/orders/draft';
+import { toPriceText } from '@/domain/orders/draft';
 import { isBracketProduct, isIntradayProduct, SIDE_LABELS } from '@/domain/orders/terms';
 import { describeNetQty, getExitSide } from '@/domain/portfolio/positions';
 import { type Position, squareOffPosition } from '@/hooks/queries/positions';
@@ -43,12 +43,14 @@ export function SquareOffSheet({ position, onClose }: { position: Position; onCl
 
   function openExitTicket() {
     const price = getPositionPrice(position, useQuoteStore.getState().quotes[token]);
-    const draft = createDraft(
-      { side, qty, price, product: isClosed ? 'AMO' : product, amoProduct: product },
-      instrument,
-    );
     onClose();
-    navigation.navigate('OrderTicket', { token, side, draft });
+    navigation.navigate('OrderTicket', {
+      token,
+      side,
+      product,
+      qty,
+      price: toPriceText(price, instrument),
+    });
   }
 
   // A ticket cannot exit a BO or CO, and an intraday position does not last until an AMO is sent.

@@ -1,11 +1,20 @@
-import { Circle, DashPathEffect, Group, Line, Path, rect, vec } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Circle,
+  DashPathEffect,
+  Group,
+  Line,
+  Path,
+  rect,
+  vec,
+} from '@shopify/react-native-skia';
 
-import type { Payoff } from '@/domain/orders/payoff';
+import { getPriceRange, type Payoff } from '@/domain/orders/payoff';
 import { type Theme, tintColor } from '@/theme/themes';
 
 const VERTICAL_PADDING = 8;
 
-interface PayoffSceneProps {
+interface PayoffCanvasProps {
   payoff: Payoff;
   /** The price that the read-out above the picture describes, and its profit. */
   marker?: { price: number; profit: number };
@@ -14,13 +23,8 @@ interface PayoffSceneProps {
   colors: Theme['colors'];
 }
 
-export function getPriceRange({ points }: Payoff) {
-  const prices = points.map(({ price }) => price);
-  return { low: Math.min(...prices), high: Math.max(...prices) };
-}
-
 /** The profit line at expiry: green above zero and red below. */
-export function PayoffScene({ payoff, marker, width, height, colors }: PayoffSceneProps) {
+export function PayoffCanvas({ payoff, marker, width, height, colors }: PayoffCanvasProps) {
   const { low, high } = getPriceRange(payoff);
   const profits = payoff.points.map(({ profit }) => profit);
   // At least a rupee either way, so that a flat line still has a scale.
@@ -39,7 +43,7 @@ export function PayoffScene({ payoff, marker, width, height, colors }: PayoffSce
   ];
 
   return (
-    <Group>
+    <Canvas style={{ flex: 1 }}>
       <Line p1={vec(0, zeroY)} p2={vec(width, zeroY)} color={colors.outline} strokeWidth={1} />
       {halves.map(({ color, clip }) => (
         <Group key={color} clip={clip}>
@@ -62,6 +66,6 @@ export function PayoffScene({ payoff, marker, width, height, colors }: PayoffSce
           <Circle cx={getX(marker.price)} cy={getY(marker.profit)} r={4.5} />
         </Group>
       )}
-    </Group>
+    </Canvas>
   );
 }
