@@ -20,6 +20,7 @@ from sauda.schemas.order import (
     TradeListSchema,
 )
 from sauda.services.orders import modification, placement, preview, queries, square_off
+from sauda.services.overlay import Overlay
 
 # The bound keeps an ID inside PostgreSQL's bigint; a larger one gets 404.
 ORDER_PATH = f"/orders/{ID_PARAMETER}"
@@ -68,7 +69,7 @@ def list_orders(client_order_id: uuid.UUID | None = None, **query: Any) -> dict[
 
 @blueprint.get(ORDER_PATH)
 @blueprint.response(200, OrderDetailSchema)
-def get_order(id: int) -> queries.Overlay:
+def get_order(id: int) -> Overlay:
     """Get an order with its status history, legs and fills."""
     return queries.get_order_detail(get_current_client().id, id)
 

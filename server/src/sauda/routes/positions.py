@@ -12,6 +12,7 @@ from sauda.schemas.position import (
 )
 from sauda.services import conversions
 from sauda.services.orders import protection, queries, square_off
+from sauda.services.overlay import Overlay
 
 blueprint = create_client_blueprint("positions")
 
@@ -42,7 +43,7 @@ def exit_all_positions(**arguments: Any) -> dict[str, Any]:
 @blueprint.put("/positions/protection")
 @blueprint.arguments(ProtectionRequestSchema, as_kwargs=True)
 @blueprint.response(200, PositionSchema)
-def protect_position(**arguments: Any) -> queries.Overlay:
+def protect_position(**arguments: Any) -> Overlay:
     """Set a position's stop-loss, target and trailing step. Leaving all out removes them."""
     valuation = protection.protect_position(get_current_client().id, **arguments)
     return queries.describe_positions([valuation])[0]

@@ -92,9 +92,8 @@ def add_to_bracket(account: Account, order: Order, filled_qty: int) -> None:
 
 def describe_trade(trade: Trade) -> str:
     verb = "Bought" if trade.side is Side.BUY else "Sold"
-    return (
-        f"{verb} {trade.qty} {trade.instrument.display_name} at {format_grouped_price(trade.price)}"
-    )
+    price = format_grouped_price(trade.price)
+    return f"{verb} {trade.qty} {trade.instrument.display_name} at {price}"
 
 
 def _add_to_order(account: Account, order: Order, qty: int, value: Decimal) -> Decimal:
