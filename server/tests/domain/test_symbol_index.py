@@ -12,6 +12,7 @@ INDEX = SymbolIndex(
         SymbolEntry("M&M", "Mahindra & Mahindra", has_contracts=True),
         SymbolEntry("SBIN", "State Bank of India", has_contracts=True),
         SymbolEntry("BANKNIFTY", "NIFTY BANK", has_contracts=True),
+        SymbolEntry("NIFTYBEES", "Nippon India ETF", has_contracts=False),
     ]
 )
 
@@ -29,6 +30,7 @@ def get_symbols(matches):
         ("state ind", ["SBIN"]),
         ("bank nifty", ["BANKNIFTY"]),
         ("nifty bank", ["BANKNIFTY"]),
+        ("nifty", ["BANKNIFTY", "NIFTYBEES"]),
         ("infra", ["RELINFRA"]),
     ],
 )

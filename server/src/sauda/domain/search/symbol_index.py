@@ -18,11 +18,14 @@ class MatchRank(IntEnum):
     """How well a symbol matches; a lower value sorts first."""
 
     EXACT = 0
-    SYMBOL_PREFIX = 1
-    NAME_PREFIX = 2
-    NAME_WORDS = 3
-    SUBSTRING = 4
-    TYPO = 5
+    # A symbol with derivatives is liquid, so "nifty" finds NIFTY BANK before a thin NIFTY ETF.
+    LIQUID_SYMBOL_PREFIX = 1
+    LIQUID_NAME_PREFIX = 2
+    SYMBOL_PREFIX = 3
+    NAME_PREFIX = 4
+    NAME_WORDS = 5
+    SUBSTRING = 6
+    TYPO = 7
 
 
 @dataclass(frozen=True)
@@ -45,6 +48,7 @@ class _IndexedEntry:
     name_key: str
     # Each word has a leading space, so `" WORD" in spaced_name` tests for a word prefix.
     spaced_name: str
+    has_contracts: bool
 
 
 class SymbolIndex:
@@ -96,6 +100,7 @@ def _index_entry(entry: SymbolEntry) -> _IndexedEntry:
         symbol_key="".join(split_words(entry.symbol)),
         name_key="".join(name_words),
         spaced_name="".join(f" {word}" for word in name_words),
+        has_contracts=entry.has_contracts,
     )
 
 
@@ -103,9 +108,9 @@ def _rank_entry(entry: _IndexedEntry, key: str, words: Sequence[str]) -> MatchRa
     if key in (entry.symbol_key, entry.name_key):
         return MatchRank.EXACT
     if entry.symbol_key.startswith(key):
-        return MatchRank.SYMBOL_PREFIX
+        return MatchRank.LIQUID_SYMBOL_PREFIX if entry.has_contracts else MatchRank.SYMBOL_PREFIX
     if entry.name_key.startswith(key):
-        return MatchRank.NAME_PREFIX
+        return MatchRank.LIQUID_NAME_PREFIX if entry.has_contracts else MatchRank.NAME_PREFIX
     if all(f" {word}" in entry.spaced_name for word in words):
         return MatchRank.NAME_WORDS
     if len(key) >= _MIN_SUBSTRING_LENGTH and key in entry.symbol_key:
