@@ -7,8 +7,17 @@ import pytest
 from dev.server.exchange.random_market import RandomMarket
 from sauda.services.jobs.scheduler import run_due_jobs
 from sauda.services.ledger_check import find_ledger_discrepancies
-from tests.support.nse_files import MASTER_ROW, OPTION_ROW, build_csv
-from tests.support.orders import get_funds, get_order, get_position, list_positions, place_order
+from sauda.services.quotes.store import get_quote
+from tests.support.nse_files import MASTER_ROW, OPTION_ROW, SHARE_ROW, build_csv
+from tests.support.orders import (
+    get_funds,
+    get_order,
+    get_position,
+    list_positions,
+    list_trades,
+    place_order,
+    refuse_commands,
+)
 from tests.support.portfolio import advance_clock, list_ledger_amounts, trade_at
 from tests.support.server import expect_success
 
@@ -168,6 +177,18 @@ def test_replaced_strike_leaves_the_chain_and_refuses_orders(server, client, sha
     assert "replaced this strike" in place_order(client, call, "BUY", 125)["rejectReason"]
 
 
+def test_carried_bracket_is_closed_in_the_adjusted_contract(server, client, call, announce):
+    place_order(client, call, "BUY", 125, 30, "BO", target="10", stopLoss="10")
+    announce("split,1,2")
+    with refuse_commands(server, lambda _: True):
+        server.advance_clock(EVENING)
+
+    advance_clock(server, client, EX_DATE_MORNING)
+
+    assert [(trade["side"], trade["qty"]) for trade in list_trades(client)] == [("SELL", 250)]
+    assert list_terms(client) == [(300, 0, 0)]
+
+
 def test_stop_loss_moves_with_the_price(server, client, call, announce):
     place_order(client, call, "BUY", 125, product="NRML")
     levels = {"token": call["token"], "product": "NRML", "stopLoss": "24"}
@@ -231,6 +252,19 @@ def test_bhavcopy_from_before_the_ex_date_undoes_nothing(
 
     assert get_instrument(client, future)["lotSize"] == 250
     assert get_position(client, future)["ltp"] == "300.00"
+
+
+def test_bhavcopy_of_the_ex_date_keeps_the_adjusted_previous_close(
+    server, share, announce, import_text
+):
+    announce("split,1,2")
+    server.advance_clock("2027-01-12 18:00")
+    row = {"TradDt": "2027-01-12", "ClsPric": "303", "PrvsClsgPric": "600"}
+
+    import_text("cash-bhavcopy", build_csv(SHARE_ROW, row))
+
+    quote = get_quote(int(share["token"]))
+    assert (quote.ltp, quote.close) == (303, 300)
 
 
 def test_late_run_corrects_a_sale_made_on_the_ex_date(server, client, future, announce):

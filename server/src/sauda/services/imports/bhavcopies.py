@@ -21,6 +21,7 @@ from sauda.services.daily_values import refresh_daily_values
 from sauda.services.day_end.expiry_corrections import correct_expired_positions
 from sauda.services.imports.closing_prices import (
     get_closing_time,
+    keep_adjusted_closes,
     reject_future_rows,
     save_closing_quotes,
     save_expiry_prices,
@@ -116,7 +117,8 @@ def _store_day(creator: InstrumentCreator, rows: list[Row], updated_columns: lis
             if row["volume"] > 0
         ],
     )
-    save_closing_quotes([_build_quote(row) for row in current_rows if row["close"] > 0])
+    priced_rows = keep_adjusted_closes([row for row in current_rows if row["close"] > 0])
+    save_closing_quotes([_build_quote(row) for row in priced_rows])
 
 
 def _build_quote(row: Row) -> Quote:

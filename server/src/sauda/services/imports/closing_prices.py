@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sauda.adapters.files.table import Row, Table
 from sauda.domain.enums import Exchange
 from sauda.domain.expiry import calculate_expiry_price
-from sauda.domain.quotes import Quote
+from sauda.domain.quotes import Quote, roll_over
 from sauda.domain.time import combine_ist, get_ist_date
 from sauda.models.base import db
 from sauda.models.corporate_action import CorporateAction
@@ -43,6 +43,22 @@ def select_current_rows(rows: Sequence[Row]) -> list[Row]:
         and (
             row["token"] not in quotes or get_ist_date(quotes[row["token"]].ts) <= row["trade_date"]
         )
+    ]
+
+
+def keep_adjusted_closes(rows: Sequence[Row]) -> list[Row]:
+    """On an ex-date, replace the file's "previous_close", which may be unadjusted, with ours."""
+    ex_date_by_symbol = _get_last_ex_dates()
+    quotes = get_last_quotes(
+        row["token"]
+        for row in rows
+        if ex_date_by_symbol.get((row["exchange"], row["symbol"])) == row["trade_date"]
+    )
+    return [
+        row | {"previous_close": roll_over(quotes[row["token"]], row["trade_date"]).close}
+        if row["token"] in quotes
+        else row
+        for row in rows
     ]
 
 
