@@ -1,8 +1,9 @@
-"""Prepares the development database and serves the app."""
+"""The dev server's command line."""
 
 import signal
+import socket
 from dataclasses import replace
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime
 from pathlib import Path
 
 import click
@@ -11,15 +12,16 @@ import redis
 import sqlalchemy.exc
 from flask import Flask
 from flask_migrate import upgrade
+from gevent.pool import Pool
 from gevent.pywsgi import WSGIServer
 
 from dev.server.app import create_dev_app
 from dev.server.background import run_background_loops
-from dev.server.bhavcopy_seed import BhavcopySet, find_newest_bhavcopies
-from dev.server.clock_storage import restore_clock, store_clock
+from dev.server.clock_storage import restore_clock
 from dev.server.config import build_dev_config
-from dev.server.seed.logins import describe_logins, seed_logins
-from dev.server.seed.market import seed_market
+from dev.server.initialisation import initialise_database
+from dev.server.seed.bhavcopies import find_newest_bhavcopies
+from dev.server.seed.logins import describe_logins
 from dev.server.stand_ins import get_stand_ins
 from dev.server.storage import (
     create_database_if_missing,
@@ -28,20 +30,25 @@ from dev.server.storage import (
     replace_database_name,
 )
 from sauda.config import Config, parse_database_url
-from sauda.domain.enums import Segment
-from sauda.domain.time import IST, combine_ist, get_ist_date
-from sauda.services.calendar import get_calendar
-from sauda.services.context import get_config, get_now
-from sauda.services.transactions import transaction
+from sauda.domain.time import IST
+from sauda.services.context import get_now
 
-START_TIME_OF_DAY = time(11, 0)
+
+def parse_start_time(text: str) -> datetime:
+    start_time = datetime.fromisoformat(text)
+    return start_time if start_time.tzinfo else start_time.replace(tzinfo=IST)
 
 
 @click.command()
 @click.option("--host", default="0.0.0.0", help="The default lets a phone on the network connect.")
-@click.option("--port", envvar="PORT", default=4000)
+@click.option("--port", envvar="PORT", default=4000, help="With `npm run dev`, set PORT instead.")
 @click.option("--seed/--no-seed", default=True, help="Generate the market and the test logins.")
-@click.option("--start-time", type=datetime.fromisoformat, help="ISO 8601, for a new database.")
+@click.option(
+    "--start-time",
+    type=parse_start_time,
+    metavar="TIME",
+    help="The clock of a new database, in ISO 8601. Without an offset it is IST.",
+)
 @click.option("--reset", is_flag=True, help="Drop the development database first.")
 @click.option("--temporary", is_flag=True, help="Use a database that is dropped on exit.")
 @click.option(
@@ -59,6 +66,8 @@ def run_dev_server(
     temporary: bool,
     bhavcopy_directory: Path | None,
 ) -> None:
+    # First, so that --reset and --temporary never drop the database of a running server.
+    require_free_port(host, port)
     config = build_dev_config()
     bhavcopies = find_newest_bhavcopies(bhavcopy_directory) if bhavcopy_directory else None
     if temporary:
@@ -73,15 +82,26 @@ def run_dev_server(
             upgrade()
             if not restore_clock(get_stand_ins().clock):
                 initialise_database(start_time, bhavcopies, should_seed=seed)
+            elif start_time:
+                click.echo("The database keeps its clock. Add --reset to apply --start-time.")
             click.echo(f"Server on port {port}; its clock reads {get_now().astimezone(IST):%c} IST")
-        if seed:
-            click.echo(describe_logins())
+            if seed:
+                click.echo(describe_logins())
         with run_background_loops(app):
             serve_until_signal(app, host, port)
     finally:
         if temporary:
             drop_database(config.database_url)
             delete_redis_keys(config.redis_url, config.redis_prefix)
+
+
+def require_free_port(host: str, port: int) -> None:
+    try:
+        socket.create_server((host, port)).close()
+    except OSError as error:
+        raise click.ClickException(
+            f"Cannot listen on {host}:{port}. Stop the process that does, or set PORT.\n{error}"
+        ) from error
 
 
 def rename_storage(config: Config, name: str) -> Config:
@@ -107,32 +127,9 @@ def prepare_storage(config: Config, *, should_reset: bool) -> None:
         ) from error
 
 
-def initialise_database(
-    start_time: datetime | None, bhavcopies: BhavcopySet | None, *, should_seed: bool
-) -> None:
-    config = get_config()
-    delete_redis_keys(config.redis_url, config.redis_prefix)
-    clock = get_stand_ins().clock
-    clock.set_now(start_time or get_default_start_time(bhavcopies))
-    if bhavcopies:
-        bhavcopies.import_files()
-    # The stored clock marks the database as initialised, so it commits together with the seed.
-    with transaction():
-        if should_seed and not bhavcopies:
-            seed_market()
-        if should_seed:
-            seed_logins()
-        store_clock(clock)
-
-
-def get_default_start_time(bhavcopies: BhavcopySet | None) -> datetime:
-    yesterday = get_ist_date(datetime.now(UTC)) - timedelta(days=1)
-    last_day = bhavcopies.trade_date if bhavcopies else yesterday
-    return combine_ist(get_calendar().add_trading_days(Segment.EQ, last_day, 1), START_TIME_OF_DAY)
-
-
 def serve_until_signal(app: Flask, host: str, port: int) -> None:
-    server = WSGIServer((host, port), app, log=None)
+    # Only with a pool does the server end its open requests, which must not outlive the database.
+    server = WSGIServer((host, port), app, log=None, spawn=Pool())
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         gevent.signal_handler(signal_number, server.close)
     server.serve_forever(stop_timeout=0)

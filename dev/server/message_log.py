@@ -18,11 +18,9 @@ class MessageLog:
         self.messages: deque[Message] = deque(maxlen=MAX_MESSAGE_COUNT)
 
     def send_sms(self, phone_number: str, text: str) -> None:
-        self._record_message(Message("sms", phone_number, text))
+        self.messages.appendleft(Message("sms", phone_number, text))
+        print(f"[sms to {phone_number}] {text}", flush=True)
 
     def send_mail(self, address: str, subject: str, body: str) -> None:
-        self._record_message(Message("email", address, body))
-
-    def _record_message(self, message: Message) -> None:
-        self.messages.appendleft(message)
-        print(f"[{message.channel} to {message.recipient}] {message.body}", flush=True)
+        self.messages.appendleft(Message("email", address, body))
+        print(f"[email to {address}] {subject}: {body}", flush=True)

@@ -52,7 +52,7 @@ def add_client(arguments: dict[str, Any]) -> tuple[dict[str, str], int]:
 @blueprint.post("/sessions")
 @blueprint.arguments(ClientIdSchema, as_kwargs=True)
 def add_session(client_id: str) -> tuple[dict[str, str], int]:
-    client = db.get_or_404(Client, client_id)
+    client = db.get_or_404(Client, client_id, description=f"No client has clientId={client_id}.")
     session = create_session(client, "Test device", is_pin_verified=True)
     return {"token": encode_token(session), "expiresAt": session.expires_at.isoformat()}, 201
 

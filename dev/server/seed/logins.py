@@ -9,6 +9,7 @@ from dev.server.clients import OpeningHolding, create_client
 from sauda.domain.enums import ClientStatus, Exchange, InstrumentType, Segment
 from sauda.domain.money import round_to_paisa
 from sauda.models.base import db
+from sauda.models.client import Client
 from sauda.models.instrument import Instrument
 from sauda.services.quotes.store import get_quotes
 
@@ -64,6 +65,8 @@ def seed_logins() -> None:
 
 
 def describe_logins() -> str:
+    if db.session.get(Client, LOGINS[0].client_id) is None:
+        return "This database was created with --no-seed. Add --reset to get the test logins."
     lines = (f"  {login.client_id}  {login.description}" for login in LOGINS)
     return "\n".join(["Test logins (the code prints here; you choose the PIN):", *lines])
 

@@ -7,7 +7,7 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import func, select, text
 
-from dev.server.bhavcopy_seed import find_newest_bhavcopies
+from dev.server.seed.bhavcopies import find_newest_bhavcopies
 from sauda.domain.time import combine_ist
 from sauda.models.base import db
 from sauda.models.candle import Candle
