@@ -23,6 +23,7 @@ def register_sockets(app: Flask) -> None:
         # One socket's subscribe and unsubscribe must be handled in the order sent.
         "async_handlers": False,
         "max_http_buffer_size": MAX_MESSAGE_BYTES,
+        "allow_binary_packets": False,
         # No cookie authenticates a socket, so its origin proves nothing and is not checked.
         "cors_allowed_origins": [],
         "manage_session": False,
