@@ -15,6 +15,6 @@ def wait_until(
     deadline = time.monotonic() + timeout_seconds
     while not (value := condition()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"{condition.__qualname__} was false for {timeout_seconds} s")
+            raise TimeoutError(f"{condition!r} was false for {timeout_seconds} s")
         time.sleep(interval_seconds)
     return value
