@@ -1,10 +1,12 @@
 import json
 from decimal import Decimal
+from operator import itemgetter
 
 import pytest
 
+from sauda.models.order import Order, OutboxCommand
 from sauda.services.context import build_redis_key, get_redis
-from tests.support.database import record_statements
+from tests.support.database import read_rows, record_statements
 from tests.support.orders import (
     build_order,
     get_funds,
@@ -18,6 +20,16 @@ from tests.support.orders import (
     sum_charges,
 )
 from tests.support.server import expect_success, run_in_parallel
+
+IDENTITY_COLUMNS = {
+    "id",
+    "order_id",
+    "client_id",
+    "client_order_id",
+    "request_key",
+    "created_at",
+    "updated_at",
+}
 
 
 def test_a_market_buy_fills_and_shows_in_positions_and_funds(server, client, share):
@@ -163,13 +175,26 @@ def test_50_simultaneous_orders_against_funds_for_ten_make_ten(server, share):
     assert get_funds(client)["available"] == 50
 
 
-def test_placing_an_order_takes_seven_statements(server, client, share):
+def test_placing_an_order_takes_four_statements(server, client, share):
     place_order(client, share, "BUY", 10)
 
     with hold_gateway(server), record_statements(server.app) as statements:
         expect_success(client.post("/orders", build_order(share, "BUY", 10, 99)))
 
-    assert len(statements) <= 7
+    assert len(statements) <= 4
+
+
+def test_a_single_order_is_stored_like_the_first_slice_of_a_large_one(server, future):
+    single_client, sliced_client = (server.create_client(cash="1000000") for _ in range(2))
+
+    with hold_gateway(server), server.app.app_context():
+        expect_success(single_client.post("/orders", build_order(future, "BUY", 1755, 99)))
+        expect_success(sliced_client.post("/orders", build_order(future, "BUY", 1820, 99)))
+        rows = read_rows()
+
+    for model in (Order, OutboxCommand):
+        single, first_slice, _ = sorted(rows[model.__table__], key=itemgetter("id"))
+        assert {name for name in single if single[name] != first_slice[name]} <= IDENTITY_COLUMNS
 
 
 def test_each_answer_of_the_exchange_reaches_the_client_as_an_event(server, client, share):

@@ -57,7 +57,7 @@ class Order(OrderTermColumns, Base):
     filled_qty: Mapped[int]
     filled_value: Mapped[Decimal]
     charges: Mapped[Decimal]
-    has_depository_charge: Mapped[bool] = mapped_column(default=False)
+    has_depository_charge: Mapped[bool]
 
     margin_price: Mapped[Decimal | None]
     """The price at which the reservation is valued."""
@@ -69,19 +69,19 @@ class Order(OrderTermColumns, Base):
 
     is_held: Mapped[bool]
     """Kept on the server: an AMO, a bracket's target, or an order that waits for other orders."""
-    is_cancel_requested: Mapped[bool] = mapped_column(default=False)
-    is_status_requested: Mapped[bool] = mapped_column(default=False)
+    is_cancel_requested: Mapped[bool]
+    is_status_requested: Mapped[bool]
     command_count: Mapped[int]
-    accepted_sequence: Mapped[int] = mapped_column(default=1)
+    accepted_sequence: Mapped[int]
     """The sequence number of the NEW or REPLACE command that defines the order at the exchange."""
     final_filled_qty: Mapped[int | None]
     """Set when a cancellation overtakes fills: the order ends once this quantity is booked."""
     unfilled_notice_at: Mapped[datetime | None]
     """When the client was told that this exit rests unfilled."""
 
-    bracket_qty: Mapped[int] = mapped_column(default=0)
+    bracket_qty: Mapped[int]
     """For a BO or CO entry, the filled quantity that its legs have not yet closed."""
-    is_target_reached: Mapped[bool] = mapped_column(default=False)
+    is_target_reached: Mapped[bool]
     custom_stop_price: Mapped[Decimal | None]
     custom_target_price: Mapped[Decimal | None]
 

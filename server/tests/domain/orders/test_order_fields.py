@@ -6,6 +6,7 @@ import pytest
 
 from sauda.domain.enums import InstrumentType, OrderType, Product, Side
 from sauda.domain.orders.fields import find_field_errors
+from sauda.domain.orders.pricing import depends_on_last_price
 from sauda.domain.orders.terms import Contract, OrderTerms
 
 CASE_FILE = json.loads((Path(__file__).parents[2] / "cases" / "order_fields.json").read_text())
@@ -50,3 +51,14 @@ def test_field_errors_match_the_shared_case(case):
     errors = find_field_errors(parse_terms(case["order"]), contract, parse_decimal(case["ltp"]))
 
     assert errors == case["errors"]
+
+
+@pytest.mark.parametrize(
+    "case",
+    [case for case in CASE_FILE["cases"] if not depends_on_last_price(parse_terms(case["order"]))],
+    ids=lambda case: case["name"],
+)
+def test_terms_that_do_not_depend_on_the_last_price_have_the_same_errors_without_it(case):
+    contract = parse_contract(CASE_FILE["instruments"][case["instrument"]])
+
+    assert find_field_errors(parse_terms(case["order"]), contract, None) == case["errors"]

@@ -3,7 +3,7 @@
 import math
 from decimal import Decimal
 
-from sauda.domain.enums import OrderType, Side
+from sauda.domain.enums import OrderType, Product, Side
 from sauda.domain.money import round_to_tick
 from sauda.domain.orders.terms import Contract, OrderTerms
 
@@ -27,6 +27,12 @@ def clamp_to_band(price: Decimal, contract: Contract) -> Decimal:
     if contract.circuit_high is not None:
         price = min(price, math.floor(contract.circuit_high / tick) * tick)
     return max(price, lowest)
+
+
+def depends_on_last_price(terms: OrderTerms) -> bool:
+    """A limit buy is valued and checked at its own price, unless it has a CO's stop."""
+    is_limit_buy = terms.order_type is OrderType.LIMIT and terms.side is Side.BUY
+    return not is_limit_buy or terms.product is Product.CO
 
 
 def calculate_limit_price(

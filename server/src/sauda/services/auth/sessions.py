@@ -14,7 +14,7 @@ from sauda.models.client import Client
 from sauda.models.client_session import ClientSession, SignInCode
 from sauda.services.array_filter import build_array_filter
 from sauda.services.client_events import SESSION_ENDED_EVENT, publish_client_event
-from sauda.services.context import get_config, get_now
+from sauda.services.context import get_app_state, get_config, get_now
 from sauda.services.transactions import transaction
 
 TOKEN_ALGORITHM = "HS256"
@@ -49,13 +49,13 @@ def create_session(client: Client, device_name: str, *, is_pin_verified: bool) -
 
 def encode_token(session: ClientSession) -> str:
     # The expiry stays on the session row, which is compared with the app's clock.
-    return jwt.encode({"sid": session.id.hex}, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode({"sid": session.id.hex}, get_app_state(_load_signing_key), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> uuid.UUID:
     """Check the signature of `token`, but not whether its session is live."""
     try:
-        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, get_app_state(_load_signing_key), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise SessionEndedError from error
     return uuid.UUID(claims["sid"])

@@ -52,10 +52,17 @@ class Account:
     @cached_property
     def positions(self) -> list[Position]:
         """Open positions and those closed today. Reading them rolls earlier days' rows over."""
+        parameters = {"client_id": self.client_id}
+        rows = db.session.scalars(SELECT_POSITIONS, parameters, execution_options=REFRESH)
+        return self._roll_positions_over(rows.all())
+
+    def set_positions(self, rows: Sequence[Position]) -> None:
+        """Take all of the client's position rows from a query that ran under the lock."""
+        self.positions = self._roll_positions_over(rows)
+
+    def _roll_positions_over(self, rows: Sequence[Position]) -> list[Position]:
         positions = []
-        for position in db.session.scalars(
-            SELECT_POSITIONS, {"client_id": self.client_id}, execution_options=REFRESH
-        ).all():
+        for position in rows:
             if position.trading_date < self.today:
                 if position.net_qty == 0:
                     db.session.delete(position)

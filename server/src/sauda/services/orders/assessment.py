@@ -9,7 +9,11 @@ from sauda.domain.enums import Product, Side
 from sauda.domain.money import ZERO
 from sauda.domain.orders.fields import find_field_errors
 from sauda.domain.orders.margin import calculate_order_margin, is_fully_paid
-from sauda.domain.orders.pricing import calculate_limit_price, get_expected_price
+from sauda.domain.orders.pricing import (
+    calculate_limit_price,
+    depends_on_last_price,
+    get_expected_price,
+)
 from sauda.domain.orders.slicing import MAX_SLICE_COUNT, get_slice_qty, slice_qty
 from sauda.domain.orders.terms import (
     BRACKET_PRODUCTS,
@@ -57,10 +61,15 @@ class Assessment:
         return self.terms.qty - self.exit_qty
 
 
+class UnknownInstrumentError(InvalidFieldsError):
+    def __init__(self) -> None:
+        super().__init__({"token": "We could not find that instrument."})
+
+
 def get_order_instrument(token: int) -> Instrument:
     instrument = db.session.get(Instrument, token)
     if instrument is None:
-        raise InvalidFieldsError({"token": "We could not find that instrument."})
+        raise UnknownInstrumentError
     return instrument
 
 
@@ -70,7 +79,7 @@ def assess_order(
     """Raise InvalidFieldsError for invalid `terms`. `find_refusal` judges valid ones."""
     contract = instrument.contract
     terms = drop_unused_prices(terms)
-    ltp = get_last_price(instrument.token)
+    ltp = get_last_price(instrument.token) if depends_on_last_price(terms) else None
     # The orders that close a bracket carry its product, but none of an entry's conditions.
     is_child = existing_order is not None and existing_order.parent_id is not None
     checked_terms = replace(terms, product=Product.MIS) if is_child else terms

@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from sauda.domain.enums import OrderStatus, Product
 from sauda.domain.orders.slicing import derive_slice_id
@@ -12,8 +13,10 @@ from sauda.domain.orders.terms import OrderTerms
 from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.models.order import Order
-from sauda.services.orders.account import Account, lock_account
-from sauda.services.orders.assessment import Assessment, assess_order, get_order_instrument
+from sauda.models.position import Position
+from sauda.services.orders.account import REFRESH, Account, lock_account
+from sauda.services.orders.assessment import Assessment, UnknownInstrumentError, assess_order
+from sauda.services.orders.combined_insert import insert_submitted_order
 from sauda.services.orders.idempotency import SELECT_ORDER_IDS, check_deadline, find_request_orders
 from sauda.services.orders.lifecycle import (
     create_order,
@@ -24,8 +27,13 @@ from sauda.services.orders.lifecycle import (
 from sauda.services.orders.refusals import Refusal, find_refusal
 
 # One round trip for the usual case. It finds nothing for a repeated request or an unknown token.
-SELECT_INSTRUMENT_OF_NEW_ORDER = select(Instrument).where(
-    Instrument.token == bindparam("token"), ~SELECT_ORDER_IDS.exists()
+SELECT_INSTRUMENT_AND_POSITIONS = (
+    select(Instrument, Position)
+    .outerjoin(Position, Position.client_id == bindparam("client_id"))
+    .options(joinedload(Position.instrument, innerjoin=False))
+    .where(Instrument.token == bindparam("token"), ~SELECT_ORDER_IDS.exists())
+    .order_by(Position.id)
+    .execution_options(**REFRESH)
 )
 
 
@@ -39,12 +47,18 @@ def place_order(
     """Return the order, or its first slice, and whether this call created it."""
     with lock_account(client_id) as account:
         parameters = {"client_id": client_id, "key": client_order_id, "token": token}
-        instrument = db.session.scalar(SELECT_INSTRUMENT_OF_NEW_ORDER, parameters)
-        if instrument is None and (originals := find_request_orders(account, client_order_id)):
-            return originals[0], False
+        rows = db.session.execute(SELECT_INSTRUMENT_AND_POSITIONS, parameters).all()
+        if not rows:
+            if originals := find_request_orders(account, client_order_id, valid_until):
+                return originals[0], False
+            raise UnknownInstrumentError
         check_deadline(account, valid_until)
-        instrument = instrument or get_order_instrument(token)
-        return add_order(account, client_order_id, instrument, terms)[0], True
+        instrument = rows[0].Instrument
+        account.set_positions([row.Position for row in rows if row.Position is not None])
+        order, *other_slices = add_order(account, client_order_id, instrument, terms)
+        if order.command is not None and not other_slices:
+            insert_submitted_order(order, order.command, account.funds)
+        return order, True
 
 
 def add_order(
