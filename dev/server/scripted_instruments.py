@@ -46,7 +46,7 @@ def create_scripted_instrument(fields: dict[str, Any]) -> Instrument:
     instrument = Instrument(**_build_default_columns(columns, ltp) | columns)
     try:
         with transaction():
-            _free_identity(instrument)
+            _rename_duplicate(instrument)
             db.session.add(instrument)
             db.session.flush()
             get_stand_ins().exchange.mark_scripted(instrument.token)
@@ -57,7 +57,7 @@ def create_scripted_instrument(fields: dict[str, Any]) -> Instrument:
     return instrument
 
 
-def _free_identity(instrument: Instrument) -> None:
+def _rename_duplicate(instrument: Instrument) -> None:
     """Rename an instrument that differs only in its token, so that tests can reuse a symbol."""
     identity = {name: getattr(instrument, name) for name in IDENTITY_COLUMNS}
     if existing := db.session.scalar(select(Instrument).filter_by(**identity)):

@@ -63,7 +63,7 @@ def match_incoming_order(
     now: datetime,
 ) -> None:
     """Fill `order` against the opposite side's (price, qty) `levels`. A qty of None is no limit."""
-    _test_trigger(order, last_price, now)
+    _update_trigger_state(order, last_price, now)
     for price, qty in levels:
         _fill_order(order, price, qty, now)
 
@@ -73,7 +73,7 @@ def match_trade(
 ) -> None:
     """Trigger stops, then share `qty` among the orders that `price` reaches, best price first."""
     for order in orders:
-        _test_trigger(order, price, now)
+        _update_trigger_state(order, price, now)
     for order in sorted(
         orders, key=lambda each: each.command.side.sign * (price - each.command.price)
     ):
@@ -82,7 +82,7 @@ def match_trade(
             qty -= filled_qty
 
 
-def _test_trigger(order: ExchangeOrder, last_price: Decimal, now: datetime) -> None:
+def _update_trigger_state(order: ExchangeOrder, last_price: Decimal, now: datetime) -> None:
     trigger = order.command.trigger
     if trigger is None or order.is_triggered:
         return

@@ -23,6 +23,10 @@ class Bar(NamedTuple):
     close: float
     volume: float
 
+    @property
+    def prices(self) -> tuple[float, float, float, float]:
+        return self.open, self.high, self.low, self.close
+
 
 @dataclass(frozen=True)
 class History:
@@ -37,31 +41,17 @@ class History:
         """Return the history of a price that rises or falls steadily with this one."""
 
         def derive_bar(bar: Bar) -> Bar:
-            prices = [compute_price(price, bar.end_time) for price in bar[2:6]]
+            prices = [compute_price(price, bar.end_time) for price in bar.prices]
+            open_, high, low, close = prices[0], max(prices), min(prices), prices[-1]
             volume = bar.volume * volume_ratio
-            return Bar(*bar[:2], prices[0], max(prices), min(prices), prices[3], volume)
+            return Bar(bar.start_time, bar.end_time, open_, high, low, close, volume)
 
         return History([*map(derive_bar, self.days)], [*map(derive_bar, self.minutes)])
 
     def scale_history(self, price_ratio: float, volume_ratio: float = 1) -> "History":
-        def scale_bars(bars: list[Bar]) -> list[Bar]:
-            ratio = price_ratio
-            return [
-                Bar(
-                    start,
-                    end,
-                    open_ * ratio,
-                    high * ratio,
-                    low * ratio,
-                    close * ratio,
-                    volume * volume_ratio,
-                )
-                for start, end, open_, high, low, close, volume in bars
-            ]
+        return self.derive_history(lambda price, _: price * price_ratio, volume_ratio)
 
-        return History(scale_bars(self.days), scale_bars(self.minutes))
-
-    def keep_recent(self, day_count: int, minute_day_count: int) -> "History":
+    def keep_recent_days(self, day_count: int, minute_day_count: int) -> "History":
         days = self.days[-day_count:]
         if minute_day_count == 0:
             return History(days, [])

@@ -71,7 +71,7 @@ def build_underlying(spec: Underlying, exchange: Exchange) -> Instrument:
 def build_futures(spec: Underlying, token: int, spot: History) -> Iterator[SeededInstrument]:
     dates = expiries.list_last_weekday_expiries(spec.expiry_weekday, FUTURE_EXPIRY_COUNT)
     for index, expiry in enumerate(dates):
-        recent_spot = spot.keep_recent(FUTURE_DAY_COUNT, 2 if index == 0 else 0)
+        recent_spot = spot.keep_recent_days(FUTURE_DAY_COUNT, 2 if index == 0 else 0)
         yield SeededInstrument(
             _build_contract(spec, token, expiry),
             _derive_future_history(recent_spot, expiry, 0.4 / 6**index),
@@ -86,7 +86,9 @@ def build_options(spec: Underlying, token: int, spot: History) -> Iterator[Seede
         expiries.list_weekly_expiries if terms.is_weekly else expiries.list_last_weekday_expiries
     )
     central_step = round(spot.days[-1].close / terms.strike_step)
-    charted_spot, uncharted_spot = (spot.keep_recent(OPTION_DAY_COUNT, count) for count in (1, 0))
+    charted_spot, uncharted_spot = (
+        spot.keep_recent_days(OPTION_DAY_COUNT, count) for count in (1, 0)
+    )
     generator = random.Random(spec.symbol)
 
     for index, expiry in enumerate(list_dates(spec.expiry_weekday, terms.expiry_count)):
@@ -128,7 +130,7 @@ def build_product_futures(spec: FutureProduct) -> Iterator[SeededInstrument]:
             max_leverage=spec.max_leverage or defaults.derive_contract_leverage(margin_percent),
             band_percent=defaults.get_default_band_percent(spec.inst_type),
         )
-        own_spot = spot if index == 0 else spot.keep_recent(FUTURE_DAY_COUNT, 0)
+        own_spot = spot if index == 0 else spot.keep_recent_days(FUTURE_DAY_COUNT, 0)
         yield SeededInstrument(future, _derive_future_history(own_spot, expiry, 1 / 6**index))
 
 

@@ -62,7 +62,7 @@ def _add_instruments() -> Iterator[SeededInstrument]:
 
         related: list[SeededInstrument] = []
         if spec.symbol in BSE_SYMBOLS:
-            recent_spot = spot.keep_recent(len(spot.days), OTHER_MINUTE_DAY_COUNT)
+            recent_spot = spot.keep_recent_days(len(spot.days), OTHER_MINUTE_DAY_COUNT)
             history = recent_spot.scale_history(1, BSE_VOLUME_RATIO)
             related.append(SeededInstrument(builders.build_underlying(spec, Exchange.BSE), history))
         if spec.lot_size:
@@ -132,7 +132,7 @@ def _generate_open_interest(seeded: SeededInstrument, bar_count: int) -> list[in
 
 def _round_prices(bar: Bar, tick_size: Decimal) -> list[Decimal]:
     tick = float(tick_size)
-    return [tick_size * (round(price / tick) or 1) for price in bar[2:6]]
+    return [tick_size * (round(price / tick) or 1) for price in bar.prices]
 
 
 def _round_volume(volume: float, instrument: Instrument) -> int:
