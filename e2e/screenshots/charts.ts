@@ -1,6 +1,6 @@
 import {
   addIndicator,
-  findToken,
+  findInstrument,
   getChart,
   getChartPoint,
   openQuote,
@@ -9,6 +9,7 @@ import {
   signInToChart,
 } from '../support/charts';
 import { TRADING_DAY } from '../support/devServer';
+import { disconnectServer } from '../support/markets';
 import { placeOrder } from '../support/orders';
 import { expect, test } from '../support/screenshots';
 
@@ -18,7 +19,7 @@ test.describe('with the market open', () => {
   test('chart', async ({ app, page, server, capture }) => {
     test.slow();
     const client = await server.createClient();
-    const token = await findToken(client, 'RELIANCE');
+    const { token } = await findInstrument(client, 'RELIANCE');
     const { id } = await placeOrder(client, token, { side: 'BUY', qty: 50, orderType: 'MARKET' });
     const getFillPrice = async () =>
       Number((await client.request<{ avgPrice: string | null }>('GET', `/orders/${id}`)).avgPrice);
@@ -61,6 +62,15 @@ test.describe('with the market open', () => {
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await capture('error');
     await page.getByRole('radio', { name: '5m', exact: true }).click();
+
+    // Only the server stays unreachable, so that the app can restart with nothing in memory.
+    await page.context().setOffline(false);
+    await disconnectServer(page, server);
+    await app.relaunch();
+    await openQuote(page, 'RELIANCE');
+    await app.pressButton('Chart');
+    await getChart(page).waitFor();
+    await page.getByText(/^You are offline/).waitFor();
     await capture('offline');
   });
 
@@ -87,7 +97,7 @@ test.describe('with the market open', () => {
     await page.getByRole('button', { name: 'Portrait view' }).waitFor();
     await showCrosshair(page, 0.6, 0.3);
     await page.getByRole('button', { name: /^Buy at/ }).waitFor();
-    await page.screenshot({ path: 'screenshots/charts/landscape-dark.png' });
+    await capture('landscape', { isLandscape: true });
   });
 
   test('option chain', async ({ app, page, server, capture }) => {
@@ -135,6 +145,13 @@ test.describe('after the close', () => {
     await getChart(page).waitFor();
     await capture('closed-data-saver');
 
+    await app.pressButton('Back');
+    await app.pressButton('Option chain');
+    await page.getByRole('group', { name: /^Spot price/ }).waitFor();
+    await capture('option-chain-closed');
+    await app.pressButton('Back');
+    await app.pressButton('Chart');
+
     await page.route('**/candles?*', () => undefined);
     await page.getByRole('radio', { name: '1h' }).click();
     await capture('loading');
@@ -142,7 +159,7 @@ test.describe('after the close', () => {
 
     await server.createInstrument({ symbol: 'NEWLISTING', ltp: '250' });
     await signInToChart(app, page, client, 'NEWLISTING');
-    await page.getByText('No trades to chart yet').waitFor();
+    await page.getByRole('heading', { name: 'No trades to chart yet' }).waitFor();
     await capture('empty');
   });
 });

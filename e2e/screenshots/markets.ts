@@ -45,7 +45,7 @@ test.describe('seeded market', () => {
     await getRow(page, 'RELIANCE').click();
     await expect(page.getByRole('img', { name: /price chart/ })).toBeVisible();
     await capture('quote');
-    await app.pressButton('Add to list');
+    await app.pressButton('Change lists');
     await capture('quote-add-to-list');
     await app.pressButton('Done');
     await app.pressButton('Back');
@@ -65,6 +65,7 @@ test.describe('seeded market', () => {
     await app.pressButton('List options');
     await capture('watchlist-menu');
     await app.pressButton('Reorder or remove');
+    await page.getByRole('radio', { name: /^HDFCBANK/ }).click();
     await capture('watchlist-edit');
     await app.pressButton('Done');
 
@@ -137,6 +138,35 @@ test.describe('seeded market', () => {
     await app.pressButton(/^Lower circuit/);
     await expect(page.getByText('No matches right now')).toBeVisible();
     await capture('scan-no-matches');
+
+    await app.pressButton('Back');
+    await page.context().setOffline(true);
+    await expect(page.getByText(/^Last updated/)).toBeVisible();
+    await capture('scanner-offline');
+    await app.pressButton(/^Strong and rising/);
+    await capture('scan-results-offline');
+    await app.pressButton('Edit scan');
+    await app.pressButton('Delete scan');
+    await capture('scan-delete');
+    for (const name of ['Go back', 'Back', 'Back']) await app.pressButton(name);
+    await page.getByRole('radio', { name: 'Movers' }).click();
+    await page.getByTestId('mover-row').first().waitFor();
+    await capture('movers-offline');
+  });
+});
+
+test.describe('seeded market after the close', () => {
+  test.use({ serverOptions: { seed: true, startTime: `${TRADING_DAY}T18:00:00+05:30` } });
+
+  test('movers and scan results', async ({ app, page, server, capture }) => {
+    await app.signIn(await server.createClient());
+    await app.openTab('Markets');
+    await page.getByTestId('mover-row').first().waitFor();
+    await capture('movers-closed');
+    await page.getByRole('radio', { name: 'Scanner' }).click();
+    await app.pressButton(/^RSI above/);
+    await page.getByRole('progressbar').waitFor({ state: 'detached' });
+    await capture('scan-results-closed');
   });
 });
 

@@ -61,7 +61,7 @@ export async function createTradedShare(server: DevServer, symbol: string): Prom
   return token;
 }
 
-export async function findToken(client: TestClient, query: string): Promise<string> {
+export async function findInstrument(client: TestClient, query: string) {
   const path = `/instruments?q=${encodeURIComponent(query)}`;
-  return (await client.request<{ items: { token: string }[] }>('GET', path)).items[0]!.token;
+  return (await client.request<{ items: { token: string }[] }>('GET', path)).items[0]!;
 }

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { DevServer } from './devServer';
+
 export function getSearchField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Search instruments' });
 }
@@ -15,6 +17,13 @@ export async function addFromSearch(page: Page, query: string): Promise<void> {
   await (await reply).finished();
   await page.getByRole('progressbar').waitFor({ state: 'detached' });
   await page.getByRole('button', { name: /^Add / }).first().click();
+}
+
+/** Makes the server unreachable from the next launch on, while the preview itself still loads. */
+export async function disconnectServer(page: Page, server: DevServer): Promise<void> {
+  const isServerUrl = ({ port }: URL) => port === String(server.port);
+  await page.route(isServerUrl, (route) => route.abort());
+  await page.routeWebSocket(isServerUrl, (socket) => socket.close());
 }
 
 /** Drags the pointer from the centre of `target`, in steps, as a finger does. */

@@ -22,6 +22,8 @@ export interface CaptureOptions {
   savesImages: boolean;
 }
 
+type Capture = (name: string, options?: { isLandscape?: boolean }) => Promise<void>;
+
 async function listViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // The preview has no frames, so axe needs no second page to merge their results in.
@@ -42,12 +44,12 @@ async function listViolations(page: Page): Promise<string[]> {
  * `capture(name)` runs axe on the screen as it is, in each theme. With `savesImages` it also
  * records the screen in each theme and width, under screenshots/<scenario file>/.
  */
-export const test = base.extend<CaptureOptions & { capture: (name: string) => Promise<void> }>({
+export const test = base.extend<CaptureOptions & { capture: Capture }>({
   savesImages: [false, { option: true }],
 
   capture: async ({ page, savesImages, viewport, colorScheme }, use, testInfo) => {
     const directory = path.join(OUTPUT_DIRECTORY, path.parse(testInfo.file).name);
-    await use(async (name) => {
+    await use(async (name, { isLandscape = false } = {}) => {
       // A scenario's time grows with its number of captures.
       testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
       for (const theme of themes) {
@@ -55,7 +57,9 @@ export const test = base.extend<CaptureOptions & { capture: (name: string) => Pr
         await page.waitForTimeout(SETTLE_MS);
         expect.soft(await listViolations(page), `${name} in ${theme}`).toEqual([]);
         for (const size of savesImages ? viewports : []) {
-          await page.setViewportSize(size);
+          await page.setViewportSize(
+            isLandscape ? { width: size.height, height: size.width } : size,
+          );
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({ path: `${directory}/${name}-${theme}-${size.width}.png` });
         }

@@ -98,7 +98,8 @@ export class ChartModel {
     if (lastIndex < 0 || candles[lastIndex]?.time !== this.candles[lastIndex]!.time) return 0;
     for (let index = lastIndex - 1; index >= 0; index--) {
       const candle = candles[index]!;
-      // An update replaces a run of candles at the end, so one shared object vouches for the rest.
+      // An update replaces a run of candles at the end, so an identical object means that all
+      // earlier ones are unchanged.
       if (candle === this.candles[index]) break;
       if (!isSameCandle(candle, this.candles[index]!)) return 0;
     }

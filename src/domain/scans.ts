@@ -75,8 +75,8 @@ export function formatCondition(condition: ScanCondition, fields: ScanField[]): 
 /** "+2.35%", "3.10×", "48.2 L" */
 export function formatFieldValue(value: string, field: ScanField): string {
   if (field.unit === 'quantity') return formatCompactQuantity(toFloat(value));
-  const format = field.unit === 'percent' ? formatSignedDecimal : formatDecimal;
-  return addUnit(format(value), field);
+  const formatNumber = field.unit === 'percent' ? formatSignedDecimal : formatDecimal;
+  return addUnit(formatNumber(value), field);
 }
 
 /** Converts a typed threshold, which may be negative. Returns null unless it is a number. */

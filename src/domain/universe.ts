@@ -32,9 +32,13 @@ export function formatUniverse({ exchange, segment, contractType }: Universe): s
   return [exchange, SEGMENT_LABELS[segment], contractType].filter(Boolean).join(' ');
 }
 
-/** "As of 11:42:08" for today's session, or "Session of 8 Jan" for an earlier one. */
-export function formatListTime(list: { asOf: string; tradingDate: string }, now: number): string {
-  return list.tradingDate === getIstDate(now)
+/** "As of 11:42:08" while the list's session is running, or "At the close on 8 Jan" after it. */
+export function formatListTime(
+  list: { asOf: string; tradingDate: string },
+  now: number,
+  isClosed: boolean,
+): string {
+  return list.tradingDate === getIstDate(now) && !isClosed
     ? `As of ${formatTime(list.asOf)}`
-    : `Session of ${formatShortDate(list.tradingDate)}`;
+    : `At the close on ${formatShortDate(list.tradingDate)}`;
 }

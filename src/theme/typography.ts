@@ -22,8 +22,8 @@ export type TextVariant = keyof typeof textVariants;
 /** Buttons share a row, so a label at 200% would not fit a narrow screen. */
 export const MAX_BUTTON_FONT_SCALE = 1.3;
 
-/** The option chain's five columns share a phone's width. */
-export const MAX_TABLE_FONT_SCALE = 1.15;
+/** The limit inside a `CompactTextView`. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 /** Text that is already large grows less with the phone's setting, so that figures stay whole. */
 export function getMaxFontScale(fontSize: number): number {

@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 import {
   getMaxFontScale,
   MAX_BUTTON_FONT_SCALE,
-  MAX_TABLE_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   textVariants,
 } from '@/theme/typography';
 
@@ -12,7 +12,7 @@ const DEFAULT_BROWSER_FONT_SIZE = 16;
 /** The browser drops `maxFontSizeMultiplier`, so the components that lower it are listed here. */
 const MAX_SCALE_BY_ANCESTOR = {
   'button[aria-busy]': MAX_BUTTON_FONT_SCALE,
-  '[data-testid="strike-table"]': MAX_TABLE_FONT_SCALE,
+  '[data-testid="compact-text"]': MAX_COMPACT_FONT_SCALE,
 };
 
 function createTextRules(fontScale: number): string[] {
@@ -20,7 +20,7 @@ function createTextRules(fontScale: number): string[] {
     const selector = `[style*="font-size: ${fontSize}px"][style*="font-family: Inter"]`;
     const limits = { '': getMaxFontScale(fontSize), ...MAX_SCALE_BY_ANCESTOR };
     return Object.entries(limits).map(([ancestor, maxScale]) => {
-      const scale = Math.min(fontScale, maxScale);
+      const scale = Math.min(fontScale, maxScale, getMaxFontScale(fontSize));
       return `${ancestor} ${selector} {
         font-size: ${fontSize * scale}px !important;
         line-height: ${lineHeight * scale}px !important;

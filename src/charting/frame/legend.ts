@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/themes';
 
 import type { IndicatorPlots } from '../chartData';
 import { formatCompactFloat, formatFloat } from '../valueScale';
-import { LEGEND_ROW_HEIGHT } from './panes';
+import { LEGEND_ROW_HEIGHT, TOUCH_HEIGHT } from './panes';
 import type { Drawing, FrameContext, Pane, Shape } from './types';
 
 const MARGIN = 10;
@@ -72,7 +72,7 @@ export function buildLegend(
       ...texts,
     );
     drawing.targets.push({
-      bounds: { ...bounds, y: y - 22, height: 44 },
+      bounds: { ...bounds, y: y - TOUCH_HEIGHT / 2, height: TOUCH_HEIGHT },
       action: { kind: 'indicator', settingIndex },
     });
   });

@@ -7,6 +7,7 @@ import type { FrameContext, Pane } from './types';
 
 export const TIME_AXIS_HEIGHT = 24;
 export const LEGEND_ROW_HEIGHT = 24;
+export const TOUCH_HEIGHT = 44;
 export const VOLUME_HEIGHT_FRACTION = 0.12;
 const PANE_PADDING = 10;
 const MAX_PANE_FRACTION = 0.22;

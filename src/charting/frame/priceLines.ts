@@ -5,13 +5,12 @@ import type { ColorName } from '@/theme/themes';
 import { formatFloat, getValueY } from '../valueScale';
 import { clampNumber } from '../viewport';
 import { buildAxisTag, buildGuide, TAG_HEIGHT } from './axes';
-import { LEGEND_ROW_HEIGHT } from './panes';
+import { LEGEND_ROW_HEIGHT, TOUCH_HEIGHT } from './panes';
 import type { Drawing, FrameContext, Pane, PriceLine, Shape } from './types';
 
 const TAG_SPACING = TAG_HEIGHT + 2;
 const LABEL_PADDING = 9;
 const LABEL_MARGIN = 10;
-const TOUCH_HEIGHT = 44;
 
 /**
  * Returns a y for each tag, as near its line as it can be without covering another tag or leaving

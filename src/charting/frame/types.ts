@@ -34,7 +34,7 @@ export interface Layer {
 export type TapAction =
   { kind: 'indicator'; settingIndex: number } | { kind: 'order'; orderId: string };
 
-export interface TapTarget {
+interface TapTarget {
   bounds: Rectangle;
   action: TapAction;
 }

@@ -14,7 +14,7 @@ export type Calculator = (candle: Candle, isReplacement: boolean) => IndicatorRe
  */
 export type PlotStyle = 'line' | 'level' | 'dots' | 'histogram' | 'columns' | 'legend';
 
-export interface Output {
+interface Output {
   /** Defaults to `line`. */
   style?: PlotStyle;
   /** A number is an offset from the indicator's own colour. Defaults to the output's index. */

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
 import { spacing, type ColorName } from '@/theme/themes';
 
+import { CompactTextView } from './CompactTextView';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -30,7 +31,7 @@ export function Banner({ message, tone, icon = TONES[tone].icon }: BannerProps) 
   );
 }
 
-const Strip = styled.View<{ $background: ColorName }>(({ theme, $background }) => ({
+const Strip = styled(CompactTextView)<{ $background: ColorName }>(({ theme, $background }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type ColorName } from '@/theme/themes';
 
 import { Icon, IconBadge, type IconName } from './Icon';
@@ -40,10 +41,12 @@ export function ListRow({
   trailing,
   ...props
 }: ListRowProps) {
+  // The icon is decoration, and large text needs its width.
+  const isLargeText = useIsLargeText();
   const hasChevron = props.onPress && trailing === undefined;
   const content = (
     <>
-      {icon && <IconBadge name={icon} color={color} />}
+      {icon && !isLargeText && <IconBadge name={icon} color={color} />}
       <Column grow>
         <Text variant="body" weight="semibold" color={titleColor}>
           {title}

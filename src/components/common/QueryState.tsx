@@ -17,6 +17,8 @@ interface QueryStateProps<Data> {
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;
   empty?: ReactNode;
+  /** Pass false for reference data, whose age tells the client nothing. */
+  showsAge?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function QueryState<Data>({
   skeleton = <SkeletonRows />,
   isEmpty,
   empty,
+  showsAge = true,
   children,
 }: QueryStateProps<Data>) {
   const { data, error } = query;
@@ -43,7 +46,7 @@ export function QueryState<Data>({
   }
   return (
     <>
-      <CachedDataNote query={query} />
+      {showsAge && <CachedDataNote query={query} />}
       {isEmpty?.(data) ? empty : children(data)}
     </>
   );

@@ -6,6 +6,7 @@ import { useTheme } from 'styled-components/native';
 
 import { radii, spacing } from '@/theme/themes';
 
+import { CompactTextView } from './CompactTextView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
@@ -55,7 +56,7 @@ export function Sheet({
         }}
       >
         <Row style={{ paddingLeft: spacing.lg, paddingRight: spacing.xs }}>
-          <Column grow>
+          <CompactTextView style={{ flex: 1 }}>
             <Text role="heading" variant="subheading">
               {title}
             </Text>
@@ -64,7 +65,7 @@ export function Sheet({
                 {subtitle}
               </Text>
             )}
-          </Column>
+          </CompactTextView>
           <IconButton icon="close" label="Close" color="foregroundMuted" onPress={onClose} />
         </Row>
         {scroll ? (

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -5,10 +6,13 @@ import type { ColorName } from '@/theme/themes';
 import {
   fontFamilies,
   getMaxFontScale,
+  MAX_COMPACT_FONT_SCALE,
   textVariants,
   type FontWeight,
   type TextVariant,
 } from '@/theme/typography';
+
+import { IsCompactTextContext } from './CompactTextView';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -33,9 +37,10 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const { fontSize, lineHeight } = textVariants[variant];
+  const containerMaxScale = useContext(IsCompactTextContext) ? MAX_COMPACT_FONT_SCALE : Infinity;
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(fontSize), containerMaxScale)}
       {...(fit && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}
       style={[

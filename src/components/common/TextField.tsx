@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
 import { radii, sizes, spacing, type ColorName } from '@/theme/themes';
 import { fontFamilies, textVariants } from '@/theme/typography';
@@ -13,7 +14,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
-  /** A short note opposite the label, such as the tick size. */
+  /** A short note on the label's line, such as the tick size. */
   hint?: string;
   error?: string;
   leading?: ReactNode;
@@ -37,12 +38,23 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column grow={grow} style={{ gap: 6 }}>
       {!hideLabel && (
-        <Row wrap justify="space-between" style={{ columnGap: spacing.xs }}>
-          <Text variant="caption" color="foregroundMuted">
+        // Beside another field, a hint at the far edge would read as part of that field's label.
+        <Row
+          wrap={isLargeText}
+          justify={grow ? 'flex-start' : 'space-between'}
+          style={{ columnGap: 6 }}
+        >
+          <Text
+            variant="caption"
+            color="foregroundMuted"
+            weight="semibold"
+            style={!isLargeText && { flexShrink: 0 }}
+          >
             {label}
           </Text>
           {hint !== undefined && (

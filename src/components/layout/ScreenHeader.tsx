@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/theme/themes';
+
+// A longer title would wrap beside two actions on a narrow phone.
+const MAX_FULL_SIZE_TITLE_LENGTH = 13;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +31,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const isTab = kind === 'tab';
+  const pushedVariant = title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'subheading' : 'heading';
   return (
     <Bar style={{ paddingLeft: isTab ? spacing.lg : spacing.xs }}>
       {!isTab && (
@@ -37,8 +42,8 @@ export function ScreenHeader({
         />
       )}
       <Column grow>
-        <Row wrap style={{ columnGap: spacing.md }}>
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+        <Row wrap style={{ columnGap: spacing.sm }}>
+          <Text role="heading" variant={isTab ? 'title' : pushedVariant} fit={!title.includes(' ')}>
             {title}
           </Text>
           {titleAccessory}
@@ -56,7 +61,7 @@ export function ScreenHeader({
   );
 }
 
-const Bar = styled.View({
+const Bar = styled(CompactTextView)({
   flexDirection: 'row',
   alignItems: 'center',
   gap: spacing.xs,

@@ -12,6 +12,8 @@ import { spacing } from '@/theme/themes';
 
 import { LivePrice } from './PriceColumn';
 
+const MAX_USUAL_SYMBOL_LENGTH = 10;
+
 interface InstrumentLabelProps {
   instrument: InstrumentSummary;
   /** Follows the exchange and expiry on the second line. */
@@ -23,11 +25,13 @@ interface InstrumentLabelProps {
 export function InstrumentLabel({ instrument, detail, marks }: InstrumentLabelProps) {
   const title = getInstrumentTitle(instrument);
   const subtitle = getInstrumentSubtitle(instrument);
+  // A contract's title wraps between its words, but a lone symbol would break inside one.
+  const isOneWord = !title.includes(' ');
+  const isLongSymbol = isOneWord && title.length > MAX_USUAL_SYMBOL_LENGTH;
   const isLargeText = useIsLargeText();
   return (
     <Column grow>
-      {/* A contract's title wraps between its words; a lone symbol would break inside one. */}
-      <Text variant="body" weight="semibold" fit={!title.includes(' ')}>
+      <Text variant={isLongSymbol ? 'label' : 'body'} weight="semibold" fit={isOneWord}>
         {title}
       </Text>
       <Row wrap style={{ columnGap: 6, minHeight: 18 }}>

@@ -18,6 +18,7 @@ import { MAX_QUERY_LENGTH } from '@/domain/instrumentSearch';
 import { type InstrumentSummary, isExpired } from '@/domain/instrumentSummary';
 import { SEGMENTS } from '@/domain/quote';
 import { useInstrumentSearch } from '@/hooks/useInstrumentSearch';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { clearRecentInstrumentsWithUndo, useRecentInstruments } from '@/stores/recentInstruments';
 import { spacing } from '@/theme/themes';
@@ -32,6 +33,7 @@ type RenderRow = (instrument: InstrumentSummary) => ReactElement;
 /** The search field, its segment chips, and the results or recent instruments. */
 export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const [segment, setSegment] = useState<Segment>();
   const { isActive, results, serverQuery } = useInstrumentSearch(text, segment);
@@ -64,7 +66,7 @@ export function InstrumentSearch({ renderRow }: { renderRow: RenderRow }) {
         autoFocus
         hideLabel
         label="Search instruments"
-        placeholder="Symbol, company or contract"
+        placeholder={isLargeText ? 'Symbol' : 'Symbol, company or contract'}
         autoCapitalize="characters"
         autoComplete="off"
         returnKeyType="search"

@@ -20,7 +20,7 @@ interface TradeButtonsProps {
 /** Buy and Sell, or the reason why the client cannot trade the instrument. */
 export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
   const navigation = useNavigation();
-  const guard = useOrderActionGuard();
+  const guardOrderAction = useOrderActionGuard();
   const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const hasExpired = useIsExpired(instrument);
 
@@ -37,7 +37,7 @@ export function TradeButtons({ instrument, limitPrice }: TradeButtonsProps) {
   const limitParams = limitPrice ? { orderType: 'LIMIT' as const, price: limitPrice } : undefined;
   const priceLabel = limitPrice ? ` at ${formatInstrumentPrice(limitPrice, instrument)}` : '';
   const openTicket = (side: 'BUY' | 'SELL') =>
-    guard(() =>
+    guardOrderAction(() =>
       navigation.navigate('OrderTicket', { token: instrument.token, side, ...limitParams }),
     );
   return (

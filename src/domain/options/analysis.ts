@@ -9,7 +9,7 @@ const DISCOUNT_RATE = 0.06;
 const YEAR_MS = 365 * DAY_MS;
 const GREEK_PLACES: Record<keyof Greeks, number> = { delta: 2, gamma: 4, theta: 2, vega: 2 };
 
-export type OptionAnalysis = Greeks & { impliedVolatility: number };
+type OptionAnalysis = Greeks & { impliedVolatility: number };
 
 interface ChainSnapshot {
   expiresAt: string;

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { type StaticScreenProps, useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import { CANDLE_INTERVALS } from '@/charting/candle';
 import type { ChartLayout } from '@/charting/layout';
 import { useChartFonts } from '@/components/charts/useChartFonts';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { IconButton } from '@/components/common/IconButton';
 import { ModalWindow } from '@/components/common/ModalWindow';
 import { QueryState } from '@/components/common/QueryState';
@@ -31,8 +32,6 @@ import { IndicatorEditor } from './IndicatorEditor';
 import { IndicatorSheet } from './IndicatorSheet';
 import { LiveChart } from './LiveChart';
 
-// Below this width the six intervals fit on one row only without the screen's padding.
-const NARROW_WIDTH = 350;
 const INTERVAL_OPTIONS = CANDLE_INTERVALS.map((value) => ({ value, label: value }));
 
 function lockOrientation(orientation: 'portrait' | 'landscape'): void {
@@ -40,7 +39,7 @@ function lockOrientation(orientation: 'portrait' | 'landscape'): void {
   orientationLock.lockOrientation(orientation).catch(crashReporter.reportError);
 }
 
-export function ChartScreen({ route }: { route: { params: { token: string } } }) {
+export function ChartScreen({ route }: StaticScreenProps<{ token: string }>) {
   const { token } = route.params;
   const instrumentQuery = useInstrument(token);
   const layout = useChartLayout(token);
@@ -93,33 +92,31 @@ function InstrumentChart({
       onChange={(interval) => changeChartLayout(token, { interval })}
     />
   );
-  const header = {
-    title: getInstrumentTitle(instrument),
-    titleAccessory: marketState !== 'open' && <MarketStatusPill segment={instrument.segment} />,
-    subtitle: <QuoteLine instrument={instrument} />,
-    actions: (
-      <>
-        {isLandscape && intervalControl}
-        <IconButton
-          icon="candlestick-chart"
-          label="Chart type"
-          onPress={() => setOpenSheet('chartType')}
-        />
-        <IconButton
-          icon="stacked-line-chart"
-          label="Indicators"
-          onPress={() => setOpenSheet('indicators')}
-        />
-      </>
-    ),
-  };
+  const actions = (
+    <>
+      {isLandscape && intervalControl}
+      <IconButton
+        icon="candlestick-chart"
+        label="Chart type"
+        onPress={() => setOpenSheet('chartType')}
+      />
+      <IconButton
+        icon="stacked-line-chart"
+        label="Indicators"
+        onPress={() => setOpenSheet('indicators')}
+      />
+    </>
+  );
 
   return (
     <Background>
-      <ScreenHeader {...header} />
-      {!isLandscape && (
-        <IntervalBar $isNarrow={width < NARROW_WIDTH}>{intervalControl}</IntervalBar>
-      )}
+      <ScreenHeader
+        title={getInstrumentTitle(instrument)}
+        titleAccessory={marketState !== 'open' && <MarketStatusPill segment={instrument.segment} />}
+        subtitle={<QuoteLine instrument={instrument} />}
+        actions={actions}
+      />
+      {!isLandscape && <IntervalBar>{intervalControl}</IntervalBar>}
       <ChartFrame>
         <LiveChart
           key={layout.interval}
@@ -163,10 +160,10 @@ function InstrumentChart({
   );
 }
 
-const IntervalBar = styled.View<{ $isNarrow: boolean }>(({ $isNarrow }) => ({
-  paddingHorizontal: $isNarrow ? spacing.xs : spacing.lg,
+const IntervalBar = styled(CompactTextView)({
+  paddingHorizontal: spacing.lg,
   paddingBottom: spacing.md,
-}));
+});
 
 // The icon sits in the corner between the two axes.
 const OrientationButton = styled(IconButton)({

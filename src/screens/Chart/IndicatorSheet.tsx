@@ -22,6 +22,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { changeChartLayout } from '@/stores/chartLayouts';
 import { spacing } from '@/theme/themes';
 
@@ -44,6 +45,7 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
   const [searchText, setSearchText] = useState('');
   const [categoryIndex, setCategoryIndex] = useState(0);
   const [editedIndex, setEditedIndex] = useState<number>();
+  const isLargeText = useIsLargeText();
   const isSearching = searchText.trim() !== '';
   const isFull = indicators.length >= MAX_INDICATOR_COUNT;
 
@@ -91,7 +93,7 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
       <TextField
         label="Search indicators"
         hideLabel
-        placeholder={`Search ${INDICATORS.length} indicators`}
+        placeholder={isLargeText ? 'Search' : `Search ${INDICATORS.length} indicators`}
         leading={<Icon name="search" color="foregroundMuted" />}
         autoCapitalize="none"
         value={searchText}

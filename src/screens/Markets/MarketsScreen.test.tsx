@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/query/queryClient';
 
+import { goLive } from '../../../test/market';
 import { renderScreen } from '../../../test/render';
 import { LIST_TIME, PRICED_RELIANCE, SAVED_SCAN, SCAN_CATALOG } from '../../../test/scans';
 import { MarketsScreen } from './MarketsScreen';
@@ -30,12 +31,26 @@ function getMoversPolling() {
   return { isActive: query?.isActive(), intervalMs: query?.observers[0]?.options.refetchInterval };
 }
 
-test('a mover shows its price, change and traded value', async () => {
+test('a mover shows its price and change', async () => {
   await renderMarkets();
 
-  expect(screen.getByTestId('mover-row')).toHaveTextContent(
-    /₹125\.00 Cr1,030\.00\+30\.00 \(\+3\.00%\)/,
-  );
+  expect(screen.getByTestId('mover-row')).toHaveTextContent(/1,030\.00\+30\.00 \(\+3\.00%\)/);
+});
+
+test('the Value tab shows the traded value', async () => {
+  await renderMarkets();
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Value' }));
+
+  expect(await screen.findByText('₹125.00 Cr')).toBeVisible();
+});
+
+test('after the close, the list is dated by its session', async () => {
+  await renderMarkets();
+
+  goLive({ EQ: 'closed' });
+
+  expect(screen.getByText(/At the close on 12 Jan/)).toBeVisible();
 });
 
 test('choosing MCX asks for commodity futures', async () => {

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { MarketStatusPill } from '@/components/market/MarketStatusPill';
 import { DEFAULT_UNIVERSE } from '@/domain/universe';
+import type { MoverKind } from '@/hooks/queries/movers';
 
 import { MoversSection } from './MoversSection';
 import { ScannerSection } from './ScannerSection';
@@ -19,6 +20,7 @@ export function MarketsScreen() {
   const navigation = useNavigation();
   const [section, setSection] = useState<'movers' | 'scanner'>('movers');
   const [universe, setUniverse] = useState(DEFAULT_UNIVERSE);
+  const [moverKind, setMoverKind] = useState<MoverKind>('gainers');
   return (
     <Screen
       kind="tab"
@@ -37,7 +39,12 @@ export function MarketsScreen() {
         onChange={setSection}
       />
       {section === 'movers' ? (
-        <MoversSection universe={universe} onChangeUniverse={setUniverse} />
+        <MoversSection
+          universe={universe}
+          kind={moverKind}
+          onChangeUniverse={setUniverse}
+          onChangeKind={setMoverKind}
+        />
       ) : (
         <ScannerSection />
       )}

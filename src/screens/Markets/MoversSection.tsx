@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import styled from 'styled-components/native';
 
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { GroupedList } from '@/components/common/GroupedList';
 import { QueryState } from '@/components/common/QueryState';
 import { StateMessage } from '@/components/common/StateMessage';
@@ -13,6 +13,7 @@ import { formatCompactRupees } from '@/domain/numberFormat';
 import { formatListTime, formatUniverse, type Universe } from '@/domain/universe';
 import { type MoverKind, useMovers } from '@/hooks/queries/movers';
 import { useConnection } from '@/hooks/useConnection';
+import { useMarketState } from '@/hooks/useMarketState';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { sizes, spacing } from '@/theme/themes';
 
@@ -30,13 +31,20 @@ const EMPTY_TITLES: Record<MoverKind, string> = {
 
 interface MoversSectionProps {
   universe: Universe;
+  kind: MoverKind;
   onChangeUniverse: (universe: Universe) => void;
+  onChangeKind: (kind: MoverKind) => void;
 }
 
-export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps) {
-  const [kind, setKind] = useState<MoverKind>('gainers');
+export function MoversSection({
+  universe,
+  kind,
+  onChangeUniverse,
+  onChangeKind,
+}: MoversSectionProps) {
   const query = useMovers(universe, kind);
   const isStale = useConnection().isOffline || query.isError;
+  const isClosed = useMarketState(universe) === 'closed';
 
   return (
     <>
@@ -47,10 +55,10 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
             key={tab.kind}
             role="tab"
             aria-selected={tab.kind === kind}
-            onPress={() => setKind(tab.kind)}
+            onPress={() => onChangeKind(tab.kind)}
             $isSelected={tab.kind === kind}
           >
-            <Text fit weight="semibold" color={tab.kind === kind ? 'brand' : 'foregroundMuted'}>
+            <Text weight="semibold" color={tab.kind === kind ? 'brand' : 'foregroundMuted'}>
               {tab.label}
             </Text>
           </Tab>
@@ -80,7 +88,7 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
             onRefresh={query.refetch}
             ListHeaderComponent={
               <Text variant="caption" color="foregroundMuted" style={{ marginBottom: spacing.sm }}>
-                {`Top ${movers.items.length} · ${formatListTime(movers, getServerTime())}`}
+                {`Top ${movers.items.length} by ${kind === 'value' ? 'traded value' : 'change'} · ${formatListTime(movers, getServerTime(), isClosed)}`}
               </Text>
             }
             renderRow={({ instrument, ltp, close, tradedValue }) => (
@@ -88,13 +96,11 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
                 testID="mover-row"
                 instrument={instrument}
                 marks={
-                  <Text
-                    numeric
-                    variant="caption"
-                    color={kind === 'value' ? 'highlight' : 'foregroundMuted'}
-                  >
-                    {formatCompactRupees(tradedValue)}
-                  </Text>
+                  kind === 'value' && (
+                    <Text numeric variant="caption" color="highlight">
+                      {formatCompactRupees(tradedValue)}
+                    </Text>
+                  )
                 }
                 trailing={<PriceColumn instrument={instrument} price={{ ltp, close, isStale }} />}
               />
@@ -106,7 +112,7 @@ export function MoversSection({ universe, onChangeUniverse }: MoversSectionProps
   );
 }
 
-const TabRow = styled.View(({ theme }) => ({
+const TabRow = styled(CompactTextView)(({ theme }) => ({
   flexDirection: 'row',
   marginTop: -spacing.xs,
   borderBottomWidth: 1,

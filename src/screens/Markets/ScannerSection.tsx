@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { ListRow } from '@/components/common/ListRow';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
-import { QueryState } from '@/components/common/QueryState';
+import { CachedDataNote, QueryState } from '@/components/common/QueryState';
 import { RetryNote } from '@/components/common/RetryNote';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -26,20 +26,14 @@ const DIRECTION_ICONS = {
 export function ScannerSection() {
   const catalogQuery = useScanCatalog();
   const scansQuery = useSavedScans();
-  const refresh = () => Promise.all([catalogQuery.refetch(), scansQuery.refetch()]);
-  // The catalogue hardly changes, so the age worth showing is that of the saved scans.
-  const query = {
-    ...(catalogQuery.data && scansQuery.data ? scansQuery : catalogQuery),
-    data: catalogQuery.data,
-    refetch: refresh,
-  };
+  const refetchAll = () => Promise.all([catalogQuery.refetch(), scansQuery.refetch()]);
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}
-      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      refreshControl={<PullToRefresh onRefresh={refetchAll} />}
       contentContainerStyle={{ flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg }}
     >
-      <QueryState query={query}>
+      <QueryState query={{ ...catalogQuery, refetch: refetchAll }} showsAge={false}>
         {({ templateGroups }) => (
           <>
             <SavedScans query={scansQuery} />
@@ -62,6 +56,7 @@ function SavedScans({ query }: { query: ReturnType<typeof useSavedScans> }) {
   const navigation = useNavigation();
   return (
     <>
+      <CachedDataNote query={query} />
       <SectionLabel>My scans</SectionLabel>
       {query.isPending && <SkeletonRows rowCount={1} />}
       {query.isError && !query.data && (

@@ -1,11 +1,12 @@
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Stat } from '@/components/common/LabelledValue';
-import { Row } from '@/components/common/Stack';
 import { toFloat } from '@/domain/decimal';
 import { formatDecimal, MISSING_VALUE } from '@/domain/numberFormat';
 import { analyseOption, formatVolatility } from '@/domain/options/analysis';
 import { countDaysBetween } from '@/domain/time';
 import type { ChainRow, ExpiryChain } from '@/hooks/queries/optionChain';
 import { getServerTime } from '@/services/realtime/serverTime';
+import { spacing } from '@/theme/themes';
 
 /** Returns the mean IV of the call and the put at the strike nearest to the forward price. */
 function getAtmVolatility(chain: ExpiryChain, now: number): number | undefined {
@@ -39,13 +40,13 @@ export function ChainSummary({ chain }: { chain: ExpiryChain }) {
   const now = getServerTime();
   const { putCallRatio } = chain;
   return (
-    <Row gap="sm" align="flex-start">
+    <CompactTextView style={{ flexDirection: 'row', gap: spacing.sm }}>
       <Stat
         label="Put/call ratio"
         value={putCallRatio ? formatDecimal(putCallRatio) : MISSING_VALUE}
       />
       <Stat label="ATM IV" value={formatVolatility(getAtmVolatility(chain, now))} align="center" />
       <Stat label="Expires" value={describeExpiry(chain, now)} align="right" />
-    </Row>
+    </CompactTextView>
   );
 }

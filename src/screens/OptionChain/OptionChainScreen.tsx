@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -11,12 +11,13 @@ import { MarketStatusPill } from '@/components/market/MarketStatusPill';
 import { QuoteLine } from '@/components/market/QuoteLine';
 import { formatShortDate } from '@/domain/time';
 import { useOptionChain } from '@/hooks/queries/optionChain';
+import { sizes } from '@/theme/themes';
 
 import { ChainSummary } from './ChainSummary';
 import { OptionSheet, type OptionSelection } from './OptionSheet';
 import { StrikeList } from './StrikeList';
 
-export function OptionChainScreen({ route }: { route: { params: { token: string } } }) {
+export function OptionChainScreen({ route }: StaticScreenProps<{ token: string }>) {
   const { token } = route.params;
   const navigation = useNavigation();
   const [expiry, setExpiry] = useState<string>();
@@ -42,6 +43,7 @@ export function OptionChainScreen({ route }: { route: { params: { token: string 
             aria-label={showsGreeks ? 'Show open interest' : 'Show Greeks'}
             variant="text"
             size="small"
+            style={{ minWidth: sizes.touchTarget, paddingLeft: 0 }}
             onPress={() => setShowsGreeks(!showsGreeks)}
           />
         )

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Stat } from '@/components/common/LabelledValue';
 import { Note } from '@/components/common/Note';
 import { Sheet } from '@/components/common/Sheet';
-import { Column, Row } from '@/components/common/Stack';
+import { Row } from '@/components/common/Stack';
 import { QuoteLine } from '@/components/market/QuoteLine';
+import { StatGrid } from '@/components/market/StatGrid';
 import { TradeButtons } from '@/components/market/TradeButtons';
 import { getInstrumentSubtitle, getInstrumentTitle, type OptionType } from '@/domain/instrument';
 import { formatCompactQuantity, formatQuantity } from '@/domain/numberFormat';
@@ -54,20 +54,20 @@ export function OptionSheet({ chain, selection, onClose }: OptionSheetProps) {
       footer={<TradeButtons instrument={instrument} />}
     >
       <QuoteLine instrument={instrument} variant="subheading" />
-      <Row gap="sm" align="flex-start">
-        <Column grow gap="md">
-          <Stat label="IV" value={formatVolatility(analysis?.impliedVolatility)} />
-          <Stat label="Open interest" value={formatCompactQuantity(quote?.oi ?? option.oi)} />
-        </Column>
-        <Column grow gap="md">
-          <Stat label="Delta" value={formatGreek(analysis, 'delta')} align="center" />
-          <Stat label="Gamma" value={formatGreek(analysis, 'gamma')} align="center" />
-        </Column>
-        <Column grow gap="md">
-          <Stat label="Theta" value={formatGreek(analysis, 'theta')} align="right" />
-          <Stat label="Vega" value={formatGreek(analysis, 'vega')} align="right" />
-        </Column>
-      </Row>
+      <StatGrid
+        rows={[
+          [
+            ['IV', formatVolatility(analysis?.impliedVolatility)],
+            ['Delta', formatGreek(analysis, 'delta')],
+            ['Theta', formatGreek(analysis, 'theta')],
+          ],
+          [
+            ['Open interest', formatCompactQuantity(quote?.oi ?? option.oi)],
+            ['Gamma', formatGreek(analysis, 'gamma')],
+            ['Vega', formatGreek(analysis, 'vega')],
+          ],
+        ]}
+      />
       {hintsOn && (
         <Note>
           {`Delta is how much the price moves when ${instrument.symbol} rises ₹1. Theta is how much it loses in a day.`}

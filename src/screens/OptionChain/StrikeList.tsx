@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Text } from '@/components/common/Text';
 import { parseDecimal } from '@/domain/decimal';
@@ -29,7 +30,7 @@ interface StrikeListProps {
 
 export function StrikeList({ chain, showsGreeks, onSelect, onRefresh }: StrikeListProps) {
   const { rows } = chain;
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [visibleTokens, setVisibleTokens] = useState<string[]>([]);
   useQuoteSubscription(visibleTokens);
 
@@ -48,8 +49,9 @@ export function StrikeList({ chain, showsGreeks, onSelect, onRefresh }: StrikeLi
         : [...rows.slice(0, spotIndex), 'spot', ...rows.slice(spotIndex)],
     [rows, spotIndex],
   );
+  const visibleRowCount = (height / fontScale - SURROUNDING_HEIGHT) / ROW_HEIGHT;
   const [initialIndex] = useState(() =>
-    Math.max(0, (spotIndex ?? 0) - Math.floor((height - SURROUNDING_HEIGHT) / ROW_HEIGHT / 2)),
+    Math.max(0, (spotIndex ?? 0) - Math.max(1, Math.floor(visibleRowCount / 2))),
   );
   const maximumOi = Math.max(...rows.flatMap(({ call, put }) => [call?.oi ?? 0, put?.oi ?? 0]));
 
@@ -64,7 +66,7 @@ export function StrikeList({ chain, showsGreeks, onSelect, onRefresh }: StrikeLi
   );
 
   return (
-    <Table testID="strike-table">
+    <Table>
       <StrikeHeader showsGreeks={showsGreeks} />
       <FlashList
         data={items}
@@ -109,7 +111,7 @@ function SpotLine({ chain }: { chain: ExpiryChain }) {
   );
 }
 
-const Table = styled.View(({ theme }) => ({
+const Table = styled(CompactTextView)(({ theme }) => ({
   flex: 1,
   marginHorizontal: -spacing.lg,
   backgroundColor: theme.colors.cardBackground,

@@ -11,9 +11,9 @@ import { formatCompactQuantity, formatDecimal, formatInstrumentPrice } from '@/d
 import { formatGreek, formatVolatility } from '@/domain/options/analysis';
 import type { ChainOption, ChainRow, ExpiryChain } from '@/hooks/queries/optionChain';
 import { useConnection } from '@/hooks/useConnection';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuoteStore } from '@/stores/quotes';
 import { spacing, tintColor } from '@/theme/themes';
-import { MAX_TABLE_FONT_SCALE } from '@/theme/typography';
 
 import type { OptionSelection } from './OptionSheet';
 import { useOptionAnalysis } from './useOptionAnalysis';
@@ -33,7 +33,7 @@ interface StrikeRowProps {
 }
 
 function CellText(props: TextProps) {
-  return <Text numeric fit maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} {...props} />;
+  return <Text numeric fit {...props} />;
 }
 
 function formatStrike(strike: string): string {
@@ -41,13 +41,20 @@ function formatStrike(strike: string): string {
 }
 
 export function StrikeHeader({ showsGreeks }: { showsGreeks: boolean }) {
+  const isStacked = useIsLargeText();
   const renderLabel = (label: string) => (
     <CellText variant="caption" color="foregroundMuted" align="center">
       {label}
     </CellText>
   );
   const renderSide = (optionType: OptionType) => (
-    <View style={[getSideStyle(optionType), { minHeight: 32 }]}>
+    <View
+      style={[
+        getSideStyle(optionType),
+        { minHeight: 32 },
+        isStacked && getStackedSideStyle(optionType),
+      ]}
+    >
       {renderLabel(showsGreeks ? 'IV · Delta' : `${TYPE_NAMES[optionType]} OI`)}
       {renderLabel(`${TYPE_NAMES[optionType]} LTP`)}
     </View>
@@ -88,6 +95,7 @@ function OptionCell({
   // The list subscribes to the rows in view. Rows mounted beyond its edges only read.
   const quote = useQuoteStore(({ quotes }) => quotes[option.token]);
   const { isOffline } = useConnection();
+  const isStacked = useIsLargeText();
   const price = quote?.ltp ?? option.ltp;
   const oi = quote?.oi ?? option.oi;
   const priceText = formatInstrumentPrice(price, chain.sampleOption);
@@ -98,9 +106,12 @@ function OptionCell({
       aria-label={`${formatStrike(strike)} ${TYPE_NAMES[optionType]}, price ${priceText}, open interest ${oiText}`}
       onPress={() => onSelect({ option, optionType, strike })}
       $isInTheMoney={optionType === inTheMoneyType}
-      style={getSideStyle(optionType)}
+      style={[getSideStyle(optionType), isStacked && getStackedSideStyle(optionType)]}
     >
-      <Column grow align={optionType === 'CE' ? 'flex-start' : 'flex-end'}>
+      <Column
+        align={optionType === 'CE' ? 'flex-start' : 'flex-end'}
+        style={isStacked ? { alignSelf: 'stretch' } : { flex: 1 }}
+      >
         {showsGreeks ? (
           <GreekValues chain={chain} optionType={optionType} strike={strike} price={price} />
         ) : (
@@ -153,7 +164,17 @@ function getSideStyle(optionType: OptionType) {
     justifyContent: 'space-between',
     gap: spacing.xs,
     minHeight: ROW_HEIGHT - 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
+  } as const;
+}
+
+/** With large text the price goes above the other figures. */
+function getStackedSideStyle(optionType: OptionType) {
+  return {
+    flexDirection: 'column-reverse',
+    alignItems: optionType === 'CE' ? 'flex-start' : 'flex-end',
+    gap: 0,
+    paddingVertical: spacing.xs,
   } as const;
 }
 

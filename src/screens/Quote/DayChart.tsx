@@ -1,28 +1,26 @@
-import { Canvas, LinearGradient, Path } from '@shopify/react-native-skia';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
 
-import { buildSparklinePaths } from '@/charting/sparkline';
+import { getPeriodStart } from '@/charting/periods';
 import { CachedDataNote } from '@/components/common/QueryState';
 import { RetryNote } from '@/components/common/RetryNote';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { getIstDate, IST_OFFSET_MS, toEpochMs } from '@/domain/time';
 import { useCandles } from '@/hooks/useCandles';
-import { type ColorName, tintColor } from '@/theme/themes';
+import type { ColorName } from '@/theme/themes';
 
 const CHART_HEIGHT = 72;
-const STROKE_WIDTH = 2;
+
+// A static import would evaluate Skia at every start-up.
+const Sparkline = lazy(async () => ({ default: (await import('./Sparkline')).Sparkline }));
 
 /** The latest session's price line. */
 export function DayChart({ token, color }: { token: string; color: ColorName }) {
-  const lineColor = useTheme().colors[color];
   const [width, setWidth] = useState(0);
   const { query, candles } = useCandles(token, '5m');
 
   const lastTime = candles[candles.length - 1]?.time ?? 0;
-  const dayStart = toEpochMs(getIstDate(lastTime)) - IST_OFFSET_MS;
+  const dayStart = getPeriodStart(lastTime, 'day');
   const dayCandles = candles.filter(({ time }) => time >= dayStart);
 
   function renderContent() {
@@ -36,25 +34,16 @@ export function DayChart({ token, color }: { token: string; color: ColorName }) 
       );
     }
     const prices = [dayCandles[0].open, ...dayCandles.map(({ close }) => close)];
-    const paths = buildSparklinePaths(prices, { width, height: CHART_HEIGHT }, STROKE_WIDTH);
     return (
-      <View accessible role="img" aria-label="The day’s price chart">
-        <Canvas style={{ width, height: CHART_HEIGHT }}>
-          <Path path={paths.area}>
-            <LinearGradient
-              start={{ x: 0, y: 0 }}
-              end={{ x: 0, y: CHART_HEIGHT }}
-              colors={[tintColor(lineColor, 0.28), tintColor(lineColor, 0)]}
-            />
-          </Path>
-          <Path
-            path={paths.line}
-            color={lineColor}
-            style="stroke"
-            strokeWidth={STROKE_WIDTH}
-            strokeJoin="round"
-          />
-        </Canvas>
+      <View
+        accessible
+        role="img"
+        aria-label="The day’s price chart"
+        style={{ height: CHART_HEIGHT }}
+      >
+        <Suspense>
+          <Sparkline prices={prices} size={{ width, height: CHART_HEIGHT }} color={color} />
+        </Suspense>
       </View>
     );
   }
@@ -65,7 +54,7 @@ export function DayChart({ token, color }: { token: string; color: ColorName }) 
       style={{ minHeight: CHART_HEIGHT, justifyContent: 'center' }}
     >
       {width > 0 && renderContent()}
-      <CachedDataNote query={query} />
+      {query.isError && <CachedDataNote query={query} />}
     </View>
   );
 }

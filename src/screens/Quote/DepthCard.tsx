@@ -20,8 +20,9 @@ import { useDepth, useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing, tintColor } from '@/theme/themes';
 
 const LEVEL_INDICES = [0, 1, 2, 3, 4];
-// Narrower than this, as at 320 wide or with large text, the two sides stack.
-const MIN_SIDE_WIDTH = 140;
+// A side needs these widths at the default text size. Where two do not fit, the sides stack.
+const PRICE_CHARACTER_WIDTH = 7;
+const ORDERS_AND_QTY_WIDTH = 74;
 
 export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   const depth = useDepth(instrument.token);
@@ -29,11 +30,14 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   const { isOffline } = useConnection();
   const isClosed = useMarketState(instrument) === 'closed';
   const hasExpired = useIsExpired(instrument);
-  const isStale = useQuote(instrument.token)?.isStale ?? true;
+  const quote = useQuote(instrument.token);
+  const { fontScale } = useWindowDimensions();
+  const priceLength = formatInstrumentPrice(quote?.ltp, instrument).length;
+  const minWidth = (priceLength * PRICE_CHARACTER_WIDTH + ORDERS_AND_QTY_WIDTH) * fontScale;
   const maxQty = Math.max(1, ...[...bids, ...asks].map(({ qty }) => qty));
-  const sideProps = { instrument, maxQty, isStale };
+  const sideProps = { instrument, maxQty, minWidth, isStale: quote?.isStale ?? true };
 
-  /** Returns nothing while depth is on its way, so that the blank table holds its place. */
+  /** Returns nothing while depth is on its way, so that the blank table keeps its height. */
   function getEmptyMessage(): string | undefined {
     if (bids.length + asks.length > 0) return undefined;
     if (hasExpired) return 'An expired contract has no bids or offers.';
@@ -44,13 +48,13 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   const emptyMessage = getEmptyMessage();
 
   return (
-    <Card style={{ paddingHorizontal: spacing.md }}>
+    <Card style={{ paddingHorizontal: 10 }}>
       <Column gap="sm" style={{ paddingHorizontal: spacing.xs }}>
         <SectionLabel>Market depth</SectionLabel>
         {emptyMessage && <Text color="foregroundMuted">{emptyMessage}</Text>}
       </Column>
       {!emptyMessage && (
-        <Row wrap gap="sm" align="flex-start">
+        <Row wrap gap="xs" align="flex-start">
           <DepthSide {...sideProps} side="Bid" levels={bids} />
           <DepthSide {...sideProps} side="Offer" levels={asks} />
         </Row>
@@ -64,17 +68,17 @@ interface DepthSideProps {
   side: 'Bid' | 'Offer';
   levels: DepthLevel[];
   maxQty: number;
+  minWidth: number;
   isStale: boolean;
 }
 
-function DepthSide({ instrument, side, levels, maxQty, isStale }: DepthSideProps) {
+function DepthSide({ instrument, side, levels, maxQty, minWidth, isStale }: DepthSideProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const liveColor = side === 'Bid' ? 'gain' : 'loss';
   const color = isStale ? 'foregroundStale' : liveColor;
   const totalQty = levels.reduce((total, level) => total + level.qty, 0);
   return (
-    <Column style={{ flexGrow: 1, flexBasis: MIN_SIDE_WIDTH * fontScale, gap: 2 }}>
+    <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth, gap: 2 }}>
       <DepthRow cells={[side, 'Orders', 'Qty']} priceColor="foregroundMuted" isMuted />
       {LEVEL_INDICES.map((index) => {
         const level = levels[index];
@@ -107,7 +111,10 @@ function DepthSide({ instrument, side, levels, maxQty, isStale }: DepthSideProps
           </View>
         );
       })}
-      <DepthRow cells={['Total', '', formatCompactQuantity(totalQty)]} isMuted={isStale} />
+      <DepthRow
+        cells={['Total', '', totalQty > 0 ? formatCompactQuantity(totalQty) : MISSING_VALUE]}
+        isMuted={isStale}
+      />
     </Column>
   );
 }
@@ -133,7 +140,7 @@ function DepthRow({ cells, priceColor = 'foregroundMuted', isMuted }: DepthRowPr
       <Cell
         align="right"
         color={isMuted ? 'foregroundMuted' : 'foreground'}
-        style={{ minWidth: '35%', flexShrink: 0, paddingLeft: spacing.sm }}
+        style={{ minWidth: '35%', flexShrink: 0, paddingLeft: spacing.xs }}
       >
         {qty}
       </Cell>

@@ -46,6 +46,12 @@ test('a derivative shows its open interest', async () => {
   expect(screen.getByLabelText('Open interest: 13.0 L')).toBeVisible();
 });
 
+test('a held share shows its quantity', async () => {
+  await renderQuote(RELIANCE, { 'GET /holdings': { items: [{ token: RELIANCE.token, qty: 50 }] } });
+
+  expect(await screen.findByText('50 held')).toBeVisible();
+});
+
 test('shows each level of the market depth', async () => {
   await renderQuote(RELIANCE);
 

@@ -60,7 +60,7 @@ export function QuoteScreen({ route }: StaticScreenProps<QuoteParams>) {
           <IconButton
             icon={isListed ? 'bookmark' : 'bookmark-border'}
             color={isListed ? 'brand' : 'foreground'}
-            label="Add to list"
+            label={isListed ? 'Change lists' : 'Add to list'}
             onPress={() => setIsChoosingList(true)}
           />
         </>

@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-import styled from 'styled-components/native';
-
 import { Card } from '@/components/common/Card';
-import { Stat, ValueRow } from '@/components/common/LabelledValue';
-import { Column, Row } from '@/components/common/Stack';
+import { Column } from '@/components/common/Stack';
+import { type StatEntry, StatGrid } from '@/components/market/StatGrid';
 import { type DecimalValue, parseDecimal, toFloat } from '@/domain/decimal';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import {
@@ -12,21 +9,17 @@ import {
   formatQuantity,
   MISSING_VALUE,
 } from '@/domain/numberFormat';
-import type { Quote } from '@/domain/quote';
 import { formatDate } from '@/domain/time';
 import { type Instrument, useCircuitLimitPolling } from '@/hooks/queries/instruments';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuote } from '@/hooks/useQuote';
-import { type ColorName, spacing } from '@/theme/themes';
+import { spacing } from '@/theme/themes';
 
-const MARKER_SIZE = 10;
+import { RangeBar } from './RangeBar';
 
 interface StatsCardProps {
   instrument: InstrumentSummary;
   limits: Pick<Instrument, 'circuitLow' | 'circuitHigh'> | undefined;
 }
-
-type StatEntry = [label: string, value: string];
 
 function isOutsideLimits(price: number, limits: StatsCardProps['limits']): boolean {
   return (
@@ -76,79 +69,18 @@ export function StatsCard({ instrument, limits }: StatsCardProps) {
   return (
     <Card style={{ gap: spacing.md }}>
       <Column gap="sm">
-        <StatRow
+        <StatGrid
           color={color}
-          entries={[
-            ['Low', formatPrice(quote?.low)],
-            ['High', formatPrice(quote?.high)],
+          rows={[
+            [
+              ['Low', formatPrice(quote?.low)],
+              ['High', formatPrice(quote?.high)],
+            ],
           ]}
         />
         <RangeBar quote={quote} color={quote?.isStale ? 'foregroundStale' : 'brand'} />
       </Column>
-      {rows.map((entries, index) => (
-        <StatRow key={index} entries={entries} color={color} />
-      ))}
+      <StatGrid rows={rows} color={color} />
     </Card>
   );
 }
-
-function StatRow({ entries, color }: { entries: StatEntry[]; color: ColorName }) {
-  if (useIsLargeText()) {
-    return entries.map(([label, value]) => (
-      <ValueRow key={label} label={label} value={value} color={color} />
-    ));
-  }
-  return (
-    <Row gap="xs" align="flex-start">
-      {entries.map(([label, value], index) => (
-        <Column grow key={label}>
-          <Stat
-            label={label}
-            value={value}
-            color={color}
-            align={index === entries.length - 1 ? 'right' : 'left'}
-          />
-        </Column>
-      ))}
-    </Row>
-  );
-}
-
-/** The day's range, filled from the open to the last price. */
-function RangeBar({ quote, color }: { quote: Quote | undefined; color: ColorName }) {
-  const { open, high, low } = quote ?? {};
-  if (!quote || !open || !high || !low) return <Track />;
-  const getPercent = (price: number) => (high === low ? 50 : ((price - low) / (high - low)) * 100);
-  const [openPercent, ltpPercent] = [getPercent(open), getPercent(quote.ltp)];
-  return (
-    <View style={{ justifyContent: 'center' }}>
-      <Track />
-      <Fill
-        $color={color}
-        style={{
-          left: `${Math.min(openPercent, ltpPercent)}%`,
-          width: `${Math.abs(ltpPercent - openPercent)}%`,
-        }}
-      />
-      <Marker $color={color} style={{ left: `${ltpPercent}%` }} />
-    </View>
-  );
-}
-
-const Track = styled.View(({ theme }) => ({
-  height: 4,
-  borderRadius: 2,
-  backgroundColor: theme.colors.outline,
-}));
-
-const Fill = styled(Track)<{ $color: ColorName }>(({ theme, $color }) => ({
-  position: 'absolute',
-  backgroundColor: theme.colors[$color],
-}));
-
-const Marker = styled(Fill)({
-  width: MARKER_SIZE,
-  height: MARKER_SIZE,
-  marginLeft: -MARKER_SIZE / 2,
-  borderRadius: MARKER_SIZE / 2,
-});

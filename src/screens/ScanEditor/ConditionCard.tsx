@@ -86,7 +86,7 @@ export function ConditionCard(props: ConditionCardProps) {
         <Touchable
           aria-label={`Comparison ${number}: ${OPERATOR_LABELS[op]}`}
           onPress={() => setOpenSheet('operator')}
-          style={!isStacked && { flex: 1 }}
+          style={!isStacked && { width: '44%' }}
         >
           <InputFrame $border="outline">
             <Text style={{ flexGrow: 1 }}>{OPERATOR_LABELS[op]}</Text>
@@ -152,6 +152,7 @@ function SignToggle({ number, value, onChange }: SignToggleProps) {
       onPress={() => onChange({ value: value.startsWith('-') ? value.slice(1) : `-${value}` })}
       style={{
         minWidth: sizes.touchTarget,
+        paddingHorizontal: spacing.sm,
         height: sizes.touchTarget,
         marginLeft: -spacing.sm,
         marginRight: -spacing.xs,

@@ -96,12 +96,12 @@ export function ScanEditorScreen({ route }: StaticScreenProps<ScanEditorParams>)
         )
       }
     >
-      <QueryState query={catalogQuery}>
+      <QueryState query={catalogQuery} showsAge={false}>
         {({ fields }) => (
           <>
             <TextField
               label="Scan name"
-              placeholder="Morning breakouts"
+              placeholder="Breakouts"
               maxLength={MAX_SCAN_NAME_LENGTH}
               value={form.name}
               error={form.nameError}

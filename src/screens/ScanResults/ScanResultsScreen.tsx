@@ -14,6 +14,7 @@ import { formatCondition, type ScanDefinition } from '@/domain/scans';
 import { formatListTime } from '@/domain/universe';
 import { useScanCatalog, useScanResults } from '@/hooks/queries/scans';
 import { useConnection } from '@/hooks/useConnection';
+import { useMarketState } from '@/hooks/useMarketState';
 import type { Schema } from '@/services/api/types';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { spacing } from '@/theme/themes';
@@ -34,6 +35,7 @@ export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams
   const fields = useScanCatalog().data?.fields ?? [];
   const query = useScanResults(scan);
   const isStale = useConnection().isOffline || query.isError;
+  const isClosed = useMarketState(scan.universe) === 'closed';
   const editScan = () =>
     isDraft ? navigation.goBack() : navigation.navigate('ScanEditor', { scan });
 
@@ -78,7 +80,7 @@ export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams
             data={results.items}
             keyExtractor={({ token }) => token}
             onRefresh={query.refetch}
-            ListHeaderComponent={<ResultSummary results={results} />}
+            ListHeaderComponent={<ResultSummary results={results} isClosed={isClosed} />}
             renderRow={(match) => <ScanMatchRow match={match} fields={fields} isStale={isStale} />}
           />
         )}
@@ -87,7 +89,12 @@ export function ScanResultsScreen({ route }: StaticScreenProps<ScanResultsParams
   );
 }
 
-function ResultSummary({ results }: { results: Schema<'ScanResult'> }) {
+interface ResultSummaryProps {
+  results: Schema<'ScanResult'>;
+  isClosed: boolean;
+}
+
+function ResultSummary({ results, isClosed }: ResultSummaryProps) {
   const { items, matchCount, scannedCount } = results;
   const order = items.length < matchCount ? `The ${items.length} most traded` : 'Most traded first';
   return (
@@ -96,7 +103,7 @@ function ResultSummary({ results }: { results: Schema<'ScanResult'> }) {
         {`${formatQuantity(matchCount)} of ${formatQuantity(scannedCount)} ${matchCount === 1 ? 'matches' : 'match'}`}
       </Text>
       <Text variant="caption" color="foregroundMuted">
-        {`${order} · ${formatListTime(results, getServerTime())}`}
+        {`${order} · ${formatListTime(results, getServerTime(), isClosed)}`}
       </Text>
     </Column>
   );

@@ -20,6 +20,7 @@ import {
 } from '@/domain/watchlists';
 import { refetchActiveQueries } from '@/hooks/queries/refetchActiveQueries';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useOwnershipLabels } from '@/hooks/useOwnershipLabels';
 import { useConnectionStore } from '@/stores/connection';
 import { pushToast } from '@/stores/toasts';
 import {
@@ -34,7 +35,6 @@ import { spacing } from '@/theme/themes';
 import { IndexStrip } from './IndexStrip';
 import { SearchEntry } from './SearchEntry';
 import { SortSheet } from './SortSheet';
-import { useOwnershipLabels } from './useOwnershipLabels';
 import { WatchlistMenu } from './WatchlistMenu';
 import { WatchlistNameForm } from './WatchlistNameForm';
 import { WatchlistRow } from './WatchlistRow';
@@ -125,8 +125,8 @@ function WatchlistRows({ watchlist }: { watchlist: Watchlist }) {
       drawDistance={DRAW_DISTANCE}
       onRefresh={refetchActiveQueries}
       // With large text a fixed strip would leave no room for the rows.
-      ListHeaderComponent={isLargeText ? <IndexStrip /> : null}
-      ListHeaderComponentStyle={{ marginBottom: spacing.md }}
+      ListFooterComponent={isLargeText ? <IndexStrip /> : null}
+      ListFooterComponentStyle={{ marginTop: spacing.md }}
       renderRow={(instrument) => (
         <WatchlistRow
           watchlistId={watchlist.id}
