@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type ColorName, spacing } from '@/theme/themes';
 
 import { Column, Row } from './Stack';
@@ -21,6 +22,7 @@ interface ValueRowProps extends LabelledValueProps {
 
 /** A label on the left and its value on the right, or on the next line if both do not fit. */
 export function ValueRow({ label, value, color, emphasis, accessory, testID }: ValueRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Row
       wrap
@@ -36,7 +38,8 @@ export function ValueRow({ label, value, color, emphasis, accessory, testID }: V
       {accessory}
       <Text
         numeric
-        variant={emphasis ? 'body' : 'label'}
+        fit={!value.includes(' ')}
+        variant={emphasis && !isLargeText ? 'body' : 'label'}
         weight={emphasis ? 'semibold' : 'regular'}
         color={color}
         align="right"
@@ -53,7 +56,9 @@ interface StatProps extends LabelledValueProps {
 }
 
 /** A small label above its value. Several in a `Row` share its width. */
-export function Stat({ label, value, color, align, testID }: StatProps) {
+export function Stat({ label, value, color, align: requestedAlign, testID }: StatProps) {
+  // With large text the row wraps, and a lone figure belongs at the left.
+  const align = useIsLargeText() ? 'left' : requestedAlign;
   return (
     <Column
       accessible

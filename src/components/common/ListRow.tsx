@@ -6,7 +6,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type ColorName } from '@/theme/themes';
 
 import { Icon, IconBadge, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -41,9 +41,11 @@ export function ListRow({
   trailing,
   ...props
 }: ListRowProps) {
-  // The icon is decoration, and large text needs its width.
+  // Large text needs the row's width, so the icon is dropped and the value moves under the title.
   const isLargeText = useIsLargeText();
   const hasChevron = props.onPress && trailing === undefined;
+  // The mark of a switch, radio or checkbox is narrow enough to stay beside the title.
+  const isTrailingBelow = isLargeText && Boolean(trailing) && props['aria-checked'] === undefined;
   const content = (
     <>
       {icon && !isLargeText && <IconBadge name={icon} color={color} />}
@@ -56,13 +58,16 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && value !== undefined && <Text color="foregroundMuted">{value}</Text>}
+        {isTrailingBelow && <Row style={{ marginTop: spacing.xs }}>{trailing}</Row>}
       </Column>
-      {value !== undefined && (
+      {!isLargeText && value !== undefined && (
         <Text color="foregroundMuted" align="right" style={{ maxWidth: '50%' }}>
           {value}
         </Text>
       )}
-      {hasChevron ? <Icon name="chevron-right" size={20} color="foregroundMuted" /> : trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="foregroundMuted" />}
+      {!isTrailingBelow && trailing}
     </>
   );
   if (!props.onPress) return <View style={ROW_STYLE}>{content}</View>;

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing, type ColorName } from '@/theme/themes';
 
 import { Chip, CHIP_HIT_SLOP } from './Chip';
@@ -46,9 +47,11 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  layout = 'fill',
+  layout: requestedLayout = 'fill',
   trailing,
 }: SegmentedControlProps<Value>) {
+  // Equal widths would break large labels inside a word.
+  const layout = useIsLargeText() && requestedLayout === 'equal' ? 'fill' : requestedLayout;
   const isCompact = useWindowDimensions().width < COMPACT_SCREEN_WIDTH && layout === 'fill';
   const [chipFrames, setChipFrames] = useState<Partial<Record<Value, LayoutRectangle>>>({});
 

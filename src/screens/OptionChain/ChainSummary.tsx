@@ -1,33 +1,38 @@
 import { CompactTextView } from '@/components/common/CompactTextView';
 import { Stat } from '@/components/common/LabelledValue';
 import { toFloat } from '@/domain/decimal';
+import type { OptionType } from '@/domain/instrument';
 import { formatDecimal, MISSING_VALUE } from '@/domain/numberFormat';
-import { analyseOption, formatVolatility } from '@/domain/options/analysis';
+import { formatVolatility } from '@/domain/options/analysis';
 import { countDaysBetween } from '@/domain/time';
 import type { ChainRow, ExpiryChain } from '@/hooks/queries/optionChain';
+import { useQuote } from '@/hooks/useQuote';
 import { getServerTime } from '@/services/realtime/serverTime';
 import { spacing } from '@/theme/themes';
 
+import { useOptionAnalysis } from './useOptionAnalysis';
+
+function findAtmRow({ rows, forwardPrice }: ExpiryChain): ChainRow | undefined {
+  const getDistance = (row: ChainRow) => Math.abs(toFloat(row.strike) - toFloat(forwardPrice ?? 0));
+  return [...rows].sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+function useLiveVolatility(chain: ExpiryChain, row: ChainRow | undefined, optionType: OptionType) {
+  const option = optionType === 'CE' ? row?.call : row?.put;
+  const price = useQuote(option?.token)?.ltp ?? option?.ltp ?? null;
+  const strike = row?.strike ?? '0';
+  return useOptionAnalysis(chain, { optionType, strike, price })?.impliedVolatility;
+}
+
 /** Returns the mean IV of the call and the put at the strike nearest to the forward price. */
-function getAtmVolatility(chain: ExpiryChain, now: number): number | undefined {
-  const getDistance = (row: ChainRow) =>
-    Math.abs(toFloat(row.strike) - toFloat(chain.forwardPrice ?? 0));
-  const [row] = [...chain.rows].sort((first, second) => getDistance(first) - getDistance(second));
-  if (!row) return undefined;
-  const volatilities = [
-    analyseOption(
-      chain,
-      { optionType: 'CE', strike: row.strike, price: row.call?.ltp ?? null },
-      now,
-    ),
-    analyseOption(
-      chain,
-      { optionType: 'PE', strike: row.strike, price: row.put?.ltp ?? null },
-      now,
-    ),
-  ].flatMap((analysis) => analysis?.impliedVolatility ?? []);
-  if (volatilities.length === 0) return undefined;
-  return volatilities.reduce((sum, volatility) => sum + volatility) / volatilities.length;
+function useAtmVolatility(chain: ExpiryChain): number | undefined {
+  const row = findAtmRow(chain);
+  const callVolatility = useLiveVolatility(chain, row, 'CE');
+  const putVolatility = useLiveVolatility(chain, row, 'PE');
+  if (callVolatility === undefined || putVolatility === undefined) {
+    return callVolatility ?? putVolatility;
+  }
+  return (callVolatility + putVolatility) / 2;
 }
 
 function describeExpiry({ expiresAt }: ExpiryChain, now: number): string {
@@ -38,6 +43,7 @@ function describeExpiry({ expiresAt }: ExpiryChain, now: number): string {
 
 export function ChainSummary({ chain }: { chain: ExpiryChain }) {
   const now = getServerTime();
+  const atmVolatility = useAtmVolatility(chain);
   const { putCallRatio } = chain;
   return (
     <CompactTextView style={{ flexDirection: 'row', gap: spacing.sm }}>
@@ -45,7 +51,7 @@ export function ChainSummary({ chain }: { chain: ExpiryChain }) {
         label="Put/call ratio"
         value={putCallRatio ? formatDecimal(putCallRatio) : MISSING_VALUE}
       />
-      <Stat label="ATM IV" value={formatVolatility(getAtmVolatility(chain, now))} align="center" />
+      <Stat label="ATM IV" value={formatVolatility(atmVolatility)} align="center" />
       <Stat label="Expires" value={describeExpiry(chain, now)} align="right" />
     </CompactTextView>
   );

@@ -71,6 +71,19 @@ it('shows a dash for the IV of an option priced below its intrinsic value', asyn
   expect(screen.getByLabelText('IV: –')).toBeOnTheScreen();
 });
 
+it('raises the at-the-money IV when the live premiums rise', async () => {
+  await renderChain();
+  await screen.findByLabelText(/^ATM IV: \d/);
+  const getAtmIv = () =>
+    parseFloat(screen.getByLabelText(/^ATM IV/).props['aria-label'].split(': ')[1]);
+  const snapshotIv = getAtmIv();
+
+  publishQuote('C2', 30);
+  publishQuote('P2', 22);
+
+  expect(getAtmIv()).toBeGreaterThan(snapshotIv);
+});
+
 it('loads another expiry', async () => {
   await renderChain();
   await screen.findByLabelText('Expires: Tomorrow');
