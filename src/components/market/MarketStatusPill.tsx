@@ -6,7 +6,7 @@ import { useConnection } from '@/hooks/useConnection';
 import { useMarketState } from '@/hooks/useMarketState';
 
 // Below this width at the default text size, the long label would not fit beside a title.
-const MIN_LONG_LABEL_WIDTH = 380;
+const MIN_LONG_LABEL_WIDTH = 370;
 
 /** Shows whether `segment` is trading. The offline banner takes its place when offline. */
 export function MarketStatusPill({ segment = 'EQ' }: { segment?: Segment }) {
