@@ -44,6 +44,8 @@ export async function openScreen(app: PreviewApp, page: Page, name: ScreenName):
     const options = { name: new RegExp(pattern) };
     await page.getByRole('button', options).or(page.getByRole('radio', options)).first().click();
   }
+  // A screen that is loaded lazily is blank at first.
+  await page.getByRole('heading').first().waitFor();
 }
 
 /** Closes every sheet and screen above the tabs. */

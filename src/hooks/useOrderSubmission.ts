@@ -1,5 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import {
   type OrderRequest,
@@ -11,7 +17,9 @@ import { pushToast } from '@/stores/toasts';
 import { useOrderActionGuard } from './useOrderActionGuard';
 
 export function playConfirmHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Medium);
+  // On Android, `impactAsync` would need the VIBRATE permission, and `Confirm` Android 11.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Long_Press);
+  else void impactAsync(ImpactFeedbackStyle.Medium);
 }
 
 /** Sends a request that creates orders, and tells the client its outcome. */

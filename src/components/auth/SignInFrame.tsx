@@ -8,6 +8,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Card, DIAGONAL_GRADIENT } from '@/components/common/Card';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radii, sizes, spacing } from '@/theme/themes';
 
 import { AppMark } from './AppMark';
@@ -26,6 +27,7 @@ interface SignInFrameProps {
 export function SignInFrame({ title, description, children }: SignInFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <LinearGradient
@@ -49,9 +51,11 @@ export function SignInFrame({ title, description, children }: SignInFrameProps) 
           <Text variant={isShort ? 'title' : 'display'} style={{ marginTop: spacing.md }}>
             Sauda
           </Text>
-          <Text color="foregroundMuted" align="center">
-            Shares, F&O, currency and commodities
-          </Text>
+          {!isLargeText && (
+            <Text color="foregroundMuted" align="center">
+              Shares, F&O, currency and commodities
+            </Text>
+          )}
         </Column>
         <StepCard>
           <Column gap="xs">

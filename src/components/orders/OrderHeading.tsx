@@ -8,6 +8,7 @@ import {
   type InstrumentIdentity,
 } from '@/domain/instrument';
 import type { Side } from '@/domain/orders/terms';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { SidePill } from './OrderPills';
 
@@ -22,15 +23,20 @@ interface OrderHeadingProps {
 
 /** The two lines that name an order, a trade or a basket's leg. */
 export function OrderHeading({ side, instrument, details, trailing }: OrderHeadingProps) {
+  const isStacked = useIsLargeText();
+  const title = (
+    <Text variant="body" weight="semibold" style={{ flexGrow: 1 }}>
+      {getInstrumentTitle(instrument)}
+    </Text>
+  );
   return (
     <Column gap="xs">
       <Row wrap gap="sm">
         {side && <SidePill side={side} />}
-        <Text variant="body" weight="semibold" style={{ flexGrow: 1 }}>
-          {getInstrumentTitle(instrument)}
-        </Text>
+        {!isStacked && title}
         {trailing}
       </Row>
+      {isStacked && title}
       <Text variant="caption" color="foregroundMuted">
         {[getInstrumentSubtitle(instrument), ...details].join(' · ')}
       </Text>

@@ -48,7 +48,13 @@ export function AmountRow({
             </Row>
           }
           end={
-            <Text fit numeric variant="body" weight="semibold" color={amountColor}>
+            <Text
+              fit
+              numeric
+              variant={isStacked ? 'label' : 'body'}
+              weight="semibold"
+              color={amountColor}
+            >
               {amount}
             </Text>
           }

@@ -1,5 +1,6 @@
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/themes';
 
 // The longest amount that fits a 320-point screen at the display size.
@@ -13,6 +14,7 @@ interface HeadlineAmountProps {
 
 /** The figure that leads a hero card. */
 export function HeadlineAmount({ label, value, color }: HeadlineAmountProps) {
+  const longVariant = useIsLargeText() ? 'heading' : 'title';
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`}>
       <Text variant="caption" color="foregroundMuted">
@@ -21,7 +23,7 @@ export function HeadlineAmount({ label, value, color }: HeadlineAmountProps) {
       <Text
         fit
         numeric
-        variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+        variant={value.length > MAX_DISPLAY_LENGTH ? longVariant : 'display'}
         color={color}
       >
         {value}

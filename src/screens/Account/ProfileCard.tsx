@@ -5,6 +5,7 @@ import { Pill } from '@/components/common/Pill';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SEGMENT_LABELS } from '@/domain/instrument';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Schema } from '@/services/api/types';
 import { spacing } from '@/theme/themes';
 
@@ -14,14 +15,17 @@ function getInitials(name: string): string {
 }
 
 export function ProfileCard({ client }: { client: Schema<'Client'> }) {
+  const isLargeText = useIsLargeText();
   return (
     <HeroCard style={{ gap: spacing.lg }}>
       <Row gap="md">
-        <Avatar aria-hidden>
-          <Text variant="heading" color="brandContrast">
-            {getInitials(client.name)}
-          </Text>
-        </Avatar>
+        {!isLargeText && (
+          <Avatar aria-hidden>
+            <Text variant="heading" color="brandContrast">
+              {getInitials(client.name)}
+            </Text>
+          </Avatar>
+        )}
         <Column grow>
           <Text variant="heading">{client.name}</Text>
           <Text color="foregroundMuted" selectable>

@@ -22,6 +22,7 @@ import type { Quote } from '@/domain/quote';
 import { formatShortDate } from '@/domain/time';
 import type { BasketLeg } from '@/hooks/queries/baskets';
 import { useInstrument } from '@/hooks/queries/instruments';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuote, useQuotes } from '@/hooks/useQuote';
 
 import { PayoffCanvas } from './PayoffCanvas';
@@ -60,6 +61,8 @@ function PayoffDetails({ legs, instrument }: { legs: PayoffLeg[]; instrument: In
   const marker = price === undefined ? undefined : { price, profit: calculateProfit(legs, price) };
   const formatLevel = (level: number) => formatInstrumentPrice(toScaled(level), instrument);
 
+  const axisLevels = useIsLargeText() ? [low, high] : [low, (low + high) / 2, high];
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-4, 4])
@@ -88,7 +91,7 @@ function PayoffDetails({ legs, instrument }: { legs: PayoffLeg[]; instrument: In
         </View>
       </GestureDetector>
       <Row aria-hidden justify="space-between">
-        {[low, (low + high) / 2, high].map((level) => (
+        {axisLevels.map((level) => (
           <Text key={level} numeric variant="caption" color="foregroundMuted">
             {formatLevel(level)}
           </Text>

@@ -14,6 +14,7 @@ import { PagedCardList } from '@/components/orders/CardList';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { formatTimestamp } from '@/domain/time';
 import { type InboxMessage, useMarkRead, useNotifications } from '@/hooks/queries/notifications';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getServerTime } from '@/services/realtime/serverTime';
 import type { ColorName } from '@/theme/themes';
 
@@ -27,6 +28,7 @@ const BADGES: Record<InboxMessage['kind'], { name: IconName; color: ColorName }>
 
 function MessageCard({ message }: { message: InboxMessage }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { orderId, token } = message;
   return (
     <Touchable
@@ -39,11 +41,11 @@ function MessageCard({ message }: { message: InboxMessage }) {
     >
       <Card>
         <Row gap="md" align="flex-start">
-          <IconBadge {...BADGES[message.kind]} />
+          {!isLargeText && <IconBadge {...BADGES[message.kind]} />}
           <Column grow gap="xs">
             <Text weight="semibold">{message.title}</Text>
             <Text color="foregroundMuted">{message.body}</Text>
-            <Row gap="sm">
+            <Row wrap gap="sm">
               <Text variant="caption" color="foregroundMuted" numeric>
                 {formatTimestamp(message.createdAt, getServerTime())}
               </Text>

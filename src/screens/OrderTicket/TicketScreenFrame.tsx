@@ -17,7 +17,7 @@ function TicketSubtitle({ instrument }: Pick<Ticket, 'instrument'>) {
   const quote = useQuote(instrument.token);
   const changePercent = quote && getChangePercent(quote.ltp, quote.close);
   return (
-    <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+    <Text variant="caption" color="foregroundMuted">
       {`${getInstrumentSubtitle(instrument)} · `}
       <Text numeric variant="caption" color={quote?.isStale ? 'foregroundStale' : undefined}>
         {formatInstrumentPrice(quote?.ltp, instrument)}

@@ -4,6 +4,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
+import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
 import { parseDecimal } from '@/domain/decimal';
 import { formatRupees, formatSignedRupees } from '@/domain/numberFormat';
 import type { Schema } from '@/services/api/types';
@@ -19,19 +20,18 @@ export function RiskStatusCard({ status }: { status: Schema<'RiskStatus'> }) {
 
   return (
     <HeroCard>
-      <Row gap="sm" justify="space-between" wrap>
-        <Text variant="caption" color="foregroundMuted">
-          Today’s P&L after charges
-        </Text>
+      <Row>
         <Pill
           dot
           label={isBlocked ? 'EXITS ONLY' : 'TRADING OPEN'}
           color={isBlocked ? 'loss' : 'gain'}
         />
       </Row>
-      <Text fit numeric variant="display" color={getPnlColor(dayPnl)}>
-        {formatSignedRupees(dayPnl)}
-      </Text>
+      <HeadlineAmount
+        label="Today’s P&L after charges"
+        value={formatSignedRupees(dayPnl)}
+        color={getPnlColor(dayPnl)}
+      />
       {limit && (
         <ProgressBar
           fraction={usedFraction}

@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 import { DigitsField } from '@/components/auth/DigitsField';
 import { SignInFrame } from '@/components/auth/SignInFrame';
@@ -67,7 +66,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ clientId: string }>) {
         key={String(isCodeWithdrawn)}
         label="Code"
         digitCount={CODE_LENGTH}
-        autoComplete={Platform.select({ android: 'sms-otp', default: 'one-time-code' })}
+        autoComplete="one-time-code"
         editable={!isCodeWithdrawn}
         autoFocus={!isCodeWithdrawn}
         value={code}

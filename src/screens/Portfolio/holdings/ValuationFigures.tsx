@@ -1,9 +1,11 @@
 import { ValueRow } from '@/components/common/LabelledValue';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { HeadlineAmount } from '@/components/portfolio/HeadlineAmount';
-import type { Scaled } from '@/domain/decimal';
+import { type Scaled, toScaled } from '@/domain/decimal';
 import { formatRupees, formatSignedPercent, formatSignedRupees } from '@/domain/numberFormat';
 import { getReturnPercent, type Valuation } from '@/domain/portfolio/holdings';
+
+const CRORE = toScaled(10_000_000);
 
 interface ValuationFiguresProps {
   valuation: Valuation;
@@ -13,7 +15,8 @@ interface ValuationFiguresProps {
 export function ValuationFigures({ valuation, isStale }: ValuationFiguresProps) {
   const { invested, current, overallPnl, todayPnl } = valuation;
   const getPnlProps = (pnl: Scaled) => ({
-    value: `${formatSignedRupees(pnl)} (${formatSignedPercent(getReturnPercent(pnl, current))})`,
+    // A crore and its percentage need the room that paise would take.
+    value: `${formatSignedRupees(pnl, Math.abs(pnl) < CRORE ? 2 : 0)} (${formatSignedPercent(getReturnPercent(pnl, current))})`,
     color: getPnlColor(pnl, isStale),
   });
   return (

@@ -43,7 +43,8 @@ export function PositionDetailSheet({ position, onAction, onClose }: PositionDet
     navigation.navigate('OrderTicket', { token, product, side: netQty > 0 ? 'BUY' : 'SELL' });
   }
 
-  const secondaryButton = { grow: true, variant: 'secondary', size: 'small' } as const;
+  // Natural widths, since equal thirds would break "Convert" with large text.
+  const secondaryButton = { variant: 'secondary', size: 'small', style: { flexGrow: 1 } } as const;
   return (
     <Sheet
       visible

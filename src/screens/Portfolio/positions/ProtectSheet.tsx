@@ -14,6 +14,7 @@ import { parsePrice } from '@/domain/orders/draft';
 import { calculatePositionPnl, describeNetQty } from '@/domain/portfolio/positions';
 import { checkProtection, type ProtectionLevels } from '@/domain/portfolio/protection';
 import { type Position, useProtectPosition } from '@/hooks/queries/positions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOrderActionGuard } from '@/hooks/useOrderActionGuard';
 import { getErrorMessage } from '@/services/api/errors';
 import { pushToast } from '@/stores/toasts';
@@ -28,6 +29,8 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
   const { token, product, instrument, protection } = position;
   const { ltp } = usePositionPnl(position);
   const mutation = useProtectPosition();
+  const isLargeText = useIsLargeText();
+  const LevelsLayout = isLargeText ? Column : Row;
   const guard = useOrderActionGuard();
   const [texts, setTexts] = useState({
     stopLoss: protection?.stopLoss ?? '',
@@ -105,21 +108,31 @@ export function ProtectSheet({ position, onClose }: { position: Position; onClos
         </Column>
       }
     >
-      <Row gap="sm" align="flex-start">
-        <TextField grow label="Stop-loss" placeholder="Price" {...getFieldProps('stopLoss')} />
-        <TextField grow label="Target" placeholder="Price" {...getFieldProps('target')} />
-      </Row>
+      <LevelsLayout gap="md" align="stretch">
+        <TextField
+          grow={!isLargeText}
+          label="Stop-loss"
+          placeholder="Price"
+          {...getFieldProps('stopLoss')}
+        />
+        <TextField
+          grow={!isLargeText}
+          label="Target"
+          placeholder="Price"
+          {...getFieldProps('target')}
+        />
+      </LevelsLayout>
       <TextField
         label="Trailing step"
         hint="Optional"
-        placeholder="Moves the stop as you gain"
+        placeholder="Rupees"
         {...getFieldProps('trailStep')}
       />
       {renderOutcome('stopLoss', 'P&L at the stop-loss')}
       {renderOutcome('target', 'P&L at the target')}
       <Note>
         We exit at market when either price trades, even with the app closed. A gap can fill beyond
-        your price.
+        your price. A trailing step moves the stop as you gain.
       </Note>
       {product === 'CNC' && (
         <Note icon="schedule">
