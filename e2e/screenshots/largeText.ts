@@ -56,8 +56,12 @@ test('a large account at 200%', async ({ app, page, server, capture }) => {
   await page.getByTestId('watchlist-row').click();
 
   await app.pressButton('Buy');
-  await expect(new OrderScreens(page, app).confirmButton).toBeEnabled();
+  const screens = new OrderScreens(page, app);
+  await expect(screens.confirmButton).toBeEnabled();
   await capture('ticket');
+  await screens.fillFields({ Quantity: '900000' });
+  await page.getByRole('button', { name: 'Add funds' }).waitFor();
+  await capture('ticket-short-of-funds');
 
   for (const name of SCREEN_NAMES) {
     await returnToTabs(page);

@@ -2,6 +2,8 @@ import { Button, type ButtonVariant } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
+import { MAX_BUTTON_FONT_SCALE } from '@/theme/typography';
 
 import type { Blocker } from './blockers';
 
@@ -19,13 +21,21 @@ interface ConfirmBarProps {
 
 export function ConfirmBar(props: ConfirmBarProps) {
   const { label, variant, blocker, isReady, disabled, isSubmitting, onConfirm } = props;
+  // A field announces its own error, and those blockers have no action.
+  useLiveRegionAnnouncement(blocker?.action && blocker.message);
   const isWaiting = !blocker && !isReady && !isSubmitting;
   return (
     <>
       {blocker && (
         <Row gap="sm" testID="confirm-blocker">
           <Icon name="error-outline" size={18} color="warning" />
-          <Text aria-live="polite" variant="caption" style={{ flex: 1 }}>
+          {/* The bar does not scroll, so a long reason at full scale would cover the form. */}
+          <Text
+            aria-live="polite"
+            variant="caption"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            style={{ flex: 1 }}
+          >
             {blocker.message}
           </Text>
           {blocker.action && <Button size="small" variant="secondary" {...blocker.action} />}

@@ -34,7 +34,7 @@ export function OrderHeading({ side, instrument, details, trailing }: OrderHeadi
       <Row wrap gap="sm">
         {side && <SidePill side={side} />}
         {!isStacked && title}
-        {trailing}
+        <Row style={!isStacked && { marginLeft: 'auto' }}>{trailing}</Row>
       </Row>
       {isStacked && title}
       <Text variant="caption" color="foregroundMuted">

@@ -41,7 +41,7 @@ export function AmountRow({
         <Line
           start={
             <Row wrap style={{ columnGap: spacing.sm }}>
-              <Text variant="body" weight="semibold" fit={!title.includes(' ')}>
+              <Text variant="body" weight="semibold" fit={!/[ -]/.test(title)}>
                 {title}
               </Text>
               {badges}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { CLIENT } from '../../../test/accountData';
 import { NO_REPLY } from '../../../test/apiStub';
 import { buildInstrument } from '../../../test/instruments';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
@@ -51,4 +52,14 @@ test('nothing is sent while offline', async () => {
 
   expect(await screen.findByText(/offline/i)).toBeOnTheScreen();
   expect(api.getRequests(ROUTE)).toEqual([]);
+});
+
+test('a GTT in an inactive segment shows a note in place of Buy and Sell', async () => {
+  const params = { instrument: SHARE, terms: { kind: 'single' as const } };
+  await renderScreen(<InstructionEditorScreen route={{ params }} />, {
+    'GET /client': { ...CLIENT, segmentsEnabled: ['COM'] },
+  });
+
+  expect(await screen.findByText(/^Equity trading is not active/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Buy' })).toBeNull();
 });

@@ -7,10 +7,8 @@ import { Screen } from '@/components/layout/Screen';
 import { InactiveSegmentNote } from '@/components/market/InactiveSegmentNote';
 import { QuoteLine } from '@/components/market/QuoteLine';
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
-import { SIDE_OPTIONS } from '@/components/orders/OrderPills';
 import { getInstrumentTitle } from '@/domain/instrument';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
-import { getCarryProduct } from '@/domain/orders/terms';
 import {
   createInstructionDraft,
   findInstructionErrors,
@@ -42,21 +40,6 @@ const KIND_OPTIONS = [
   { value: 'single', label: 'GTT' },
   { value: 'oco', label: 'GTT OCO' },
 ] as const;
-const ORDER_TYPE_OPTIONS = [
-  { value: 'MARKET', label: 'Market' },
-  { value: 'LIMIT', label: 'Limit' },
-] as const;
-
-function explainKind({ kind }: InstructionDraft, instrument: InstrumentSummary): string {
-  const product = getCarryProduct(instrument);
-  const validity = instrument.expiry ? 'until the contract expires' : 'for a year';
-  return {
-    alert: `We watch ${validity} and tell you once, in your inbox and by e-mail.`,
-    single: `We watch ${validity} and place one ${product} order when the trigger trades. No funds are blocked, so keep enough for that day.`,
-    oco: `We watch ${validity} and exit your ${product} quantity at market at whichever price trades first. One price is enough. It never opens a position.`,
-  }[kind];
-}
-
 export function InstructionEditorScreen({ route }: StaticScreenProps<InstructionEditorParams>) {
   const { instrument, terms, id } = route.params;
   const navigation = useNavigation();
@@ -133,36 +116,13 @@ export function InstructionEditorScreen({ route }: StaticScreenProps<Instruction
       {isEntryBlocked ? (
         <InactiveSegmentNote segment={instrument.segment} />
       ) : (
-        <>
-          <Note>{explainKind(draft, instrument)}</Note>
-          {draft.kind !== 'alert' && (
-            <SegmentedControl
-              label="Side"
-              layout="equal"
-              options={SIDE_OPTIONS}
-              value={draft.side}
-              onChange={(side) => changeDraft({ side })}
-            />
-          )}
-          {draft.kind === 'single' && (
-            <SegmentedControl
-              label="Order type"
-              layout="equal"
-              options={ORDER_TYPE_OPTIONS}
-              value={draft.isLimit ? 'LIMIT' : 'MARKET'}
-              onChange={(type) =>
-                changeDraft({ isLimit: type === 'LIMIT', price: draft.price || draft.trigger })
-              }
-            />
-          )}
-          <InstructionFields
-            instrument={instrument}
-            draft={draft}
-            errors={errors}
-            ltp={ltp}
-            onChange={changeDraft}
-          />
-        </>
+        <InstructionFields
+          instrument={instrument}
+          draft={draft}
+          errors={errors}
+          ltp={ltp}
+          onChange={changeDraft}
+        />
       )}
     </Screen>
   );

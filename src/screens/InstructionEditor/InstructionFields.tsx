@@ -1,9 +1,13 @@
+import { Note } from '@/components/common/Note';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
 import { StepperField } from '@/components/common/StepperField';
+import { SIDE_OPTIONS } from '@/components/orders/OrderPills';
 import type { Scaled } from '@/domain/decimal';
 import type { InstrumentSummary } from '@/domain/instrumentSummary';
 import { formatQuantity, formatSignedPercent, getChangePercent } from '@/domain/numberFormat';
 import { parsePrice, stepPrice, stepQty } from '@/domain/orders/draft';
+import { getCarryProduct } from '@/domain/orders/terms';
 import {
   type InstructionDraft,
   type InstructionErrors,
@@ -16,6 +20,21 @@ interface InstructionFieldsProps {
   errors: InstructionErrors;
   ltp: Scaled | undefined;
   onChange: (changes: Partial<InstructionDraft>) => void;
+}
+
+const ORDER_TYPE_OPTIONS = [
+  { value: 'MARKET', label: 'Market' },
+  { value: 'LIMIT', label: 'Limit' },
+] as const;
+
+function explainKind({ kind }: InstructionDraft, instrument: InstrumentSummary): string {
+  const product = getCarryProduct(instrument);
+  const validity = instrument.expiry ? 'until the contract expires' : 'for a year';
+  return {
+    alert: `We watch ${validity} and tell you once, in your inbox and by e-mail.`,
+    single: `We watch ${validity} and place one ${product} order when the trigger trades. No funds are blocked, so keep enough for that day.`,
+    oco: `We watch ${validity} and exit your ${product} quantity at market at whichever price trades first. One price is enough. It never opens a position.`,
+  }[kind];
 }
 
 function describeDistance(text: string, ltp: Scaled | undefined): string | undefined {
@@ -33,6 +52,28 @@ export function InstructionFields({
 }: InstructionFieldsProps) {
   return (
     <Column gap="md">
+      <Note>{explainKind(draft, instrument)}</Note>
+      {draft.kind !== 'alert' && (
+        <SegmentedControl
+          label="Side"
+          layout="equal"
+          options={SIDE_OPTIONS}
+          value={draft.side}
+          onChange={(side) => onChange({ side })}
+        />
+      )}
+      {draft.kind === 'single' && (
+        <SegmentedControl
+          label="Order type"
+          layout="equal"
+          options={ORDER_TYPE_OPTIONS}
+          value={draft.isLimit ? 'LIMIT' : 'MARKET'}
+          onChange={(type) =>
+            onChange({ isLimit: type === 'LIMIT', price: draft.price || draft.trigger })
+          }
+        />
+      )}
+
       {listInstructionFields(draft).map(([field, label]) => (
         <StepperField
           key={field}

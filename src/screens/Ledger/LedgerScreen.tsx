@@ -6,12 +6,13 @@ import { GroupedList } from '@/components/common/GroupedList';
 import { QueryState } from '@/components/common/QueryState';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
+import { useDateRangeSheet } from '@/components/orders/useDateRangeSheet';
 import { AmountRow } from '@/components/portfolio/AmountRow';
 import { DateRangeChip, getLast30Days } from '@/components/portfolio/DateRangeChip';
 import { formatDecimal, formatSignedDecimal, getDirection } from '@/domain/numberFormat';
 import { formatDateTime } from '@/domain/time';
 import { type LedgerEntry, useLedger } from '@/hooks/queries/funds';
-import { useShareStatement } from '@/hooks/queries/reports';
+import { MAX_REPORT_DAY_COUNT, useShareStatement } from '@/hooks/queries/reports';
 
 const KIND_LABELS: Record<LedgerEntry['kind'], string> = {
   openingBalance: 'Opening balance',
@@ -41,6 +42,11 @@ function LedgerRow({ entry: { kind, amount, description, balance, ts } }: { entr
 
 export function LedgerScreen() {
   const [range, setRange] = useState(getLast30Days);
+  const { openSheet, emptyStateAction, sheet } = useDateRangeSheet(
+    range,
+    setRange,
+    MAX_REPORT_DAY_COUNT,
+  );
   const query = useLedger(range);
   const sharing = useShareStatement('ledger');
 
@@ -60,7 +66,8 @@ export function LedgerScreen() {
         />
       }
     >
-      <DateRangeChip range={range} onChange={setRange} />
+      <DateRangeChip range={range} onPress={openSheet} />
+      {sheet}
       <QueryState
         query={query}
         isEmpty={(entries) => entries.length === 0}
@@ -68,7 +75,8 @@ export function LedgerScreen() {
           <StateMessage
             icon="receipt-long"
             title="No money moved"
-            message="Nothing came in or went out on these dates. Choose other dates above."
+            message="Nothing came in or went out on these dates."
+            action={emptyStateAction}
           />
         }
       >

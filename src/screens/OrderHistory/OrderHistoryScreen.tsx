@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { DateRangeSheet } from '@/components/common/DateRangeSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryState } from '@/components/common/QueryState';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { PagedCardList } from '@/components/orders/CardList';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { useDateRangeSheet } from '@/components/orders/useDateRangeSheet';
 import { getRecentRange } from '@/domain/dateRange';
 import { GROUP_LABELS } from '@/domain/orders/status';
 import { type DateRange, formatDateRange, getIstDate } from '@/domain/time';
@@ -30,16 +30,15 @@ function getDefaultRange(): DateRange {
 export function OrderHistoryScreen() {
   const [range, setRange] = useState(getDefaultRange);
   const [filter, setFilter] = useState<'all' | 'executed' | 'closed'>('all');
-  const [isPickingDates, setIsPickingDates] = useState(false);
+  const { openSheet, emptyStateAction, sheet } = useDateRangeSheet(range, setRange);
   const query = useOrderHistory(range, filter === 'all' ? undefined : filter);
-  const dateAction = { label: 'Choose dates', onPress: () => setIsPickingDates(true) };
 
   return (
     <Screen
       title="Order history"
       subtitle={formatDateRange(range)}
       scroll={false}
-      actions={<IconButton icon="calendar-month" {...dateAction} />}
+      actions={<IconButton icon="calendar-month" label="Choose dates" onPress={openSheet} />}
     >
       <SegmentedControl
         label="Order status"
@@ -56,7 +55,7 @@ export function OrderHistoryScreen() {
             icon="history"
             title="No orders on these dates"
             message="Try a longer period."
-            action={{ ...dateAction, label: 'Choose other dates' }}
+            action={emptyStateAction}
           />
         }
       >
@@ -69,9 +68,7 @@ export function OrderHistoryScreen() {
           />
         )}
       </QueryState>
-      {isPickingDates && (
-        <DateRangeSheet value={range} onApply={setRange} onClose={() => setIsPickingDates(false)} />
-      )}
+      {sheet}
     </Screen>
   );
 }

@@ -8,13 +8,19 @@ import { SkeletonRows } from '@/components/common/Skeleton';
 import { Column } from '@/components/common/Stack';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
+import { useDateRangeSheet } from '@/components/orders/useDateRangeSheet';
 import { AmountRow } from '@/components/portfolio/AmountRow';
 import { DateRangeChip, getLast30Days } from '@/components/portfolio/DateRangeChip';
 import { getPnlColor } from '@/components/portfolio/getPnlColor';
 import { SummarySkeleton } from '@/components/portfolio/SummarySkeleton';
 import { getInstrumentSubtitle, getInstrumentTitle } from '@/domain/instrument';
 import { formatDecimal, formatSignedDecimal } from '@/domain/numberFormat';
-import { type InstrumentPnl, useInstrumentPnls, usePnlReport } from '@/hooks/queries/reports';
+import {
+  type InstrumentPnl,
+  MAX_REPORT_DAY_COUNT,
+  useInstrumentPnls,
+  usePnlReport,
+} from '@/hooks/queries/reports';
 import { spacing } from '@/theme/themes';
 
 import { PnlSummary } from './PnlSummary';
@@ -33,12 +39,18 @@ function InstrumentPnlRow({ pnl: { instrument, netPnl, charges } }: { pnl: Instr
 
 export function ReportsScreen() {
   const [range, setRange] = useState(getLast30Days);
+  const { openSheet, emptyStateAction, sheet } = useDateRangeSheet(
+    range,
+    setRange,
+    MAX_REPORT_DAY_COUNT,
+  );
   const reportQuery = usePnlReport(range);
   const instrumentsQuery = useInstrumentPnls(range);
 
   return (
     <Screen title="Reports" scroll={false} footer={<StatementButtons range={range} />}>
-      <DateRangeChip range={range} onChange={setRange} />
+      <DateRangeChip range={range} onPress={openSheet} />
+      {sheet}
       <QueryState
         query={reportQuery}
         skeleton={<SummarySkeleton />}
@@ -47,7 +59,8 @@ export function ReportsScreen() {
           <StateMessage
             icon="bar-chart"
             title="No trades on these dates"
-            message="Choose other dates above to see your profit, loss and charges."
+            message="Your profit, loss and charges show here."
+            action={emptyStateAction}
           />
         }
       >

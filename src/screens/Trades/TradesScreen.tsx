@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { DateRangeSheet } from '@/components/common/DateRangeSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryState } from '@/components/common/QueryState';
 import { StateMessage } from '@/components/common/StateMessage';
 import { Screen } from '@/components/layout/Screen';
 import { PagedCardList } from '@/components/orders/CardList';
 import { CardSkeletons } from '@/components/orders/CardSkeletons';
+import { useDateRangeSheet } from '@/components/orders/useDateRangeSheet';
 import { type DateRange, formatDateRange } from '@/domain/time';
 import { useTrades } from '@/hooks/queries/trades';
 
@@ -14,16 +14,15 @@ import { TradeCard } from './TradeCard';
 
 export function TradesScreen() {
   const [range, setRange] = useState<DateRange>();
-  const [isPickingDates, setIsPickingDates] = useState(false);
+  const { openSheet, emptyStateAction, sheet } = useDateRangeSheet(range, setRange);
   const query = useTrades(range);
-  const dateAction = { label: 'Choose dates', onPress: () => setIsPickingDates(true) };
 
   return (
     <Screen
       title="Trades"
       subtitle={range ? formatDateRange(range) : 'Today'}
       scroll={false}
-      actions={<IconButton icon="calendar-month" {...dateAction} />}
+      actions={<IconButton icon="calendar-month" label="Choose dates" onPress={openSheet} />}
     >
       <QueryState
         query={query}
@@ -34,7 +33,7 @@ export function TradesScreen() {
             icon="swap-horiz"
             title={range ? 'No trades on these dates' : 'No trades today'}
             message="Each fill of an order shows here, with its price and charges."
-            action={{ ...dateAction, label: 'Choose other dates' }}
+            action={emptyStateAction}
           />
         }
       >
@@ -47,9 +46,7 @@ export function TradesScreen() {
           />
         )}
       </QueryState>
-      {isPickingDates && (
-        <DateRangeSheet value={range} onApply={setRange} onClose={() => setIsPickingDates(false)} />
-      )}
+      {sheet}
     </Screen>
   );
 }
