@@ -149,6 +149,10 @@ test('empty, loading and unconfirmed', async ({ app, page, server, screens, capt
   await expect(page.getByText('No trades today')).toBeVisible();
   await capture('trades-empty');
   await app.pressButton('Back');
+  await app.pressButton('Order history');
+  await expect(page.getByText('No orders on these dates')).toBeVisible();
+  await capture('history-empty');
+  await app.pressButton('Back');
   await app.openOrderTool('Baskets');
   await expect(page.getByText('No baskets yet')).toBeVisible();
   await capture('baskets-empty');

@@ -6,6 +6,7 @@ import type { BasketOutcomeParams } from '@/screens/BasketOutcome/BasketOutcomeS
 import type { InstructionEditorParams } from '@/screens/InstructionEditor/InstructionEditorScreen';
 import type { OrdersParams } from '@/screens/Orders/OrdersScreen';
 import type { OrderTicketParams } from '@/screens/OrderTicket/ticketParams';
+import type { PortfolioParams } from '@/screens/Portfolio/PortfolioScreen';
 import type { QuoteParams } from '@/screens/Quote/QuoteScreen';
 import type { ScanEditorParams } from '@/screens/ScanEditor/ScanEditorScreen';
 import type { ScanResultsParams } from '@/screens/ScanResults/ScanResultsScreen';
@@ -16,7 +17,7 @@ export type TabRoutes = {
   Watchlist: undefined;
   Markets: undefined;
   Orders: OrdersParams | undefined;
-  Portfolio: undefined;
+  Portfolio: PortfolioParams | undefined;
   Account: undefined;
 };
 

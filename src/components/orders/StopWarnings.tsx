@@ -26,7 +26,13 @@ export function StopWarnings({ token }: { token?: string }) {
             size="small"
             variant="secondary"
             label="View position"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Portfolio' }, { pop: true })}
+            onPress={() =>
+              navigation.navigate(
+                'Tabs',
+                { screen: 'Portfolio', params: { section: 'positions' } },
+                { pop: true },
+              )
+            }
           />
         </AlertCard>
       ),

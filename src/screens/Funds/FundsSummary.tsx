@@ -75,7 +75,7 @@ function Breakdown({ funds }: { funds: Funds }) {
         </Row>
       )}
       <DeductionRow label="Loss on open positions" amount={funds.unrealisedLoss} />
-      <DeductionRow label="Withdrawals in progress" amount={funds.pendingWithdrawals} />
+      <DeductionRow label="Being withdrawn" amount={funds.pendingWithdrawals} />
       <Divider />
       <ValueRow emphasis label="Available" value={formatRupees(funds.available)} />
       {funds.availableCash !== funds.available && (

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -12,6 +11,8 @@ import { usePositions } from '@/hooks/queries/positions';
 import { HoldingsView } from './holdings/HoldingsView';
 import { PositionsView } from './positions/PositionsView';
 
+export type PortfolioParams = { section: 'positions' | 'holdings' };
+
 // These trade on after equity has closed, so a position in one decides the status. Latest first.
 const LATE_SEGMENTS = ['COM', 'CDS'] as const;
 
@@ -21,13 +22,14 @@ function appendCount(label: string, count: number | undefined): string {
 
 export function PortfolioScreen() {
   const navigation = useNavigation();
-  const [chosenSection, setChosenSection] = useState<'positions' | 'holdings'>();
+  const { params } = useRoute<RouteProp<{ Portfolio: PortfolioParams | undefined }>>();
+  const { setParams } = useNavigation<{ setParams: (params: PortfolioParams) => void }>();
   const positions = usePositions().data;
   const openPositions = positions?.filter(isPositionOpen) ?? [];
   const holdingCount = useHoldings().data?.length;
   // "No positions" would read to an investor as if the shares were gone.
   const section =
-    chosenSection ?? (positions?.length === 0 && holdingCount ? 'holdings' : 'positions');
+    params?.section ?? (positions?.length === 0 && holdingCount ? 'holdings' : 'positions');
   const lateSegment = LATE_SEGMENTS.find((segment) =>
     openPositions.some(({ instrument }) => instrument.segment === segment),
   );
@@ -50,7 +52,7 @@ export function PortfolioScreen() {
         label="Portfolio section"
         layout="equal"
         value={section}
-        onChange={setChosenSection}
+        onChange={(nextSection) => setParams({ section: nextSection })}
         options={[
           { value: 'positions', label: appendCount('Positions', openPositions.length) },
           { value: 'holdings', label: appendCount('Holdings', holdingCount) },
