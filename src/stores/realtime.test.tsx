@@ -24,7 +24,10 @@ import { subscribeToDepth, subscribeToQuotes, useSubscriptionStore } from './sub
 import { useToastStore } from './toasts';
 
 jest.mock('socket.io-client', () => jest.requireActual('../../test/fakeSocket'));
-jest.mock('@/services/auth/savedSession', () => ({ deleteSavedSession: async () => undefined }));
+jest.mock('@/services/auth/savedSession', () => ({
+  deleteSavedSession: async () => undefined,
+  writeSavedSession: async () => undefined,
+}));
 
 const SERVER_TIME = Date.parse('2027-01-12T11:00:00+05:30');
 

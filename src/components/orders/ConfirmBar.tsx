@@ -1,9 +1,9 @@
 import { Button, type ButtonVariant } from '@/components/common/Button';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
-import { MAX_BUTTON_FONT_SCALE } from '@/theme/typography';
 
 import type { Blocker } from './blockers';
 
@@ -27,19 +27,21 @@ export function ConfirmBar(props: ConfirmBarProps) {
   return (
     <>
       {blocker && (
-        <Row gap="sm" testID="confirm-blocker">
-          <Icon name="error-outline" size={18} color="warning" />
-          {/* The bar does not scroll, so a long reason at full scale would cover the form. */}
-          <Text
-            aria-live="polite"
-            variant="caption"
-            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
-            style={{ flex: 1 }}
-          >
-            {blocker.message}
-          </Text>
-          {blocker.action && <Button size="small" variant="secondary" {...blocker.action} />}
-        </Row>
+        <CompactTextView>
+          <Row gap="sm" testID="confirm-blocker">
+            <Icon name="error-outline" size={18} color="warning" />
+
+            <Text
+              aria-live="polite"
+              variant="caption"
+
+              style={{ flex: 1 }}
+            >
+              {blocker.message}
+            </Text>
+            {blocker.action && <Button size="small" variant="secondary" {...blocker.action} />}
+          </Row>
+        </CompactTextView>
       )}
       <Button
         label={isWaiting ? 'Checking margin and charges…' : label}

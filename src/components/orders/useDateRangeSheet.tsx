@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DateRangeSheet } from '@/components/common/DateRangeSheet';
-import type { DateRange } from '@/domain/dateRange';
+import type { DateRange } from '@/domain/time';
 
 /** Returns the sheet for the screen to render, and its opener, also as an empty state's action. */
 export function useDateRangeSheet(

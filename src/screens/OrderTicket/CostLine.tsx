@@ -1,3 +1,4 @@
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { parseDecimal } from '@/domain/decimal';
@@ -32,13 +33,15 @@ export function CostLine({ ticket, preview, isCurrent }: CostLineProps) {
   if (!preview) return null;
   const color = isCurrent ? 'foreground' : 'foregroundStale';
   return (
-    <Row wrap justify="space-between" style={{ columnGap: spacing.md }}>
-      <Text numeric variant="caption" weight="semibold" color={color}>
-        {describeAmount(ticket, preview)}
-      </Text>
-      <Text numeric variant="caption" color={color}>
-        {`Charges ${formatRupees(preview.totalCharges)}`}
-      </Text>
-    </Row>
+    <CompactTextView>
+      <Row wrap justify="space-between" style={{ columnGap: spacing.md }}>
+        <Text numeric variant="caption" weight="semibold" color={color}>
+          {describeAmount(ticket, preview)}
+        </Text>
+        <Text numeric variant="caption" color={color}>
+          {`Charges ${formatRupees(preview.totalCharges)}`}
+        </Text>
+      </Row>
+    </CompactTextView>
   );
 }

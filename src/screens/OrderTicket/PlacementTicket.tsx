@@ -102,6 +102,7 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
       <TicketFields ticket={ticket} />
       <PreviewCard
         instrument={instrument}
+        isAmo={ticket.draft.product === 'AMO'}
         preview={previewState.preview}
         isCurrent={previewState.isCurrent}
       />

@@ -17,14 +17,21 @@ interface PreviewCardProps {
   preview: OrderPreview | undefined;
   /** False while the figures are for older inputs. */
   isCurrent: boolean;
+  isAmo?: boolean;
 }
 
-function listPreviewNotes(preview: OrderPreview, instrument: Schema<'Instrument'>): string[] {
+function listPreviewNotes(
+  preview: OrderPreview,
+  { instrument, isAmo }: PreviewCardProps,
+): string[] {
   const pricePlaces = getPricePlaces(instrument.tickSize);
   const { protectionLimit, sliceCount, exitQty } = preview;
+  // The server works the limit out again when it sends the order, which for an AMO is at the open.
+  const limitText = isAmo
+    ? 'we set a limit near the opening price'
+    : `we set a limit of about ${formatRupees(protectionLimit ?? 0, pricePlaces)}`;
   return [
-    protectionLimit &&
-      `Price protection: it fills at ${formatRupees(protectionLimit, pricePlaces)} or better. An unfilled part stays open at that price.`,
+    protectionLimit && `Price protection: ${limitText}. An unfilled part stays open at that limit.`,
     sliceCount > 1 &&
       `Above the exchange’s freeze limit, so it goes as ${sliceCount} orders. The charges cover all of them.`,
     exitQty > 0 &&
@@ -44,7 +51,7 @@ export const PreviewCard = memo(function PreviewCard(props: PreviewCardProps) {
   return (
     <Column gap="md">
       {preview &&
-        listPreviewNotes(preview, instrument).map((note) => (
+        listPreviewNotes(preview, props).map((note) => (
           <Note key={note} icon="info-outline" color="brand">
             {note}
           </Note>
