@@ -18,7 +18,7 @@ from tests.support.orders import (
     place_order,
     refuse_commands,
 )
-from tests.support.portfolio import advance_clock, list_ledger_amounts, trade_at
+from tests.support.portfolio import advance_clock, convert_position, list_ledger_amounts, trade_at
 from tests.support.server import expect_success
 
 EVENING, EX_DATE_MORNING = "2027-01-11 18:00", "2027-01-12 10:00"
@@ -280,3 +280,35 @@ def test_late_run_corrects_a_sale_made_on_the_ex_date(server, client, future, an
     position = get_position(client, future)
     assert (position["netQty"], position["realised"]) == (125, "250.00")
     assert sum(list_ledger_amounts(client, "trade")) == 250
+
+
+def test_bhavcopy_does_not_undo_the_lot_of_that_evenings_master(
+    server, client, future, announce, import_text
+):
+    place_order(client, future, "BUY", 250, product="NRML")
+    announce("split,1,2")
+    server.advance_clock(EVENING)
+    master_row = MASTER_ROW | {"NewBrdLotQty": "250", "StockRcrdDt": EVENING_MASTER_DATE}
+    import_text("contract-master", build_csv(master_row, FUTURE_MASTER_ROW))
+    row = {"TradDt": "2027-01-11", "TckrSymb": "ACME", "FinInstrmTp": "STF", "ClsPric": "600"}
+    import_text("fo-bhavcopy", build_csv(OPTION_ROW, row | {"NewBrdLotQty": "125"}))
+
+    advance_clock(server, client, EX_DATE_MORNING)
+
+    assert list_terms(client) == [(0, 500, 300)]
+
+
+def test_conversion_before_a_late_run_holds_up_no_other_client(server, client, future, announce):
+    other_client = server.create_client(cash="1000000")
+    for holder in (client, other_client):
+        place_order(holder, future, "BUY", 250, product="NRML")
+    announce("split,1,2")
+    server.advance_clock(EVENING)
+    server.set_clock(EX_DATE_MORNING)
+    client.sign_in()
+    other_client.sign_in()
+    expect_success(convert_position(client, future, "NRML", "MIS", 125))
+
+    run_due_jobs()
+
+    assert list_terms(other_client) == [(0, 500, 300)]

@@ -19,6 +19,7 @@ from tests.support.orders import (
     list_orders,
     list_trades,
     place_order,
+    square_off,
 )
 from tests.support.portfolio import advance_clock, convert_position, list_holdings, trade_at
 from tests.support.server import expect_success
@@ -190,6 +191,35 @@ def test_protection_outlasts_a_correction(server, client, share, revise):
     server.publish_trade(share["token"], "95")
 
     assert get_position(client, share)["netQty"] == 0
+
+
+def test_short_option_that_a_bust_leaves_blocks_its_margin(server, revise, create_option):
+    option = create_option("100")
+    client, twin = (server.create_client(cash="2000000") for _ in range(2))
+    buy = place_order(client, option, "BUY", 65, product="NRML")
+    square_off(client, option, "NRML")
+    place_order(twin, option, "SELL", 65, product="NRML")
+
+    revise(buy)
+
+    assert get_funds(client)["usedMargin"] == get_funds(twin)["usedMargin"]
+
+
+def test_unsettled_shares_return_as_unsettled(server, client, share, revise):
+    place_order(client, share, "BUY", 10, product="CNC")
+    advance_clock(server, client, "2027-01-12 10:00")
+
+    revise(place_order(client, share, "SELL", 10, product="CNC"))
+
+    assert [(row["qty"], row["t1Qty"]) for row in list_holdings(client)] == [(10, 10)]
+
+
+def test_client_is_told_that_a_reopened_position_is_unprotected(client, share, revise):
+    place_order(client, share, "BUY", 10)
+
+    revise(place_order(client, share, "SELL", 10))
+
+    assert "no stop-loss" in client.get("/notifications").json["items"][0]["body"]
 
 
 def test_busted_trade_is_left_out_of_the_trade_file(client, share, revise, back_office):

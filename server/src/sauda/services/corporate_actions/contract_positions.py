@@ -1,5 +1,6 @@
 """Carries positions into the contracts that a split or bonus restated, at their total cost."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
 from dataclasses import replace
@@ -15,9 +16,11 @@ from sauda.services.corporate_actions.contracts import ContractChange
 from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
 from sauda.services.orders.protection import arm_protection, clear_protection
-from sauda.services.orders.rebooking import rebook_day
+from sauda.services.orders.rebooking import check_is_rebookable, rebook_day
 from sauda.services.orders.square_off import list_open_brackets
 from sauda.services.portfolio_changes import publish_portfolio_change
+
+logger = logging.getLogger(__name__)
 
 
 def adjust_contract_positions(
@@ -31,8 +34,20 @@ def adjust_contract_positions(
         for client_id, product in db.session.execute(keys).all():
             account = account_by_id[client_id]
             position = account.find_position(change.source.token, product)
-            if position is not None and position.opening_qty != 0:
+            if position and position.opening_qty and _can_adjust(account, position, change):
                 _adjust_position(account, position, change, adjustment)
+
+
+def _can_adjust(account: Account, source: Position, change: ContractChange) -> bool:
+    """A conversion before a late run must not keep the action from every other client."""
+    try:
+        for position in (source, account.find_position(change.target.token, source.product)):
+            if position is not None:
+                check_is_rebookable(position)
+    except ValueError as error:
+        logger.error("A position was not adjusted for its split or bonus: %s", error)
+        return False
+    return True
 
 
 def _adjust_position(

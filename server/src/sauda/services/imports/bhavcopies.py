@@ -32,6 +32,7 @@ from sauda.services.imports.instrument_master import (
     InstrumentCreator,
     assign_tokens,
     create_indices,
+    get_terms_dates,
     link_underlyings,
 )
 from sauda.services.quotes.store import get_last_quotes, save_quotes
@@ -108,7 +109,10 @@ def _store_day(creator: InstrumentCreator, rows: list[Row], updated_columns: lis
     assign_tokens(rows)
     current_rows = select_current_rows(rows)
     creator.create_missing(rows)
-    update_rows(Instrument, current_rows, updated_columns)
+    # A master of the same evening is newer: it has the next session's terms.
+    date_by_token = get_terms_dates(current_rows)
+    newer_rows = [row for row in current_rows if date_by_token[row["token"]] < row["trade_date"]]
+    update_rows(Instrument, newer_rows, updated_columns)
     upsert_rows(
         Candle,
         [

@@ -50,6 +50,13 @@ def select_known_rows(table: Table, rows: Sequence[Row]) -> list[Row]:
     return table.keep_rows(rows, lambda row: row["token"] is not None, "symbol", message)
 
 
+def get_terms_dates(rows: Sequence[Row]) -> dict[int, date]:
+    """Return, by token, the date of the master that set the terms of each existing row."""
+    tokens = [row["token"] for row in rows if row["token"] is not None]
+    query = select(Instrument.token, Instrument.terms_date).where(Instrument.token.in_(tokens))
+    return {token: terms_date or date.min for token, terms_date in db.session.execute(query)}
+
+
 class InstrumentCreator:
     """Creates instruments, with defaults for the terms that their rows lack.
 

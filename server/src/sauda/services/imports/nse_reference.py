@@ -1,13 +1,9 @@
 """NSE's contract master, company names and price bands."""
 
 from collections.abc import Sequence
-from datetime import date
-
-from sqlalchemy import select
 
 from sauda.adapters.files.table import Row, Table
 from sauda.domain.enums import Exchange, Segment
-from sauda.models.base import db
 from sauda.models.instrument import Instrument
 from sauda.services.bulk_writes import update_rows
 from sauda.services.circuit_limits import refresh_circuit_limits
@@ -17,6 +13,7 @@ from sauda.services.imports.instrument_master import (
     InstrumentCreator,
     assign_tokens,
     create_indices,
+    get_terms_dates,
     link_underlyings,
 )
 from sauda.services.quotes.store import save_quotes
@@ -66,12 +63,7 @@ def _describe_contract(row: Row) -> Row:
 def _select_newer_rows(rows: Sequence[Row]) -> list[Row]:
     """Return the existing contracts whose terms do not come from a later master."""
     existing_rows = [row for row in rows if row["token"] is not None]
-    dates = db.session.execute(
-        select(Instrument.token, Instrument.terms_date).where(
-            Instrument.token.in_([row["token"] for row in existing_rows])
-        )
-    )
-    date_by_token = {token: terms_date or date.min for token, terms_date in dates}
+    date_by_token = get_terms_dates(existing_rows)
     return [row for row in existing_rows if date_by_token[row["token"]] <= row["terms_date"]]
 
 

@@ -13,7 +13,7 @@ from sauda.models.order import Order, Trade
 from sauda.services.charges import calculate_order_charges
 from sauda.services.notifications import notify_client
 from sauda.services.orders.account import Account
-from sauda.services.orders.assessment import owes_depository_charge
+from sauda.services.orders.assessment import get_underlying_price, owes_depository_charge
 from sauda.services.orders.ledger import post_ledger_entry
 from sauda.services.orders.lifecycle import record_change
 from sauda.services.orders.positions import TradeEffect, apply_trade
@@ -68,11 +68,15 @@ def apply_fill(account: Account, order: Order, trade: Trade) -> TradeEffect:
     """Add `trade` to its order and position, and set its amounts. The caller posts the cash."""
     instrument, product, qty = order.instrument, order.position_product, trade.qty
     value = instrument.contract.calculate_value(qty, trade.price)
-    underlying_value = instrument.contract.calculate_value(qty, order.underlying_price or ZERO)
     order.has_depository_charge |= owes_depository_charge(
         account, order.token, product, order.side, qty
     )
     position = account.get_or_create_position(instrument, product)
+    underlying_price = order.underlying_price
+    if underlying_price is None and qty > position.exposure.get_closable_qty(order.side):
+        # An exit has no such price, but it opens a short if the trade that it closed is busted.
+        underlying_price = get_underlying_price(instrument, order.side, None)
+    underlying_value = instrument.contract.calculate_value(qty, underlying_price or ZERO)
     effect = apply_trade(account, position, order.side, qty, value, underlying_value)
     trade.value, trade.charges = value, _add_to_order(account, order, qty, value)
     trade.realised_pnl, trade.cash_amount = effect.realised_pnl, effect.cash_amount

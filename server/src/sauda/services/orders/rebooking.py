@@ -6,11 +6,12 @@ Each trade realised its P&L against the quantity before it, so one change reache
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import replace
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import exists, func, select
 
-from sauda.domain.enums import Product
+from sauda.domain.enums import Product, Segment
 from sauda.domain.money import ZERO
 from sauda.domain.orders.positions import Exposure, undo_trades
 from sauda.models.base import db
@@ -18,6 +19,7 @@ from sauda.models.conversion import Conversion
 from sauda.models.funds import LedgerEntry, LedgerKind
 from sauda.models.order import Order, Trade
 from sauda.models.position import Position
+from sauda.services.calendar import get_calendar
 from sauda.services.orders.account import REFRESH, Account
 from sauda.services.orders.assessment import get_underlying_price
 from sauda.services.orders.fills import apply_fill
@@ -32,8 +34,8 @@ def rebook_day(account: Account, position: Position, description: str) -> Iterat
 
     The block may change its exposure, or a trade's price and quantity. A quantity of 0 is a bust.
     """
-    trades = _list_day_trades(position)
-    _check_is_rebookable(position, trades)
+    check_is_rebookable(position)
+    trades = _list_trades(position, position.trading_date)
     previous_qty, warning, levels = position.net_qty, position.warning, position.protection_levels
     was_overdue = position.is_square_off_overdue
 
@@ -50,18 +52,19 @@ def rebook_day(account: Account, position: Position, description: str) -> Iterat
         arm_protection(position)
 
 
-def _list_day_trades(position: Position) -> Sequence[Trade]:
+def _list_trades(position: Position, trading_date: date) -> Sequence[Trade]:
     query = select(Trade).filter_by(
         client_id=position.client_id,
-        trading_date=position.trading_date,
+        trading_date=trading_date,
         token=position.token,
         product=position.product,
     )
     return db.session.scalars(query.order_by(Trade.id), execution_options=REFRESH).all()
 
 
-def _check_is_rebookable(position: Position, trades: Sequence[Trade]) -> None:
-    """Raise unless `trades` are all that changed the position today."""
+def check_is_rebookable(position: Position) -> None:
+    """Raise ValueError unless today's trades are all that changed the position today."""
+    trades = _list_trades(position, position.trading_date)
     has_conversion = exists().where(
         Conversion.client_id == position.client_id,
         Conversion.trading_date == position.trading_date,
@@ -88,13 +91,23 @@ def _restore_opening_exposure(account: Account, position: Position) -> None:
     )
     if position.product is Product.CNC and opening.net_qty > 0:
         # A CNC position opens each day at zero, so this is what its sales took from the holding.
-        add_to_holding(account, position.token, opening.net_qty, opening.cost)
+        _return_to_holding(account, position, opening)
         opening = Exposure()
     elif underlying_price := get_underlying_price(instrument, opening.side, None):
         underlying_cost = instrument.contract.calculate_value(-opening.net_qty, underlying_price)
         opening = replace(opening, underlying_cost=underlying_cost)
     position.exposure = opening
     position.reset_day_totals(position.trading_date)
+
+
+def _return_to_holding(account: Account, position: Position, sold: Exposure) -> None:
+    holding = add_to_holding(account, position.token, sold.net_qty, sold.cost)
+    previous_date = get_calendar().add_trading_days(Segment.EQ, account.today, -1)
+    bought_qty = sum(row.side.sign * row.qty for row in _list_trades(position, previous_date))
+    if bought_qty > holding.t1_qty:
+        # The sales reached into the previous session's buys, which have not settled yet.
+        holding.t1_qty = min(bought_qty, holding.qty - holding.collateral_qty)
+        holding.t1_settles_on = account.today
 
 
 def _book_trades(account: Account, trades: Sequence[Trade], description: str) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sauda.domain.enums import OrderStatus
 from sauda.domain.exchange_messages import ExecutionReport
 from sauda.domain.money import format_grouped_price
+from sauda.domain.orders.terms import BRACKET_PRODUCTS
 from sauda.models.base import db
 from sauda.models.notification import NotificationKind
 from sauda.models.order import Order, Trade
@@ -51,6 +52,7 @@ def revise_trade(account: Account, order: Order, report: ExecutionReport) -> Non
         )
     )
     position = account.get_or_create_position(order.instrument, order.position_product)
+    previous_qty = position.net_qty
     with rebook_day(account, position, f"Exchange revised: {describe_trade(trade)}"):
         trade.qty, trade.price = report.fill_qty, report.fill_price or trade.price
     add_to_bracket(account, order, added_qty)
@@ -59,13 +61,17 @@ def revise_trade(account: Account, order: Order, report: ExecutionReport) -> Non
     _update_status(account, order, note, added_qty, report.leaves_qty)
     update_dependent_orders(account, order)
 
+    is_reopened = position.net_qty != 0 and previous_qty * position.net_qty <= 0
+    advice = "Check your position."
+    if is_reopened and position.product not in BRACKET_PRODUCTS:
+        advice = "This leaves you an open position with no stop-loss or target."
     publish_portfolio_change(account.client_id)
     notify_client(
         account.client_id,
         NotificationKind.REJECTION,
         order.token,
         f"Trade {'corrected' if report.fill_qty else 'cancelled'}: {order.instrument.display_name}",
-        f"{note}. We have updated your position, funds and charges. Check your position.",
+        f"{note}. We have updated your position, funds and charges. {advice}",
         order,
     )
 
