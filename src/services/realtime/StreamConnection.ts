@@ -1,7 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
 
 import type { Depth, Quote } from '@/domain/quote';
-import { SECOND_MS } from '@/domain/time';
 
 import {
   decodeDeltas,
@@ -16,6 +15,8 @@ import { MalformedFrameError } from './varint';
 // The WebSocket header and Engine.IO's type character. A frame from the phone adds a 4-byte mask.
 const RECEIVED_FRAME_OVERHEAD_BYTES = 3;
 const SENT_FRAME_OVERHEAD_BYTES = 7;
+// Just under the server's second, so that steady batches pass at once and a delay does not persist.
+const DATA_SAVER_INTERVAL_MS = 900;
 
 export interface Subscription {
   tokens: string[];
@@ -44,7 +45,7 @@ export class StreamConnection {
   /** The quotes that the server's deltas on this socket refer to. */
   private readonly quotes = new Map<string, Quote>();
   // The server sends one batch a second in data saver, but a stalled link delivers several at once.
-  private readonly dataSaverThrottle = new TokenThrottle(SECOND_MS, (tokens) =>
+  private readonly dataSaverThrottle = new TokenThrottle(DATA_SAVER_INTERVAL_MS, (tokens) =>
     this.listener.onQuotes(tokens.flatMap((token) => this.quotes.get(token) ?? [])),
   );
   private sentSubscription: Subscription;
@@ -103,10 +104,10 @@ export class StreamConnection {
 
   private addFrameHandlers(): void {
     const { listener } = this;
-    this.onFrame('snapshot', (payload) => this.receiveQuotes(decodeSnapshots(payload)));
-    this.onFrame('q', (payload) =>
-      this.receiveQuotes(decodeDeltas(payload, (token) => this.quotes.get(token))),
+    this.onFrame('snapshot', (payload) =>
+      listener.onQuotes(this.storeQuotes(decodeSnapshots(payload))),
     );
+    this.onFrame('q', (payload) => this.receiveDeltas(payload));
     this.onFrame('d', (payload) => listener.onDepth(decodeDepth(payload)));
     this.onFrame('event', (name, payload) => listener.onClientEvent(String(name), payload));
     this.onFrame('h', (serverTime, stateCodes, acknowledge) => {
@@ -129,13 +130,19 @@ export class StreamConnection {
     });
   }
 
-  private receiveQuotes(quotes: Quote[]): void {
+  /** Returns the quotes that were stored, which are those still subscribed. */
+  private storeQuotes(quotes: Quote[]): Quote[] {
     const subscribed = quotes.filter(({ token }) => this.sentSubscription.tokens.includes(token));
     subscribed.forEach((quote) => this.quotes.set(quote.token, quote));
+    return subscribed;
+  }
+
+  private receiveDeltas(payload: unknown): void {
+    const quotes = this.storeQuotes(decodeDeltas(payload, (token) => this.quotes.get(token)));
     if (this.subscription.dataSaver) {
-      this.dataSaverThrottle.addChanges(subscribed.map(({ token }) => token));
+      this.dataSaverThrottle.addChanges(quotes.map(({ token }) => token));
     } else {
-      this.listener.onQuotes(subscribed);
+      this.listener.onQuotes(quotes);
     }
   }
 
