@@ -65,6 +65,8 @@ const config: ExpoConfig = {
       'android.permission.USE_FINGERPRINT',
       // Declared by NetInfo, which checks for it and otherwise omits only the Wi-Fi details.
       'android.permission.ACCESS_WIFI_STATE',
+      // Declared by expo-haptics. The order haptic is view feedback, which needs no permission.
+      'android.permission.VIBRATE',
     ],
   },
   plugins: [
