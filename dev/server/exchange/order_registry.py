@@ -2,10 +2,12 @@
 
 import pickle
 from collections import defaultdict
+from dataclasses import fields
 from datetime import datetime, timedelta
 from typing import cast
 
 from dev.server.exchange.matching import ExchangeOrder
+from sauda.domain.exchange_messages import ExecutionReport
 from sauda.services.context import build_redis_key, get_redis
 
 ORDERS_KEY = "dev:exchange-orders"
@@ -19,8 +21,7 @@ class OrderRegistry:
         self._key = build_redis_key(ORDERS_KEY)
 
         records = cast(list[bytes], get_redis().hvals(self._key))
-        orders: list[ExchangeOrder] = [pickle.loads(record) for record in records]
-        for order in sorted(orders, key=lambda order: order.reports[0].ts):
+        for order in sorted(map(_load_order, records), key=lambda order: order.reports[0].ts):
             if order.expires_at + RETENTION < now:
                 get_redis().hdel(self._key, order.request_ids[0])
             else:
@@ -46,3 +47,15 @@ class OrderRegistry:
         if order.request_ids[0] not in self._orders_by_request_id and order.open_qty > 0:
             self._resting_orders[order.command.instrument.token].append(order)
         self._orders_by_request_id.update(dict.fromkeys(order.request_ids, order))
+
+
+def _load_order(record: bytes) -> ExchangeOrder:
+    order: ExchangeOrder = pickle.loads(record)
+    order.reports = [_add_missing_fields(report) for report in order.reports]
+    return order
+
+
+def _add_missing_fields(report: ExecutionReport) -> ExecutionReport:
+    """Apply the defaults of fields added since `report` was saved, which pickle leaves unset."""
+    names = (field.name for field in fields(report) if hasattr(report, field.name))
+    return ExecutionReport(**{name: getattr(report, name) for name in names})
