@@ -70,6 +70,8 @@ def generate_transfer_requests(account: SampleAccount) -> Requests:
     yield SampleRequest(
         "POST /back-office/adjustments", adjustment | {"clientId": account.client_id}
     )
+    yield SampleRequest("GET /back-office/failed-reports")
+    yield SampleRequest("DELETE /back-office/failed-reports/{id}", path={"id": "1"})
     upload = SampleRequest(
         "POST /back-office/imports/{kind}", path={"kind": "holidays"}, file=HOLIDAY_FILE
     )
