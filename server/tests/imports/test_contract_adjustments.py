@@ -5,6 +5,7 @@ from decimal import Decimal
 import pytest
 
 from dev.server.exchange.random_market import RandomMarket
+from sauda.adapters.files.errors import InvalidFileError
 from sauda.services.jobs.scheduler import run_due_jobs
 from sauda.services.ledger_check import find_ledger_discrepancies
 from sauda.services.quotes.store import get_quote
@@ -312,3 +313,26 @@ def test_conversion_before_a_late_run_holds_up_no_other_client(server, client, f
     run_due_jobs()
 
     assert list_terms(other_client) == [(0, 500, 300)]
+
+
+def test_base_price_of_a_newly_listed_future_is_not_divided(
+    server, announce, import_text, find_instrument
+):
+    announce("split,1,2")
+    server.advance_clock(EVENING)
+    master_row = MASTER_ROW | {"BasePric": "30000", "StockRcrdDt": EVENING_MASTER_DATE}
+    import_text("contract-master", build_csv(master_row, FUTURE_MASTER_ROW))
+
+    server.advance_clock(EX_DATE_MORNING)
+
+    assert get_quote(find_instrument(inst_type="FUT").token).ltp == 300
+
+
+def test_instruments_file_cannot_bring_the_new_lot_early(future, announce, import_text):
+    announce("split,1,2")
+    header = "exchange,segment,type,symbol,expiry,lot_size,tick_size,price_multiplier\n"
+
+    with pytest.raises(InvalidFileError) as raised:
+        import_text("instruments", header + "NSE,FO,FUT,ACME,2027-01-25,250,0.05,1\n")
+
+    assert [error.column for error in raised.value.row_errors] == ["lot_size"]

@@ -88,5 +88,6 @@ def _apply_adjustment(
     changes = adjust_contracts(adjustment, contracts)
     adjust_contract_positions(adjustment, changes, account_by_id)
     pairs = [(share, share), *((change.source, change.target) for change in changes)]
-    adjust_prices(adjustment, pairs)
+    restated_tokens = {change.source.token for change in changes if change.is_restated}
+    adjust_prices(adjustment, pairs, restated_tokens)
     refresh_daily_values(target.token for _, target in pairs)

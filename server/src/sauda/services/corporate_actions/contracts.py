@@ -28,6 +28,8 @@ class ContractChange:
     target: Instrument
     old_lot_size: int
     new_lot_size: int
+    is_restated: bool
+    """Whether the exchange's master had already given `source` its new terms."""
 
     def scale_qty(self, qty: int) -> int:
         return divide_half_up(qty * self.new_lot_size, self.old_lot_size)
@@ -79,7 +81,7 @@ def adjust_contracts(
         if source.strike is not None:
             strike = adjustment.scale_price(source.strike, source.tick_size)
             target = _get_or_create_option(source, strike)
-        change = ContractChange(source, target, *lot_sizes)
+        change = ContractChange(source, target, *lot_sizes, is_restated)
         target.lot_size, target.is_delisted = change.new_lot_size, False
         changes.append(change)
     return changes

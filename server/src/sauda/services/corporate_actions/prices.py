@@ -1,6 +1,6 @@
 """Divides the prices from before a split or bonus, so that its ex-date shows no fall."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import replace
 
 from sqlalchemy import delete, func, update
@@ -17,7 +17,9 @@ from sauda.services.quotes.store import get_last_quotes, save_quotes
 
 
 def adjust_prices(
-    adjustment: ShareAdjustment, pairs: Sequence[tuple[Instrument, Instrument]]
+    adjustment: ShareAdjustment,
+    pairs: Sequence[tuple[Instrument, Instrument]],
+    restated_tokens: Collection[int],
 ) -> None:
     """Give the second instrument of each pair, in sequence, the adjusted history of the first."""
     old_quotes = get_last_quotes(instrument.token for pair in pairs for instrument in pair)
@@ -25,7 +27,7 @@ def adjust_prices(
     for source, target in pairs:
         _adjust_candles(adjustment, source.token, target.token)
         quote = old_quotes.get(source.token)
-        if quote is None:
+        if quote is None or (source.token in restated_tokens and _is_base_price(quote)):
             continue
         # When the action is applied late, an instrument may have traded at its new price.
         cum_price = quote.close if _is_from_ex_date(adjustment, quote) else quote.ltp
@@ -46,6 +48,11 @@ def adjust_prices(
             )
     save_quotes(new_quotes.values())
     set_circuit_limits(close_by_token)
+
+
+def _is_base_price(quote: Quote) -> bool:
+    """A master's base price is already adjusted, and has neither trades nor open interest."""
+    return quote.open is None and quote.oi is None
 
 
 def _is_from_ex_date(adjustment: ShareAdjustment, quote: Quote) -> bool:

@@ -1,10 +1,10 @@
 """The back office's own files about instruments and the market."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 
 from sqlalchemy import select, update
 
-from sauda.adapters.files.table import Table
+from sauda.adapters.files.table import Row, Table
 from sauda.domain.enums import InstrumentType, Segment
 from sauda.domain.time import get_ist_date
 from sauda.models.base import Base, db
@@ -12,6 +12,7 @@ from sauda.models.candle import Candle
 from sauda.models.corporate_action import CorporateAction
 from sauda.models.instrument import Instrument
 from sauda.services.bulk_writes import build_row_source, update_rows, upsert_rows
+from sauda.services.calendar import get_calendar
 from sauda.services.circuit_limits import refresh_circuit_limits
 from sauda.services.context import get_today
 from sauda.services.daily_values import refresh_daily_values
@@ -54,6 +55,7 @@ def import_instruments(table: Table) -> None:
         ]
         assign_tokens(rows)
         existing_rows = [row for row in rows if row["token"] is not None]
+        _reject_early_lot_changes(table, existing_rows)
         update_rows(Instrument, existing_rows, INSTRUMENT_COLUMNS)
         for name in OPTIONAL_INSTRUMENT_COLUMNS:
             update_rows(Instrument, [row for row in existing_rows if row[name] is not None], [name])
@@ -69,6 +71,23 @@ def import_instruments(table: Table) -> None:
         save_expiry_prices(settled_rows, "settlement_price")
     link_underlyings()
     run_after_commit(correct_expired_positions)
+
+
+def _reject_early_lot_changes(table: Table, rows: Sequence[Row]) -> None:
+    """A lot that already reflects an imminent split or bonus would be multiplied again."""
+    next_date = get_calendar().add_trading_days(Segment.FO, get_today(), 1)
+    query = (
+        select(Instrument.token, Instrument.lot_size)
+        .join(CorporateAction, CorporateAction.token == Instrument.underlying_token)
+        .where(CorporateAction.applied_at.is_(None), CorporateAction.ex_date <= next_date)
+    )
+    lot_size_by_token = dict(db.session.execute(query).all())
+    table.keep_rows(
+        rows,
+        lambda row: lot_size_by_token.get(row["token"], row["lot_size"]) == row["lot_size"],
+        "lot_size",
+        "Cannot change until the split or bonus of {symbol} is applied, at 06:00 on its ex-date.",
+    )
 
 
 def import_candles(table: Table) -> None:
