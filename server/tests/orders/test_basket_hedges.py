@@ -7,10 +7,12 @@ from tests.support.orders import (
     cancel_order,
     get_funds,
     get_order,
+    hold_gateway,
     list_orders,
     place_basket,
     place_order,
     refuse_commands,
+    square_off,
 )
 from tests.support.portfolio import advance_clock
 from tests.support.server import expect_success
@@ -71,6 +73,18 @@ def test_sale_is_rejected_when_its_hedge_is_cancelled(client, place_spread):
 
     assert "no hedge" in get_order(client, sale)["rejectReason"]
     assert get_funds(client)["usedMargin"] == 0
+
+
+def test_sale_is_rejected_when_a_square_off_cancels_its_unsent_hedge(
+    server, client, hedge, place_spread
+):
+    place_order(client, hedge, "SELL", 130, product="NRML")
+
+    with hold_gateway(server):
+        _, sale = place_spread()
+        square_off(client, hedge, "NRML")
+
+    assert "no hedge" in get_order(client, sale)["rejectReason"]
 
 
 def test_sale_is_rejected_when_the_exchange_refuses_its_hedge(server, client, place_spread):

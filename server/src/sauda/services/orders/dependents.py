@@ -20,10 +20,7 @@ def update_dependent_orders(account: Account, order: Order, *, was_refused: bool
         # The sale of a hedge waits until the short options of its request have closed.
         for sale in list_held_exits(account, Order.side == Side.SELL):
             _update_bracket_or_position(account, sale, is_stop_refused=False)
-    # A single order's `request_key` is its own ID, and spares it the query.
-    is_in_basket = not order.is_reduce_only and order.request_key != order.client_order_id
-    if is_in_basket and order.side is Side.BUY and not order.is_working:
-        release_basket_sales(account, order)
+    release_basket_sales(account, order)
 
 
 def update_position_orders(account: Account, token: int, product: Product) -> None:

@@ -51,12 +51,16 @@ def release_amo_orders(segment: Segment) -> None:
     run_for_clients(select(Order.client_id).where(*conditions), release_client_orders)
 
 
-def release_basket_sales(account: Account, ended_buy: Order) -> None:
-    """Send or reject the sales of `ended_buy`'s basket that have nothing more to wait for."""
+def release_basket_sales(account: Account, order: Order) -> None:
+    """If `order` is a basket's buy that has ended, send or reject the sales that waited for it."""
+    # A single order's `request_key` is its own ID, and spares it the query.
+    is_in_basket = not order.is_reduce_only and order.request_key != order.client_order_id
+    if not is_in_basket or order.side is Side.SELL or order.is_working:
+        return
     for sale in account.list_orders(
         IS_WORKING,
         Order.is_held.is_(True),
-        Order.request_key == ended_buy.request_key,
+        Order.request_key == order.request_key,
         Order.side == Side.SELL,
     ):
         if sale.is_held:

@@ -19,6 +19,7 @@ from sauda.services.orders.brackets import update_bracket
 from sauda.services.orders.dependents import update_position_orders
 from sauda.services.orders.idempotency import find_request_orders
 from sauda.services.orders.lifecycle import create_order, end_order, request_cancel
+from sauda.services.orders.release import release_basket_sales
 
 REPLACED_REASON = "Cancelled to square off the position."
 MARKET_CLOSED_REASON = "The market is closed. Place an AMO to exit at the next open."
@@ -56,14 +57,14 @@ class ExitRequest:
         position = self.account.find_position(entry.token, entry.position_product)
         if position and entry.bracket_qty and self._check_market(position, entry.bracket_qty):
             self._exit_bracket(position, entry, entry.bracket_qty)
-        request_cancel(self.account, entry, REPLACED_REASON)
+        self._cancel_order(entry)
 
     def _exit_brackets(self, position: Position, qty: int) -> None:
         if qty == abs(position.net_qty):
             for entry in self.account.list_working_orders(
                 position.token, position.product, Order.parent_id.is_(None)
             ):
-                request_cancel(self.account, entry, REPLACED_REASON)
+                self._cancel_order(entry)
         for entry in list_open_brackets(self.account, position):
             if (part_qty := min(qty, entry.bracket_qty)) > 0:
                 self._exit_bracket(position, entry, part_qty)
@@ -80,7 +81,12 @@ class ExitRequest:
     def _cancel_excess(self, orders: Sequence[Order], remaining_qty: int) -> None:
         if sum(order.open_qty for order in orders) > remaining_qty:
             for order in orders:
-                request_cancel(self.account, order, REPLACED_REASON)
+                self._cancel_order(order)
+
+    def _cancel_order(self, order: Order) -> None:
+        request_cancel(self.account, order, REPLACED_REASON)
+        # An unsent order ends here, so no report from the exchange will follow.
+        release_basket_sales(self.account, order)
 
     def _check_market(self, position: Position, qty: int) -> bool:
         """Return whether the market is open. If it is not, store the exit as rejected."""
