@@ -12,8 +12,6 @@ import { spacing } from '@/theme/themes';
 
 import { LivePrice } from './PriceColumn';
 
-const MAX_USUAL_SYMBOL_LENGTH = 10;
-
 interface InstrumentLabelProps {
   instrument: InstrumentSummary;
   /** Follows the exchange and expiry on the second line. */
@@ -27,11 +25,10 @@ export function InstrumentLabel({ instrument, detail, marks }: InstrumentLabelPr
   const subtitle = getInstrumentSubtitle(instrument);
   // A contract's title wraps between its words, but a lone symbol would break inside one.
   const isOneWord = !title.includes(' ');
-  const isLongSymbol = isOneWord && title.length > MAX_USUAL_SYMBOL_LENGTH;
   const isLargeText = useIsLargeText();
   return (
     <Column grow>
-      <Text variant={isLongSymbol ? 'label' : 'body'} weight="semibold" fit={isOneWord}>
+      <Text variant="body" weight="semibold" fit={isOneWord}>
         {title}
       </Text>
       <Row wrap style={{ columnGap: 6, minHeight: 18 }}>

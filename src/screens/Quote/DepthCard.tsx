@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Card } from '@/components/common/Card';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
@@ -18,6 +19,7 @@ import { useIsExpired } from '@/hooks/useIsExpired';
 import { useMarketState } from '@/hooks/useMarketState';
 import { useDepth, useQuote } from '@/hooks/useQuote';
 import { type ColorName, spacing, tintColor } from '@/theme/themes';
+import { MAX_COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const LEVEL_INDICES = [0, 1, 2, 3, 4];
 // A side needs these widths at the default text size. Where two do not fit, the sides stack.
@@ -31,7 +33,7 @@ export function DepthCard({ instrument }: { instrument: InstrumentSummary }) {
   const isClosed = useMarketState(instrument) === 'closed';
   const hasExpired = useIsExpired(instrument);
   const quote = useQuote(instrument.token);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const priceLength = formatInstrumentPrice(quote?.ltp, instrument).length;
   const minWidth = (priceLength * PRICE_CHARACTER_WIDTH + ORDERS_AND_QTY_WIDTH) * fontScale;
   const maxQty = Math.max(1, ...[...bids, ...asks].map(({ qty }) => qty));
@@ -78,7 +80,7 @@ function DepthSide({ instrument, side, levels, maxQty, minWidth, isStale }: Dept
   const color = isStale ? 'foregroundStale' : liveColor;
   const totalQty = levels.reduce((total, level) => total + level.qty, 0);
   return (
-    <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth, gap: 2 }}>
+    <CompactTextView style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth, gap: 2 }}>
       <DepthRow cells={[side, 'Orders', 'Qty']} priceColor="foregroundMuted" isMuted />
       {LEVEL_INDICES.map((index) => {
         const level = levels[index];
@@ -115,7 +117,7 @@ function DepthSide({ instrument, side, levels, maxQty, minWidth, isStale }: Dept
         cells={['Total', '', totalQty > 0 ? formatCompactQuantity(totalQty) : MISSING_VALUE]}
         isMuted={isStale}
       />
-    </Column>
+    </CompactTextView>
   );
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { InstrumentPickerSheet } from '@/components/market/InstrumentPickerSheet';
+import { recordRecentInstrument } from '@/stores/recentInstruments';
 
 import { NO_REPLY, type StubRequest } from '../../../test/apiStub';
 import { buildMaster, buildShares, INFY, NIFTY_FUTURE, RELIANCE } from '../../../test/instruments';
@@ -121,6 +122,16 @@ test('an opened result becomes a recent one', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Quote', { token: INFY.token, instrument: INFY });
   expect(screen.getByText('Recent')).toBeVisible();
+  expect(screen.getByText('INFY')).toBeVisible();
+});
+
+test('Undo restores the cleared recent searches', async () => {
+  await renderSearch({ items: [] });
+  await act(() => recordRecentInstrument(INFY));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear recent searches' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
   expect(screen.getByText('INFY')).toBeVisible();
 });
 
