@@ -1,5 +1,5 @@
 import { openQuote } from '../support/charts';
-import { getSearchField } from '../support/markets';
+import { addFromSearch, getSearchField } from '../support/markets';
 import { holdRequests } from '../support/requests';
 import { test } from '../support/screenshots';
 
@@ -56,4 +56,17 @@ test('option chain without options', async ({ app, page, server, capture }) => {
   await app.pressButton('Option chain');
   await page.getByText('No options listed').waitFor();
   await capture('option-chain-empty');
+});
+
+test('list emptied while editing', async ({ app, page, server, capture }) => {
+  await server.createInstrument({ symbol: 'ONLYROW', ltp: '250' });
+  await app.signIn(await server.createClient());
+  await app.pressButton('Search instruments');
+  await addFromSearch(page, 'ONLYROW');
+  await app.pressButton('Back');
+  await app.pressButton('List options');
+  await app.pressButton('Reorder or remove');
+  await app.pressButton('Remove ONLYROW');
+  await page.getByText('This list is empty').waitFor();
+  await capture('watchlist-edit-empty');
 });
