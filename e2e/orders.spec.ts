@@ -240,6 +240,35 @@ test('reopens an unsent ticket after a cold start', async ({ app, server, screen
   await expect(screens.confirmButton).toHaveText('Confirm buy · 37 at ₹98.50');
 });
 
+test('a restored copy of a sent ticket is not a second order', async ({
+  app,
+  page,
+  server,
+  screens,
+}) => {
+  const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
+  const client = await server.createClient();
+  const storageKey = `sauda/${client.clientId}/unsentTicket`;
+  await app.signIn(client);
+  await screens.openTicket(symbol);
+  await app.launch();
+  const storedTicket = await page.evaluate((key) => localStorage.getItem(key) ?? '', storageKey);
+  await app.enterPin();
+  await screens.confirmButton.click();
+  await screens.getChoice('Executed 1').waitFor();
+
+  await app.launch();
+  await page.evaluate((entry) => localStorage.setItem(...entry), [storageKey, storedTicket] as [
+    string,
+    string,
+  ]);
+  await app.enterPin();
+  await screens.confirmButton.click();
+
+  await screens.getChoice(/^Executed/).waitFor();
+  expect(await listOrders(client)).toHaveLength(1);
+});
+
 test('reopens a closed ticket with Undo', async ({ app, server, screens }) => {
   const { symbol } = await createUniqueInstrument(server, { ltp: '100' });
   await app.signIn(await server.createClient());

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from '@/components/layout/AppProviders';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { clearLastVisit } from '@/navigation/useResumableNavigation';
+import { clearNavigationSnapshot } from '@/navigation/useResumableNavigation';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { fontAssets } from '@/theme/fontAssets';
 
@@ -30,7 +30,9 @@ export function App({ services }: { services: DeviceServices }) {
 
   return (
     <AppProviders>
-      <ErrorBoundary onRetry={clearLastVisit}>{isReady && <RootNavigator />}</ErrorBoundary>
+      <ErrorBoundary onRetry={clearNavigationSnapshot}>
+        {isReady && <RootNavigator />}
+      </ErrorBoundary>
     </AppProviders>
   );
 }

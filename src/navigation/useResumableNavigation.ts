@@ -7,18 +7,18 @@ import { pushToast } from '@/stores/toasts';
 
 import { removeUnsentTicket, saveUnsentTicket, takeUnsentTicket } from './unsentTicket';
 
-let lastVisit: { clientId: string; state: NavigationState } | null = null;
+let snapshot: { clientId: string; state: NavigationState } | null = null;
 
 /** Makes the next mount open the tabs, so that a screen that fails to render is not reopened. */
-export function clearLastVisit(): void {
-  lastVisit = null;
+export function clearNavigationSnapshot(): void {
+  snapshot = null;
 }
 
-function saveLastVisit(clientId: string | null, state: NavigationState | undefined): void {
-  lastVisit = clientId && state ? { clientId, state } : null;
+function saveNavigationSnapshot(clientId: string | null, state: NavigationState | undefined): void {
+  snapshot = clientId && state ? { clientId, state } : null;
   // An order that was confirmed just before the app left the foreground is sent after that.
-  if (lastVisit && AppState.currentState === 'background')
-    void saveUnsentTicket(lastVisit.clientId, lastVisit.state);
+  if (snapshot && AppState.currentState !== 'active')
+    void saveUnsentTicket(snapshot.clientId, snapshot.state);
 }
 
 /** The params of Tabs name the last tab that a screen asked for, which a new mount would open again. */
@@ -31,7 +31,7 @@ function removeTabRequest(state: NavigationState): NavigationState {
 
 useSessionStore.subscribe(({ status, endReason }, previous) => {
   if (status !== 'blocked' && endReason !== 'signOut') return;
-  clearLastVisit();
+  clearNavigationSnapshot();
   if (previous.session) void removeUnsentTicket(previous.session.clientId);
 });
 
@@ -42,8 +42,8 @@ useSessionStore.subscribe(({ status, endReason }, previous) => {
 export function useUnsentTicketBackup(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (!lastVisit) return;
-      const { clientId, state } = lastVisit;
+      if (!snapshot) return;
+      const { clientId, state } = snapshot;
       void (appState === 'active'
         ? removeUnsentTicket(clientId)
         : saveUnsentTicket(clientId, state));
@@ -60,7 +60,7 @@ export function useResumableNavigation() {
   const ref = useNavigationContainerRef();
   const [clientId] = useState(getClientId);
   const [initialState] = useState(() =>
-    lastVisit?.clientId === clientId ? removeTabRequest(lastVisit.state) : undefined,
+    snapshot?.clientId === clientId ? removeTabRequest(snapshot.state) : undefined,
   );
 
   async function reopenUnsentTicket(): Promise<void> {
@@ -74,6 +74,6 @@ export function useResumableNavigation() {
     ref,
     initialState,
     onReady: reopenUnsentTicket,
-    onStateChange: (state: NavigationState | undefined) => saveLastVisit(clientId, state),
+    onStateChange: (state: NavigationState | undefined) => saveNavigationSnapshot(clientId, state),
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { parseDecimal, SCALE } from '@/domain/decimal';
+import { parseDecimal, SCALE, type Scaled } from '@/domain/decimal';
 import { ApiError, getErrorMessage } from '@/services/api/errors';
 
 /** Why an order cannot be confirmed, and the step that would resolve it. */
@@ -17,12 +17,15 @@ export function getPreviewErrorBlocker(error: Error, refetch: () => unknown): Bl
 
 type Amounts = Record<'requiredMargin' | 'totalCharges' | 'available', string>;
 
+export function getShortfall({ requiredMargin, totalCharges, available }: Amounts): Scaled {
+  return parseDecimal(requiredMargin) + parseDecimal(totalCharges) - parseDecimal(available);
+}
+
 /** Returns a function that builds the Add funds step for a preview's shortfall, in whole rupees. */
 export function useAddFundsAction() {
   const navigation = useNavigation();
-  return ({ requiredMargin, totalCharges, available }: Amounts): Blocker['action'] => {
-    const required = parseDecimal(requiredMargin) + parseDecimal(totalCharges);
-    const shortfall = Math.ceil((required - parseDecimal(available)) / SCALE);
+  return (amounts: Amounts): Blocker['action'] => {
+    const shortfall = Math.ceil(getShortfall(amounts) / SCALE);
     const params = shortfall > 0 ? { amount: String(shortfall) } : undefined;
     return { label: 'Add funds', onPress: () => navigation.navigate('AddFunds', params) };
   };

@@ -40,7 +40,10 @@ export function BasketLegTicket({ basketId, legId, ...props }: BasketLegTicketPr
         />
       }
     >
-      <TicketChoices ticket={ticket} />
+      <TicketChoices
+        ticket={ticket}
+        onSideChange={(side) => ticket.setDraft({ ...ticket.draft, side })}
+      />
       <TicketFields ticket={ticket} />
     </TicketScreenFrame>
   );

@@ -2,10 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
+import { POSITIONS_KEY } from '@/hooks/queries/positions';
+import { queryClient } from '@/services/query/queryClient';
+
 import { CLIENT } from '../../../test/accountData';
 import { buildErrorReply, NO_REPLY, type StubReplies } from '../../../test/apiStub';
 import { goLive, goOffline, publishQuote } from '../../../test/market';
 import { buildOrder, FUTURE, PREVIEW, SHARE } from '../../../test/orderData';
+import { buildPosition } from '../../../test/portfolioData';
 import { renderScreen } from '../../../test/render';
 import { OrderTicketScreen } from './OrderTicketScreen';
 import type { OrderTicketParams } from './ticketParams';
@@ -249,4 +253,29 @@ it('opens as an AMO while the market is closed', async () => {
   await renderTicket({}, {}, { EQ: 'closed' });
 
   expect(await screen.findByRole('radio', { name: 'AMO' })).toBeChecked();
+});
+
+describe('changing the side against an MIS long', () => {
+  async function renderSellTicket() {
+    queryClient.setQueryData(POSITIONS_KEY, [buildPosition({ token: SHARE.token })]);
+    await renderTicket({ side: 'SELL' });
+    await screen.findByRole('radio', { name: 'MIS', checked: true });
+  }
+
+  it('takes the default product of the new side', async () => {
+    await renderSellTicket();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Buy' }));
+
+    expect(screen.getByRole('radio', { name: 'Simple' })).toBeChecked();
+  });
+
+  it('keeps a product that the client chose', async () => {
+    await renderSellTicket();
+    fireEvent.press(screen.getByRole('radio', { name: 'CO' }));
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Buy' }));
+
+    expect(screen.getByRole('radio', { name: 'CO' })).toBeChecked();
+  });
 });

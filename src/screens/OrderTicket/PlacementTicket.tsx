@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { ConfirmBar } from '@/components/orders/ConfirmBar';
 import { getPricePlaces } from '@/domain/decimal';
@@ -10,6 +11,7 @@ import { placeOrder } from '@/hooks/queries/orders';
 import { useOpenOrdersTab } from '@/hooks/useOpenOrdersTab';
 import { useOrderSubmission } from '@/hooks/useOrderSubmission';
 import { useUndoableDiscard } from '@/hooks/useUndoableDiscard';
+import { createRandomId } from '@/services/device/randomId';
 import { saveLastProduct } from '@/stores/lastProducts';
 
 import { AddToBasketButton } from './AddToBasketButton';
@@ -19,9 +21,9 @@ import { TicketChoices } from './TicketChoices';
 import { TicketFields } from './TicketFields';
 import type { OrderTicketParams } from './ticketParams';
 import { TicketScreenFrame } from './TicketScreenFrame';
-import { useInitialDraft } from './useInitialDraft';
 import { type Ticket, type TicketProps, useTicket, useTicketParamsSetter } from './useTicket';
 import { useTicketBlocker } from './useTicketBlocker';
+import { useTicketDefaults } from './useTicketDefaults';
 
 /** "Confirm buy · 130 at ₹96.00" */
 function getConfirmLabel({ terms, instrument, firstError }: Ticket): string {
@@ -40,7 +42,7 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
   const navigation = useNavigation();
   const setParams = useTicketParamsSetter();
   const openOrdersTab = useOpenOrdersTab();
-  const initialDraft = useInitialDraft(instrument, params);
+  const { initialDraft, changeSide } = useTicketDefaults(instrument, params);
   const ticket = useTicket({ instrument, initialDraft });
   const previewState = useOrderPreview(ticket.request);
   const blocker = useTicketBlocker(ticket, previewState, {
@@ -50,13 +52,17 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
   const { submit, isSubmitting } = useOrderSubmission();
   useUndoableDiscard(ticket.isEdited && !isSubmitting, 'Order not sent');
 
+  // One ID for the life of the ticket, so that a copy restored from storage cannot be a second order.
+  const [clientOrderId] = useState(() => params.clientOrderId ?? createRandomId());
+  useEffect(() => setParams({ clientOrderId }), [clientOrderId, setParams]);
+
   async function confirmOrder() {
     const { request, draft } = ticket;
     if (!request) return;
     // An exit takes its position's product, which says nothing about the next entry.
     const isEntry = previewState.preview?.exitQty === 0;
     const outcome = await submit({
-      clientOrderId: params.clientOrderId,
+      clientOrderId,
       description: describeOrder({ ...request, instrument }),
       ticket: { token: instrument.token, draft },
       send: (key) => {
@@ -98,7 +104,10 @@ export function PlacementTicket({ instrument, params }: PlacementTicketProps) {
         </>
       }
     >
-      <TicketChoices ticket={ticket} />
+      <TicketChoices
+        ticket={ticket}
+        onSideChange={(side) => ticket.setDraft(changeSide(ticket.draft, side))}
+      />
       <TicketFields ticket={ticket} />
       <PreviewCard
         instrument={instrument}

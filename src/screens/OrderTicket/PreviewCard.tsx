@@ -34,8 +34,7 @@ function listPreviewNotes(
     protectionLimit && `Price protection: ${limitText}. An unfilled part stays open at that limit.`,
     sliceCount > 1 &&
       `Above the exchange’s freeze limit, so it goes as ${sliceCount} orders. The charges cover all of them.`,
-    exitQty > 0 &&
-      `No margin is needed to exit the ${formatSize(exitQty, instrument)} that you have.`,
+    exitQty > 0 && `No margin is needed to exit ${formatSize(exitQty, instrument)}.`,
   ].filter((note) => typeof note === 'string');
 }
 

@@ -16,6 +16,7 @@ import {
   ORDER_TYPES,
   type Product,
   PRODUCTS,
+  type Side,
 } from '@/domain/orders/terms';
 import { useIsSegmentEnabled } from '@/hooks/queries/client';
 import { useMarketState } from '@/hooks/useMarketState';
@@ -43,8 +44,13 @@ function Choice<Value extends string>({ hint, ...controlProps }: ChoiceProps<Val
   );
 }
 
+interface TicketChoicesProps {
+  ticket: Ticket;
+  onSideChange: (side: Side) => void;
+}
+
 /** The side, product and order type. */
-export function TicketChoices({ ticket }: { ticket: Ticket }) {
+export function TicketChoices({ ticket, onSideChange }: TicketChoicesProps) {
   const { instrument, draft, setDraft, getLastPrice } = ticket;
   const isSegmentEnabled = useIsSegmentEnabled(instrument.segment);
   const marketState = useMarketState(instrument);
@@ -73,7 +79,7 @@ export function TicketChoices({ ticket }: { ticket: Ticket }) {
           layout="equal"
           options={SIDE_OPTIONS}
           value={draft.side}
-          onChange={(side) => setDraft({ ...draft, side })}
+          onChange={onSideChange}
         />
       ) : (
         <InactiveSegmentNote segment={instrument.segment} />

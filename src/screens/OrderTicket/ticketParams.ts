@@ -14,7 +14,7 @@ export type OrderTicketParams = {
   legId?: string;
   /** Overrides the values above. The ticket keeps it current, so it survives a new sign-in. */
   draft?: OrderDraft;
-  /** The ID of an attempt that was not placed, which its retry reuses. */
+  /** The ticket's own ID, or that of an attempt that was not placed, which its retry reuses. */
   clientOrderId?: string;
   /** The order was sent, so a resumed ticket must not offer to send it again. */
   isSubmitted?: boolean;

@@ -1,8 +1,10 @@
 import {
   type Blocker,
   getPreviewErrorBlocker,
+  getShortfall,
   useAddFundsAction,
 } from '@/components/orders/blockers';
+import { formatRupees } from '@/domain/numberFormat';
 import type { OrderPreviewState } from '@/hooks/queries/orderPreview';
 
 import type { Ticket } from './useTicket';
@@ -19,9 +21,11 @@ export function useTicketBlocker(
   if (!preview || !isCurrent) return error ? getPreviewErrorBlocker(error, refetch) : undefined;
   if (!preview.rejectReason) return undefined;
 
-  const actionsByCode: Record<string, Blocker['action']> = {
-    INSUFFICIENT_FUNDS: getAddFundsAction(preview),
-    MARKET_CLOSED: marketClosedAction,
-  };
-  return { message: preview.rejectReason, action: actionsByCode[preview.rejectCode ?? ''] };
+  if (preview.rejectCode === 'INSUFFICIENT_FUNDS') {
+    // Shorter than the server's reason, which repeats the preview and crowds a form above a keyboard.
+    const message = `You need ${formatRupees(getShortfall(preview))} more. Add funds or lower the quantity.`;
+    return { message, action: getAddFundsAction(preview) };
+  }
+  const action = preview.rejectCode === 'MARKET_CLOSED' ? marketClosedAction : undefined;
+  return { message: preview.rejectReason, action };
 }

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Card, Divider } from '@/components/common/Card';
+import { CompactTextView } from '@/components/common/CompactTextView';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -46,43 +47,45 @@ export function PnlBarChart({ bars }: { bars: PnlBar[] }) {
   }
 
   return (
-    <Card>
-      <Row style={{ marginTop: -spacing.xs, marginRight: -spacing.md }}>
-        <Column grow accessible aria-live="polite">
-          <Text variant="caption" color="foregroundMuted">
-            {selectedLabel}
-          </Text>
-          <Text numeric variant="body" weight="semibold" color={getPnlColor(selectedPnl)}>
-            {formatSignedRupees(selectedPnl)}
-          </Text>
-        </Column>
-        <IconButton icon="chevron-left" label="Earlier" {...getStepProps(-1)} />
-        <IconButton icon="chevron-right" label="Later" {...getStepProps(1)} />
-      </Row>
-      <Row aria-hidden align="stretch" style={{ height: PLOT_HEIGHT + MIN_BAR_HEIGHT }}>
-        <Divider style={{ position: 'absolute', top: zeroOffset, left: 0, right: 0 }} />
-        {bars.map(({ label, netPnl }) => (
-          <Pressable
-            key={label}
-            tabIndex={-1}
-            disabled={netPnl === null}
-            onPress={() => setSelectedLabel(label)}
-            style={[
-              { flex: 1, alignItems: 'center', borderRadius: 3 },
-              label === selectedLabel && { backgroundColor: tintColor(colors.foregroundMuted) },
-            ]}
-          >
-            {netPnl !== null && <View style={getBarStyle(netPnl)} />}
-          </Pressable>
-        ))}
-      </Row>
-      <Row justify="space-between" gap="sm">
-        {[bars[0], bars.at(-1)].map((bar, index) => (
-          <Text key={index} variant="caption" color="foregroundMuted">
-            {bar?.label}
-          </Text>
-        ))}
-      </Row>
-    </Card>
+    <CompactTextView>
+      <Card>
+        <Row style={{ marginTop: -spacing.xs, marginRight: -spacing.md }}>
+          <Column grow accessible aria-live="polite">
+            <Text variant="caption" color="foregroundMuted">
+              {selectedLabel}
+            </Text>
+            <Text numeric variant="body" weight="semibold" color={getPnlColor(selectedPnl)}>
+              {formatSignedRupees(selectedPnl)}
+            </Text>
+          </Column>
+          <IconButton icon="chevron-left" label="Earlier" {...getStepProps(-1)} />
+          <IconButton icon="chevron-right" label="Later" {...getStepProps(1)} />
+        </Row>
+        <Row aria-hidden align="stretch" style={{ height: PLOT_HEIGHT + MIN_BAR_HEIGHT }}>
+          <Divider style={{ position: 'absolute', top: zeroOffset, left: 0, right: 0 }} />
+          {bars.map(({ label, netPnl }) => (
+            <Pressable
+              key={label}
+              tabIndex={-1}
+              disabled={netPnl === null}
+              onPress={() => setSelectedLabel(label)}
+              style={[
+                { flex: 1, alignItems: 'center', borderRadius: 3 },
+                label === selectedLabel && { backgroundColor: tintColor(colors.foregroundMuted) },
+              ]}
+            >
+              {netPnl !== null && <View style={getBarStyle(netPnl)} />}
+            </Pressable>
+          ))}
+        </Row>
+        <Row justify="space-between" gap="sm">
+          {[bars[0], bars.at(-1)].map((bar, index) => (
+            <Text key={index} variant="caption" color="foregroundMuted">
+              {bar?.label}
+            </Text>
+          ))}
+        </Row>
+      </Card>
+    </CompactTextView>
   );
 }

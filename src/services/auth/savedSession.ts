@@ -12,7 +12,7 @@ const savedSessionSchema = z.object({
   pinHash: z.string().regex(/^\$2[aby]\$0\d\$[./A-Za-z0-9]{53}$/),
   wrongPinCount: z.number().int().nonnegative(),
   hasAcceptedRisk: z.boolean(),
-  /** The server's clock minus the phone's. Absent until the session's first heartbeat. */
+  /** The server's clock minus the phone's. Absent while the two agree to a minute. */
   clockOffsetMs: z.number().optional(),
 });
 
