@@ -3,6 +3,7 @@ import { CompactTextView } from '@/components/common/CompactTextView';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLiveRegionAnnouncement } from '@/hooks/useLiveRegionAnnouncement';
 
 import type { Blocker } from './blockers';
@@ -23,13 +24,14 @@ export function ConfirmBar(props: ConfirmBarProps) {
   const { label, variant, blocker, isReady, disabled, isSubmitting, onConfirm } = props;
   // A field announces its own error, and those blockers have no action.
   useLiveRegionAnnouncement(blocker?.action && blocker.message);
+  const isLargeText = useIsLargeText();
   const isWaiting = !blocker && !isReady && !isSubmitting;
   return (
     <>
       {blocker && (
         <CompactTextView>
           <Row gap="sm" testID="confirm-blocker">
-            <Icon name="error-outline" size={18} color="warning" />
+            {!isLargeText && <Icon name="error-outline" size={18} color="warning" />}
 
             <Text
               aria-live="polite"
