@@ -9,6 +9,7 @@ const SCREEN_NAMES: ScreenName[] = [
   'orders',
   'order-detail',
   'trades',
+  'history',
   'gtt',
   'gtt-editor',
   'basket',
@@ -26,6 +27,7 @@ const SCREEN_NAMES: ScreenName[] = [
   'withdraw',
   'ledger',
   'reports',
+  'support',
   'settings',
   'devices',
   'plan',
@@ -36,12 +38,30 @@ test.beforeEach(({ page }) => enableLargeText(page));
 test('sign-in at 200%', async ({ app, page, server, capture }) => {
   await app.launch();
 
-  await page.getByLabel('Client ID').fill(await server.createAccount());
+  const clientId = await server.createAccount();
+  await page.getByLabel('Client ID').fill(clientId);
   await capture('client-id');
 
   await app.pressButton('Send code');
   await page.getByLabel('Code', { exact: true }).fill('481');
   await capture('code');
+
+  await app.submitCode(clientId);
+  await page.getByLabel('New PIN').fill('25');
+  await capture('first-pin');
+
+  await app.chooseNewPin();
+  await page.getByText('Risk disclosure').waitFor();
+  await capture('risk-disclosure');
+
+  await app.pressButton('I understand');
+  await app.openSettings();
+  await app.pressButton('Sign out');
+  await capture('sign-out');
+
+  await app.launch();
+  await page.getByLabel('PIN', { exact: true }).waitFor();
+  await capture('pin');
 });
 
 test('a large account at 200%', async ({ app, page, server, capture }) => {

@@ -39,3 +39,21 @@ for (const [name, path] of REQUEST_PATHS) {
     await capture(`${name}-error`);
   });
 }
+
+test('risk disclosure while loading and after a failure', async ({
+  app,
+  page,
+  server,
+  capture,
+}) => {
+  const failRequests = await holdRequests(page, /^\/broker$/);
+  await app.launch();
+  await app.submitClientIdAndCode(await server.createAccount());
+  await app.chooseNewPin();
+  await page.getByRole('button', { name: 'Sign out' }).waitFor();
+  await capture('risk-disclosure-loading');
+
+  failRequests();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('risk-disclosure-error');
+});
