@@ -140,6 +140,7 @@ def _wait_past_boundaries(max_duration: timedelta) -> None:
     for boundary_time in IST_BOUNDARY_TIMES:
         time_left = (datetime.combine(now.date(), boundary_time, IST) - now) % timedelta(days=1)
         if time_left < max_duration:
+            print(f"Waiting {time_left} for {boundary_time:%H:%M} IST to pass", flush=True)
             sleep(time_left.total_seconds() + 1)
 
 
