@@ -27,3 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// jest-expo's stand-in for the native module lacks Android's `performHapticsAsync`.
+jest.mock('expo-haptics');

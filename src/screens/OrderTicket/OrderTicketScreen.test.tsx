@@ -14,8 +14,6 @@ import { renderScreen } from '../../../test/render';
 import { OrderTicketScreen } from './OrderTicketScreen';
 import type { OrderTicketParams } from './ticketParams';
 
-jest.mock('expo-haptics');
-
 const CONFIRM_BUTTON = ['button', { name: /^Confirm/ }] as const;
 
 async function renderTicket(
