@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { spacing } from '@/theme/themes';
 
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 import { GroupedItem } from './RowGroup';
 
@@ -24,6 +25,7 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>) {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={data}
       renderItem={({ item, index }) => (
         <GroupedItem isFirst={index === 0} isLast={index === data.length - 1}>

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/common/ListCell';
 import { getPagingProps, type PagedQuery } from '@/components/common/getPagingProps';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { spacing } from '@/theme/themes';
@@ -20,6 +21,7 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>) {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={CardGap}
       // By default the list holds its position, which would leave a new first card out of view.

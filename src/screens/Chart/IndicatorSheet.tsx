@@ -12,6 +12,7 @@ import { resolveParameters } from '@/charting/indicators/parameters';
 import { MAX_INDICATOR_COUNT, type IndicatorSetting } from '@/charting/layout';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { ListCell } from '@/components/common/ListCell';
 import { Note } from '@/components/common/Note';
 import { Pill } from '@/components/common/Pill';
 import { SectionLabel } from '@/components/common/SectionLabel';
@@ -114,6 +115,7 @@ export function IndicatorSheet({ token, indicators, onClose }: IndicatorSheetPro
         </Note>
       )}
       <FlashList
+        CellRendererComponent={ListCell}
         // A new list starts at its top.
         key={isSearching ? 'search' : categoryIndex}
         data={isSearching ? searchIndicators(searchText) : CATEGORIES[categoryIndex]!.indicators}

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 
 import { CompactTextView } from '@/components/common/CompactTextView';
+import { ListCell } from '@/components/common/ListCell';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { Text } from '@/components/common/Text';
 import { parseDecimal } from '@/domain/decimal';
@@ -69,6 +70,7 @@ export function StrikeList({ chain, showsGreeks, onSelect, onRefresh }: StrikeLi
     <Table>
       <StrikeHeader showsGreeks={showsGreeks} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={items}
         initialScrollIndex={initialIndex}
         keyExtractor={(item) => (item === 'spot' ? item : item.strike)}

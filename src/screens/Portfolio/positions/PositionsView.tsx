@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import { ListCell } from '@/components/common/ListCell';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { QueryState } from '@/components/common/QueryState';
 import { GroupedItem } from '@/components/common/RowGroup';
@@ -72,6 +73,7 @@ export function PositionsView() {
       <QueryState query={query}>
         {(positions) => (
           <FlashList
+            CellRendererComponent={ListCell}
             data={listPositionItems(positions)}
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
